@@ -1,0 +1,37 @@
+export type RecognitionStage = 'grid' | 'sampling' | 'clustering' | 'reading';
+
+export interface Progress {
+  stage: RecognitionStage;
+  /** Completed share of the stage, from 0 to 1. */
+  fraction: number;
+}
+
+/** A long computation that yields often, so that its caller can render or cancel between steps. */
+export type Task<Result> = Generator<Progress, Result, void>;
+
+const TIME_SLICE_MS = 40;
+
+export function runTaskSync<Result>(task: Task<Result>): Result {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
+}
+
+export class TaskCancelledError extends Error {}
+
+/** Runs `task` in time slices. Rejects with `TaskCancelledError` once `signal` is aborted. */
+export async function runTask<Result>(
+  task: Task<Result>,
+  signal: AbortSignal,
+  onProgress: (progress: Progress) => void,
+): Promise<Result> {
+  for (;;) {
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    if (signal.aborted) throw new TaskCancelledError('signal was aborted');
+    const deadline = Date.now() + TIME_SLICE_MS;
+    let step = task.next();
+    while (!step.done && Date.now() < deadline) step = task.next();
+    if (step.done) return step.value;
+    onProgress(step.value);
+  }
+}
