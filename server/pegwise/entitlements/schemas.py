@@ -6,8 +6,11 @@ from pydantic import AwareDatetime
 
 from pegwise.schemas import ApiModel
 
+Tier = Literal["free", "vip", "svip"]
+Period = Literal["month", "year", "lifetime"]
+
 
 class Entitlement(ApiModel):
-    tier: Literal["free", "vip", "svip"]
-    period: Literal["month", "year", "lifetime"]
+    tier: Tier
+    period: Period
     expires_at: AwareDatetime | None

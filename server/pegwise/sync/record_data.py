@@ -1,12 +1,12 @@
 """The `data` of each record type. The app's types are generated from these models."""
 
-from datetime import date
 from typing import Annotated, Literal, Self
-from uuid import UUID
 
-from pydantic import AwareDatetime, Field, model_validator
+from pydantic import Field, model_validator
 
-from pegwise.schemas import ApiModel
+from pegwise.media.schemas import MediaKey
+from pegwise.schemas import Language, Text
+from pegwise.sync.fields import LocalDate, RecordModel, Timestamp, Uuid
 
 MAX_PATTERN_SIZE = 300
 MAX_CELL_COUNT = MAX_PATTERN_SIZE * MAX_PATTERN_SIZE
@@ -17,10 +17,8 @@ EMPTY_CELL = -1
 BeadCount = Annotated[int, Field(ge=0, le=MAX_BEAD_COUNT)]
 PatternSize = Annotated[int, Field(ge=1, le=MAX_PATTERN_SIZE)]
 Coordinate = Annotated[int, Field(ge=0, lt=MAX_PATTERN_SIZE)]
-Title = Annotated[str, Field(min_length=1, max_length=100)]
-Usage = Annotated[dict[UUID, BeadCount], Field(max_length=MAX_COLOUR_COUNT)]
-MediaKey = Annotated[str, Field(pattern=r"^[0-9a-f]{64}$")]
-Language = Literal["en", "zh", "ja", "ko"]
+Title = Annotated[Text, Field(min_length=1, max_length=100)]
+Usage = Annotated[dict[Uuid, BeadCount], Field(max_length=MAX_COLOUR_COUNT)]
 SurfaceFinish = Literal[
     "solid",
     "transparent",
@@ -36,80 +34,84 @@ SurfaceFinish = Literal[
 ]
 
 
-class ColourData(ApiModel):
-    brand: Annotated[str, Field(min_length=1, max_length=40)]
-    code: Annotated[str, Field(min_length=1, max_length=20)]
-    name: Annotated[str, Field(max_length=60)]
+class ColourData(RecordModel):
+    brand: Annotated[Text, Field(min_length=1, max_length=40)]
+    code: Annotated[Text, Field(min_length=1, max_length=20)]
+    name: Annotated[Text, Field(max_length=60)]
     hex: Annotated[str, Field(pattern=r"^#[0-9A-F]{6}$")]
     surface_finish: SurfaceFinish
     bead_size_mm: Annotated[float, Field(ge=1, le=20)]
     hidden: bool = Field(description="The user deleted the colour; patterns may still refer to it.")
 
 
-class StockItemData(ApiModel):
-    colour_id: UUID
+class StockItemData(RecordModel):
+    colour_id: Uuid
     low_threshold: BeadCount | None = Field(description="Null selects the account's default.")
     favourite: bool
 
 
-class StockChangeData(ApiModel):
-    colour_id: UUID
+class StockChangeData(RecordModel):
+    colour_id: Uuid
     delta: Annotated[int, Field(ge=-MAX_BEAD_COUNT, le=MAX_BEAD_COUNT)]
     reason: Literal["manual", "purchase", "projectComplete", "import"]
-    project_id: UUID | None
-    at: AwareDatetime
+    project_id: Uuid | None
+    at: Timestamp
 
 
-class ProjectData(ApiModel):
+class ProjectData(RecordModel):
     title: Title
     paused: bool
-    pattern_id: UUID | None
+    pattern_id: Uuid | None
     photo_keys: Annotated[list[MediaKey], Field(max_length=50)]
     in_plan: bool
-    created_at: AwareDatetime
-    manual_usage: Usage | None = Field(description="Bead counts by colour id, if patternId is null.")
+    created_at: Timestamp
+    manual_usage: Usage | None = Field(
+        description="Bead counts by colour id, if patternId is null."
+    )
 
 
-class ProjectNotesData(ApiModel):
-    project_id: UUID
-    notes: Annotated[str, Field(max_length=20_000)]
+class ProjectNotesData(RecordModel):
+    project_id: Uuid
+    notes: Annotated[Text, Field(max_length=20_000)]
 
 
-class CompletionData(ApiModel):
-    project_id: UUID
+class CompletionData(RecordModel):
+    project_id: Uuid
     project_title: Title = Field(description="Shown in history after the project is deleted.")
     actual_usage: Usage
-    completed_at: AwareDatetime
+    completed_at: Timestamp
     deducts_stock: bool
 
 
-class TimerRunData(ApiModel):
-    project_id: UUID
-    started_at: AwareDatetime
-    stopped_at: AwareDatetime | None
+class TimerRunData(RecordModel):
+    project_id: Uuid
+    started_at: Timestamp
+    stopped_at: Timestamp | None
     added_seconds: int = Field(ge=0, le=36_000_000, description="Time added by a correction.")
 
 
-class ImagePoint(ApiModel):
+class ImagePoint(RecordModel):
     """A position as fractions of an image's width and height; it may lie outside the image."""
 
     x: Annotated[float, Field(ge=-10, le=10)]
     y: Annotated[float, Field(ge=-10, le=10)]
 
 
-class GridCorners(ApiModel):
+class GridCorners(RecordModel):
     top_left: ImagePoint
     top_right: ImagePoint
     bottom_right: ImagePoint
     bottom_left: ImagePoint
 
 
-class PatternData(ApiModel):
+class PatternData(RecordModel):
     cols: PatternSize
     rows: PatternSize
-    palette: Annotated[list[UUID], Field(max_length=MAX_COLOUR_COUNT)]
+    palette: Annotated[list[Uuid], Field(max_length=MAX_COLOUR_COUNT)]
     cells: list[int] = Field(
-        max_length=MAX_CELL_COUNT, description="Row-major indices into palette; -1 is empty."
+        max_length=MAX_CELL_COUNT,
+        fail_fast=True,
+        description="Row-major indices into palette; -1 is empty.",
     )
     source_image_key: MediaKey | None
     source_corners: GridCorners | None
@@ -126,10 +128,10 @@ class PatternData(ApiModel):
         return self
 
 
-class PatternProgressData(ApiModel):
-    pattern_id: UUID
+class PatternProgressData(RecordModel):
+    pattern_id: Uuid
     current_cell: Annotated[int, Field(ge=0, lt=MAX_CELL_COUNT)] | None
-    highlights: Annotated[list[UUID], Field(max_length=5)]
+    highlights: Annotated[list[Uuid], Field(max_length=5)]
     split_into_boards: bool
     board_size: PatternSize
     board_offset_cols: Coordinate = Field(description="Free pegs left of the pattern.")
@@ -137,36 +139,36 @@ class PatternProgressData(ApiModel):
     iron_progress: int = Field(ge=0, le=MAX_CELL_COUNT, description="Number of ironed zones.")
 
 
-class PlacedRowData(ApiModel):
-    pattern_id: UUID
+class PlacedRowData(RecordModel):
+    pattern_id: Uuid
     row: Coordinate
     placed_cols: Annotated[list[Coordinate], Field(max_length=MAX_PATTERN_SIZE)]
 
 
-class SwapData(ApiModel):
-    project_id: UUID
-    from_colour_id: UUID
-    to_colour_id: UUID
+class SwapData(RecordModel):
+    project_id: Uuid
+    from_colour_id: Uuid
+    to_colour_id: Uuid
     delta_e: Annotated[float, Field(ge=0, le=1000)]
 
 
-class ShoppingItemData(ApiModel):
-    colour_id: UUID
+class ShoppingItemData(RecordModel):
+    colour_id: Uuid
     bought: bool
 
 
-class RecognitionUsageData(ApiModel):
-    local_date: date
+class RecognitionUsageData(RecordModel):
+    local_date: LocalDate
     count: Annotated[int, Field(ge=0, le=1_000_000)]
 
 
-class BrandSettings(ApiModel):
-    brand: Annotated[str, Field(min_length=1, max_length=40)]
+class BrandSettings(RecordModel):
+    brand: Annotated[Text, Field(min_length=1, max_length=40)]
     bag_size: Annotated[int, Field(ge=1, le=1_000_000)]
     beads_per_gram: Annotated[float, Field(gt=0, le=10_000)]
 
 
-class SettingsData(ApiModel):
+class SettingsData(RecordModel):
     language: Language | None = Field(description="Null follows the device.")
     default_board_size: PatternSize
     default_low_threshold: BeadCount

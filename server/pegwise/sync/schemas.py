@@ -1,20 +1,39 @@
 """Request and response bodies of push and pull."""
 
-from typing import Annotated, Literal
-from uuid import UUID
+from typing import Annotated, Literal, Self
 
-from pydantic import AwareDatetime, Field
+from pydantic import ConfigDict, Field, GetJsonSchemaHandler, SkipValidation, model_validator
+from pydantic.json_schema import JsonSchemaValue
+from pydantic_core import CoreSchema
 
 from pegwise.schemas import ApiModel
 from pegwise.sync import record_data
+from pegwise.sync.fields import RecordModel, Timestamp, Uuid
+
+# The bounds of one push and of one pull page.
+MAX_BATCH_RECORDS = 1000
+MAX_BATCH_BYTES = 8 * 1024 * 1024
 
 
-class RecordEnvelope(ApiModel):
+class RecordEnvelope(RecordModel):
     """Fields of every record. `data` is null exactly when `deleted` is true."""
 
-    id: UUID
-    updated_at: AwareDatetime
+    # A pulled record can be pushed again with its `revision`.
+    model_config = ConfigDict(extra="ignore")
+
+    id: Uuid
+    updated_at: Timestamp
     deleted: bool
+    data: RecordModel | None
+
+    @model_validator(mode="after")
+    def validate_tombstone(self) -> Self:
+        if self.deleted != (self.data is None):
+            raise ValueError("data must be null exactly when deleted is true")
+        return self
+
+    def get_media_keys(self) -> list[str]:
+        return []
 
 
 class ColourRecord(RecordEnvelope):
@@ -36,6 +55,9 @@ class ProjectRecord(RecordEnvelope):
     type: Literal["project"]
     data: record_data.ProjectData | None
 
+    def get_media_keys(self) -> list[str]:
+        return self.data.photo_keys if self.data else []
+
 
 class ProjectNotesRecord(RecordEnvelope):
     type: Literal["projectNotes"]
@@ -55,6 +77,9 @@ class TimerRunRecord(RecordEnvelope):
 class PatternRecord(RecordEnvelope):
     type: Literal["pattern"]
     data: record_data.PatternData | None
+
+    def get_media_keys(self) -> list[str]:
+        return [self.data.source_image_key] if self.data and self.data.source_image_key else []
 
 
 class PatternProgressRecord(RecordEnvelope):
@@ -106,5 +131,48 @@ SyncRecord = Annotated[
 ]
 
 
+class WithRevision:
+    """Adds `revision` to the JSON schema of the annotated type."""
+
+    def __get_pydantic_json_schema__(
+        self, schema: CoreSchema, handler: GetJsonSchemaHandler
+    ) -> JsonSchemaValue:
+        revision_schema = {
+            "type": "object",
+            "properties": {"revision": {"type": "integer"}},
+            "required": ["revision"],
+        }
+        # With its `discriminator`, openapi-typescript would take the union for a base class.
+        return {"allOf": [{"oneOf": handler(schema)["oneOf"]}, revision_schema]}
+
+
+StoredRecord = Annotated[SyncRecord, WithRevision()]
+PushStatus = Literal["applied", "superseded", "rejected"]
+
+
 class PushRequest(ApiModel):
-    records: list[SyncRecord]
+    records: list[SkipValidation[SyncRecord]] = Field(
+        description="Each is validated separately, so an invalid one does not fail the request.",
+        json_schema_extra={"maxItems": MAX_BATCH_RECORDS},
+    )
+
+
+class PushError(ApiModel):
+    code: Literal["unknownType", "invalidData"]
+    message: str
+
+
+class PushResult(ApiModel):
+    status: PushStatus
+    record: StoredRecord | None = Field(description="The stored version; null if rejected.")
+    error: PushError | None
+
+
+class PushResponse(ApiModel):
+    results: list[PushResult] = Field(description="In request order.")
+
+
+class PullResponse(ApiModel):
+    records: list[StoredRecord] = Field(description="In order of revision.")
+    cursor: int = Field(description="The `since` of the next pull.")
+    has_more: bool

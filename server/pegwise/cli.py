@@ -1,0 +1,125 @@
+"""The `pegwise` command for operators."""
+
+import asyncio
+import json
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import UTC, datetime, timedelta
+
+import click
+import uvicorn
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from pydantic import ValidationError
+from sqlalchemy.exc import ArgumentError, OperationalError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pegwise.accounts.service import find_user
+from pegwise.app import create_api
+from pegwise.config import DatabaseSettings, ProductionSettings
+from pegwise.database import (
+    create_alembic_config,
+    create_pooled_engine,
+    migrate_database,
+    open_connection,
+)
+from pegwise.entitlements.schemas import Entitlement, Period, Tier
+from pegwise.entitlements.service import set_entitlement
+
+PERIOD_DURATIONS = {"month": timedelta(days=31), "year": timedelta(days=366), "lifetime": None}
+SHUTDOWN_TIMEOUT_SECONDS = 10
+
+
+@contextmanager
+def report_setup_errors() -> Iterator[None]:
+    """Turn invalid settings or an unreachable database into one line and exit status 1."""
+    try:
+        yield
+    except ValidationError as error:
+        problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+        raise click.ClickException(f"Invalid settings. {'; '.join(problems)}") from error
+    except ArgumentError as error:
+        raise click.ClickException(f"Invalid settings. DATABASE_URL: {error}") from error
+    except OperationalError as error:
+        cause = str(error.orig).splitlines()[0]
+        raise click.ClickException(f"Cannot use PostgreSQL at DATABASE_URL: {cause}") from error
+
+
+def check_migrations_applied(database_url: str) -> None:
+    expected = ScriptDirectory.from_config(create_alembic_config(database_url)).get_current_head()
+    with open_connection(database_url) as connection:
+        current = MigrationContext.configure(connection).get_current_revision()
+    if current != expected:
+        raise click.ClickException(
+            f"The database is at revision {current}, expected {expected}. Run `pegwise migrate`."
+        )
+
+
+async def store_entitlement(database_url: str, account: str, entitlement: Entitlement) -> None:
+    engine = create_pooled_engine(database_url, pool_size=1)
+    try:
+        async with AsyncSession(engine) as db:
+            user = await find_user(db, account)
+            if user is None:
+                raise click.ClickException(f"No account has the email address or id {account}.")
+            await set_entitlement(db, user.id, entitlement)
+    finally:
+        await engine.dispose()
+
+
+@click.group()
+def cli() -> None:
+    """Run and administer the Pegwise server."""
+
+
+@cli.command("serve")
+@click.option("--host", default="127.0.0.1", show_default=True)
+@click.option("--port", type=click.IntRange(0, 65535), default=8000, show_default=True)
+@click.option("--workers", type=click.IntRange(min=1), default=1, show_default=True)
+@report_setup_errors()
+def serve_api(host: str, port: int, workers: int) -> None:
+    """Serve the production API."""
+    check_migrations_applied(ProductionSettings().database_url)
+    uvicorn.run(
+        "pegwise.app:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+    )
+
+
+@cli.command("migrate")
+@report_setup_errors()
+def apply_migrations() -> None:
+    """Upgrade the database to the current schema."""
+    migrate_database(DatabaseSettings().database_url)
+
+
+@cli.command("grant-entitlement")
+@click.argument("account")
+@click.option("--tier", type=click.Choice(["free", "vip", "svip"]), required=True)
+@click.option("--period", type=click.Choice(list(PERIOD_DURATIONS)), required=True)
+@click.option("--expires-at", type=click.DateTime(), help="In UTC. Default: one period from now.")
+@report_setup_errors()
+def grant_entitlement(
+    account: str, tier: Tier, period: Period, expires_at: datetime | None
+) -> None:
+    """Replace the Entitlement of ACCOUNT, an email address or user id."""
+    duration = PERIOD_DURATIONS[period]
+    if duration:
+        expires_at = expires_at.replace(tzinfo=UTC) if expires_at else datetime.now(UTC) + duration
+    elif expires_at:
+        raise click.UsageError("--expires-at cannot be combined with --period lifetime.")
+    entitlement = Entitlement(tier=tier, period=period, expires_at=expires_at)
+    database_url = DatabaseSettings().database_url
+    check_migrations_applied(database_url)
+    asyncio.run(store_entitlement(database_url, account, entitlement))
+    click.echo(entitlement.model_dump_json(by_alias=True))
+
+
+@cli.command("openapi")
+def print_openapi() -> None:
+    """Print the OpenAPI document."""
+    click.echo(json.dumps(create_api().openapi(), indent=2))
