@@ -1,0 +1,37 @@
+import type { Task } from '../task';
+import type { Grid, RgbaImage } from '../types';
+import { measureCellFeatures } from './cellFeatures';
+import { measureEdgeProfiles, type EdgeProfiles } from './edgeProfile';
+import { findExtent } from './findExtent';
+import { fitLattice } from './fitLattice';
+import { createGrid } from './lattice';
+import { detectBlockGrid, detectSpriteGrid } from './pixelArt';
+import { createRaster, type Raster } from './raster';
+import { selectLattice } from './selectLattice';
+import { reportProgress, type Steps } from './steps';
+import { trimRulers } from './trimRulers';
+
+const MIN_MATCH_STRENGTH = 0.05;
+
+function* detectChartGrid(raster: Raster, profiles: EdgeProfiles): Steps<Grid | null> {
+  const match = yield* selectLattice(raster, profiles);
+  if (!match || match.periodicity * match.alignment < MIN_MATCH_STRENGTH) return null;
+  const cells = yield* measureCellFeatures(raster, match.lattice);
+  const extent = yield* findExtent(cells);
+  const lattice = yield* fitLattice(raster, match.lattice, extent);
+  return createGrid(lattice, yield* trimRulers(raster, lattice, extent));
+}
+
+function* detectAnyGrid(raster: Raster): Steps<Grid | null> {
+  const profiles = yield* measureEdgeProfiles(raster);
+  return (
+    detectBlockGrid(raster, profiles) ??
+    (yield* detectChartGrid(raster, profiles)) ??
+    detectSpriteGrid(raster)
+  );
+}
+
+/** Finds the upright grid of a chart or of pixel art. Returns null if the image has none. */
+export function detectGrid(image: RgbaImage): Task<Grid | null> {
+  return reportProgress(detectAnyGrid(createRaster(image)));
+}

@@ -1,0 +1,49 @@
+import { range } from 'es-toolkit';
+import { measureContrast, transposeRaster, type Raster } from './raster';
+import type { Steps } from './steps';
+
+/** Element `i` is the mean strength of the edge between pixels `i - 1` and `i`. */
+export type EdgeProfile = Float64Array;
+
+export interface EdgeProfiles {
+  x: EdgeProfile;
+  y: EdgeProfile;
+}
+
+const SCANLINE_COUNT = 160;
+const SCANLINES_PER_SLICE = 8;
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+/** The square root keeps faint grid lines significant beside black text and bold lines. */
+const STRENGTH_BY_CONTRAST = Float64Array.from(range(256), Math.sqrt);
+
+/** Returns up to `count` indices below `length`, spread evenly but with no period to alias with. */
+export function spreadIndices(length: number, count: number): number[] {
+  if (length <= count) return range(length);
+  return range(count).map((index) =>
+    Math.floor(((index + ((index * GOLDEN_RATIO) % 1)) * length) / count),
+  );
+}
+
+/** Averages the edges that the horizontal lines at the y coordinates `scanlines` cross. */
+export function* measureEdgeProfile(raster: Raster, scanlines: number[]): Steps<EdgeProfile> {
+  const { width, readPixel } = raster;
+  const profile = new Float64Array(width);
+  for (const [index, y] of scanlines.entries()) {
+    let previous = readPixel(0, y);
+    for (let x = 1; x < width; x++) {
+      const pixel = readPixel(x, y);
+      if (pixel !== previous) profile[x] += STRENGTH_BY_CONTRAST[measureContrast(pixel, previous)];
+      previous = pixel;
+    }
+    if (index % SCANLINES_PER_SLICE === 0) yield;
+  }
+  return profile.map((total) => total / scanlines.length);
+}
+
+export function* measureEdgeProfiles(raster: Raster): Steps<EdgeProfiles> {
+  const transposed = transposeRaster(raster);
+  return {
+    x: yield* measureEdgeProfile(raster, spreadIndices(raster.height, SCANLINE_COUNT)),
+    y: yield* measureEdgeProfile(transposed, spreadIndices(raster.width, SCANLINE_COUNT)),
+  };
+}

@@ -1,0 +1,41 @@
+import { computeHomography, mapCorners, projectPoint, type Corners } from '@/core/homography';
+import type { Grid, RgbaImage } from '../types';
+import { measureEdgeProfiles } from './edgeProfile';
+import { fitLattice } from './fitLattice';
+import { createGrid, type CellRange, type LatticeAxis } from './lattice';
+import { createRaster, rectifyRaster } from './raster';
+import { selectLattice } from './selectLattice';
+import type { Steps } from './steps';
+import { straightenCorners } from './straightenCorners';
+
+const MIN_SIDE_PIXELS = 16;
+const MIN_PERIODICITY = 0.3;
+
+/** Returns the cells between the boundaries nearest to the positions 0 and `length`. */
+function findNearestRange({ origin, pitch }: LatticeAxis, length: number): CellRange {
+  return { start: Math.round(-origin / pitch), end: Math.round((length - origin) / pitch) };
+}
+
+/** Returns the grid whose outline is nearest to `roughCorners`, or null if they hold no lattice. */
+export function* snapGrid(image: RgbaImage, roughCorners: Corners): Steps<Grid | null> {
+  const source = createRaster(image);
+  const roughSize = rectifyRaster(source, roughCorners);
+  if (Math.min(roughSize.width, roughSize.height) < MIN_SIDE_PIXELS) return null;
+  const corners = yield* straightenCorners(source, roughCorners);
+  const raster = rectifyRaster(source, corners);
+  const match = yield* selectLattice(raster, yield* measureEdgeProfiles(raster));
+  if (!match || match.periodicity < MIN_PERIODICITY) return null;
+  const extent = {
+    cols: findNearestRange(match.lattice.x, raster.width),
+    rows: findNearestRange(match.lattice.y, raster.height),
+  };
+  const grid = createGrid(yield* fitLattice(raster, match.lattice, extent), extent);
+  if (!grid) return null;
+  const homography = computeHomography(corners);
+  return {
+    ...grid,
+    corners: mapCorners(grid.corners, ({ x, y }) =>
+      projectPoint(homography, x / raster.width, y / raster.height),
+    ),
+  };
+}
