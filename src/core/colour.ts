@@ -1,4 +1,5 @@
-import type { Lab } from './colourSpace';
+import { convertHexToLab, type Lab } from './colourSpace';
+import { compareStrings } from './compareStrings';
 import { deriveId } from './ids';
 import type { ColourData } from './records';
 
@@ -28,8 +29,25 @@ export function deriveColourId(brand: string, code: string): string {
   return deriveId('colour', normaliseBrand(brand), normaliseCode(code));
 }
 
-/** Returns a key whose string order is brand, then natural code order: A2 before A10. */
-export function getColourSortKey({ brand, code }: Pick<Colour, 'brand' | 'code'>): string {
-  const paddedCode = code.toUpperCase().replace(/\d+/g, (digits) => digits.padStart(8, '0'));
-  return `${brand.toUpperCase()}\n${paddedCode}`;
+export function createCustomColour(data: ColourData, id: string): Colour {
+  return { ...data, id, lab: convertHexToLab(data.hex), builtIn: false };
+}
+
+/** Stands in for a custom colour whose record has not synced yet. */
+export function createUnknownColour(id: string): Colour {
+  const data = { brand: '', code: '?', name: '', hex: '#9A9A9A', beadSizeMm: 5, hidden: true };
+  return createCustomColour({ ...data, surfaceFinish: 'solid' }, id);
+}
+
+function getSortKey({ brand, code }: Colour): string {
+  const paddedCode = code.replace(/\d+/g, (digits) => digits.padStart(8, '0'));
+  return `${brand}\n${paddedCode}`.toUpperCase();
+}
+
+/** Orders by brand, then by code in natural order: A2 before A10. */
+export function sortColours(colours: readonly Colour[]): Colour[] {
+  return colours
+    .map((colour) => ({ colour, sortKey: getSortKey(colour) }))
+    .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
+    .map(({ colour }) => colour);
 }

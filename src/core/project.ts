@@ -1,0 +1,34 @@
+import type { CellGrid } from './pattern';
+import type { CompletionData, PatternData, ProjectData, SwapData } from './records';
+import type { Usage } from './usage';
+
+export type ProjectStatus = 'inProgress' | 'paused' | 'completed';
+
+/** A project record with the records that belong to it and the values derived from them. */
+export interface Project extends ProjectData {
+  id: string;
+  status: ProjectStatus;
+  notes: string;
+  completion: CompletionData | null;
+  swaps: readonly SwapData[];
+  /** As stored, before swaps. Null for a colour list, or until the pattern record has synced. */
+  pattern: PatternData | null;
+  /** The pattern as it is shown, with swaps applied. */
+  swappedGrid: CellGrid | null;
+  /** With swaps applied. */
+  plannedUsage: Usage;
+  /** The part of `plannedUsage` that is marked as placed. */
+  placedUsage: Usage;
+  /** Excludes the time since `timerStartedAt`. */
+  timerSeconds: number;
+  timerStartedAt: string | null;
+}
+
+export function getProjectStatus(paused: boolean, isCompleted: boolean): ProjectStatus {
+  if (isCompleted) return 'completed';
+  return paused ? 'paused' : 'inProgress';
+}
+
+export function isActiveProject(project: Pick<Project, 'status'>): boolean {
+  return project.status !== 'completed';
+}

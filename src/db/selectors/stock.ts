@@ -1,0 +1,75 @@
+import { weakMapMemoize } from 'reselect';
+
+import type { StockChangeData } from '@/core/records';
+import {
+  computeLedger,
+  deriveDeductions,
+  type LedgerEntry,
+  type StockChange,
+  type StockItem,
+} from '@/core/stock';
+import { createUsage } from '@/core/usage';
+
+import type { Tables } from '../tables';
+import { createSelector, createStableGrouper, EMPTY_GROUP } from './memoize';
+import { selectSettings } from './settings';
+
+const stockChangeCache = new WeakMap<StockChangeData, StockChange>();
+const groupStoredChanges = createStableGrouper((change: StockChange) => change.colourId);
+const groupDeductions = createStableGrouper((change: StockChange) => change.colourId);
+const getDeductions = weakMapMemoize(deriveDeductions);
+const getLedger = weakMapMemoize(
+  (storedChanges: readonly StockChange[], deductions: readonly StockChange[]) =>
+    computeLedger([...storedChanges, ...deductions]),
+);
+
+const selectStoredChanges = createSelector([(tables: Tables) => tables.stockChange], (table) => {
+  const changes: StockChange[] = [];
+  table.forEach((data, id) => {
+    let change = stockChangeCache.get(data);
+    if (!change) {
+      change = { ...data, id };
+      stockChangeCache.set(data, change);
+    }
+    changes.push(change);
+  });
+  return groupStoredChanges(changes);
+});
+
+const selectDeductions = createSelector([(tables: Tables) => tables.completion], (completions) =>
+  groupDeductions([...completions.values()].flatMap((completion) => getDeductions(completion))),
+);
+
+/** The history of each colour that has one, oldest first, by colour id. */
+export const selectLedgers = createSelector(
+  [selectStoredChanges, selectDeductions],
+  (storedChanges, deductions): ReadonlyMap<string, readonly LedgerEntry[]> => {
+    const colourIds = new Set([...storedChanges.keys(), ...deductions.keys()]);
+    return new Map(
+      [...colourIds].map((colourId) => [
+        colourId,
+        getLedger(
+          storedChanges.get(colourId) ?? EMPTY_GROUP,
+          deductions.get(colourId) ?? EMPTY_GROUP,
+        ),
+      ]),
+    );
+  },
+);
+
+/** The counts that are above 0. */
+export const selectStockCounts = createSelector([selectLedgers], (ledgers) =>
+  createUsage([...ledgers].map(([colourId, ledger]) => [colourId, ledger.at(-1)?.countAfter ?? 0])),
+);
+
+export const selectStockItemLookup = createSelector(
+  [(tables: Tables) => tables.stockItem, selectStoredChanges, selectStockCounts, selectSettings],
+  (stockItems, storedChanges, stockCounts, settings) =>
+    (colourId: string): StockItem => {
+      const data = stockItems.get(colourId);
+      const count = stockCounts[colourId] ?? 0;
+      const lowThreshold = data?.lowThreshold ?? settings.defaultLowThreshold;
+      const isLow = storedChanges.has(colourId) && count <= lowThreshold;
+      return { colourId, count, lowThreshold, favourite: data?.favourite ?? false, isLow };
+    },
+);
