@@ -1,0 +1,16 @@
+import { isAxiosError } from 'axios';
+
+/** Returns undefined when `error` is not an HTTP response. */
+export function getResponseStatus(error: unknown): number | undefined {
+  return isAxiosError(error) ? error.response?.status : undefined;
+}
+
+/** True when a request got no response: the device is offline, or the request timed out. */
+export function isNetworkError(error: unknown): boolean {
+  return isAxiosError(error) && !error.response;
+}
+
+export function getRetryAfterMs(error: unknown): number {
+  const seconds = isAxiosError(error) ? Number(error.response?.headers['retry-after']) : NaN;
+  return Number.isFinite(seconds) ? seconds * 1000 : 0;
+}

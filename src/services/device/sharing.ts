@@ -1,0 +1,21 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import type { SharingService } from './types';
+
+export const deviceSharing: SharingService = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
+
+  shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+
+  async sharePdf({ html, fileName, pageSize }) {
+    const { uri } = await printToFileAsync({ html, ...pageSize });
+    const namedFile = new File(Paths.cache, fileName);
+    await new File(uri).move(namedFile, { overwrite: true });
+    await shareAsync(namedFile.uri, { mimeType: 'application/pdf' });
+  },
+};

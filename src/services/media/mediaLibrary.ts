@@ -1,0 +1,130 @@
+import { isAxiosError } from 'axios';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ApiSchemas } from '@/core/records';
+import type { AccountStorage } from '@/db/storage';
+
+import type { ApiClient } from '../api/client';
+import type { FileService } from '../device/types';
+
+/** Long enough for 20 MB on a slow mobile network. */
+const TRANSFER_TIMEOUT_MS = 180_000;
+
+export type UploadRefusal = 'payloadTooLarge' | 'quotaExceeded' | 'unsupportedMediaType';
+
+export interface Upload {
+  key: string;
+  /** Null while the upload is pending. */
+  refusal: UploadRefusal | null;
+}
+
+/** The account's images. Each is a local file named by its key, the SHA-256 of its bytes. */
+export interface MediaLibrary {
+  store: StoreApi<{ uploads: readonly Upload[] }>;
+  /** Stores the image, queues its upload and returns its key. */
+  addImage(bytes: Uint8Array): Promise<string>;
+  /** Returns the URI of the local file, after downloading it if needed. */
+  getUri(key: string): Promise<string>;
+  readBytes(key: string): Promise<Uint8Array>;
+  uploadPending(): Promise<void>;
+  retryUpload(key: string): Promise<void>;
+  /** Gives up on the upload. The local file stays. */
+  discardUpload(key: string): Promise<void>;
+  removeLocalFiles(): Promise<void>;
+}
+
+export interface MediaDependencies {
+  userId: string;
+  storage: AccountStorage;
+  files: FileService;
+  client: ApiClient;
+  computeSha256(bytes: Uint8Array): Promise<string>;
+}
+
+function getRefusal(error: unknown): UploadRefusal | null {
+  const response = isAxiosError<ApiSchemas['ErrorResponse']>(error) ? error.response : undefined;
+  if (response?.status === 415) return 'unsupportedMediaType';
+  if (response?.status !== 413) return null;
+  return response.data.code === 'quotaExceeded' ? 'quotaExceeded' : 'payloadTooLarge';
+}
+
+export async function openMediaLibrary(dependencies: MediaDependencies): Promise<MediaLibrary> {
+  const { userId, storage, files, client, computeSha256 } = dependencies;
+  const directory = `media/${userId}`;
+  const collection = storage.getCollection<Upload>('uploads');
+  const uploads = await collection.readAll();
+  const store = createStore<{ uploads: readonly Upload[] }>(() => ({
+    uploads: [...uploads.values()],
+  }));
+  const uriRequests = new Map<string, Promise<string>>();
+
+  const findLocalUri = (key: string) => files.findUri(`${directory}/${key}`);
+
+  async function saveUpload(upload: Upload): Promise<void> {
+    await collection.write(upload.key, upload);
+    uploads.set(upload.key, upload);
+    store.setState({ uploads: [...uploads.values()] });
+  }
+
+  async function removeUpload(key: string): Promise<void> {
+    await collection.remove(key);
+    uploads.delete(key);
+    store.setState({ uploads: [...uploads.values()] });
+  }
+
+  async function addImage(bytes: Uint8Array): Promise<string> {
+    const key = await computeSha256(bytes);
+    if (!(await findLocalUri(key))) await files.write(`${directory}/${key}`, bytes);
+    await saveUpload({ key, refusal: null });
+    return key;
+  }
+
+  async function uploadImage(key: string): Promise<void> {
+    const uri = await findLocalUri(key);
+    if (!uri) return;
+    const form = new FormData();
+    form.append('file', await files.createFormPart(uri));
+    await client.postForm('/media', form, { timeout: TRANSFER_TIMEOUT_MS });
+  }
+
+  async function uploadPending(): Promise<void> {
+    for (const { key } of store.getState().uploads.filter(({ refusal }) => refusal === null)) {
+      try {
+        await uploadImage(key);
+        await removeUpload(key);
+      } catch (error) {
+        const refusal = getRefusal(error);
+        if (!refusal) throw error;
+        await saveUpload({ key, refusal });
+      }
+    }
+  }
+
+  async function findOrDownload(key: string): Promise<string> {
+    const localUri = await findLocalUri(key);
+    if (localUri) return localUri;
+    const response = await client.get<ArrayBuffer>(`/media/${key}`, {
+      responseType: 'arraybuffer',
+      timeout: TRANSFER_TIMEOUT_MS,
+    });
+    return files.write(`${directory}/${key}`, new Uint8Array(response.data));
+  }
+
+  function getUri(key: string): Promise<string> {
+    const request =
+      uriRequests.get(key) ?? findOrDownload(key).finally(() => uriRequests.delete(key));
+    uriRequests.set(key, request);
+    return request;
+  }
+
+  return {
+    store,
+    addImage,
+    getUri,
+    readBytes: async (key) => files.readBytes(await getUri(key)),
+    uploadPending,
+    retryUpload: (key) => saveUpload({ key, refusal: null }),
+    discardUpload: removeUpload,
+    removeLocalFiles: () => files.removeDirectory(directory),
+  };
+}

@@ -1,0 +1,66 @@
+import { getRetryAfterMs } from '../api/errors';
+
+const INITIAL_RETRY_DELAY_MS = 1000;
+/** Below the poll interval, so that a write reaches other devices within a minute of reconnecting. */
+const MAX_RETRY_DELAY_MS = 30_000;
+
+export interface RetryingJob {
+  /** Runs the task now, or after the current run, even during a backoff. */
+  runNow(): void;
+  /** Runs the task after `delayMs`, unless a run or a retry is already scheduled. */
+  schedule(delayMs: number): void;
+  stop(): void;
+}
+
+/** Exponential backoff. The jitter keeps devices from returning to a recovering server together. */
+export function computeRetryDelayMs(failureCount: number, jitter: number): number {
+  const delayMs = Math.min(MAX_RETRY_DELAY_MS, INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1));
+  return delayMs * (0.5 + jitter / 2);
+}
+
+/** Runs `task` one call at a time, and again with backoff for as long as it rejects. */
+export function createRetryingJob(task: () => Promise<void>): RetryingJob {
+  let timeout: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+  let isRunning = false;
+  let isRerunRequested = false;
+  let isStopped = false;
+
+  function cancelTimeout(): void {
+    clearTimeout(timeout);
+    timeout = undefined;
+  }
+
+  function schedule(delayMs: number): void {
+    if (!isStopped) timeout ??= setTimeout(runNow, delayMs);
+  }
+
+  async function runTask(): Promise<void> {
+    isRunning = true;
+    isRerunRequested = false;
+    try {
+      await task();
+      failureCount = 0;
+      if (isRerunRequested) schedule(0);
+    } catch (error) {
+      failureCount++;
+      cancelTimeout();
+      schedule(Math.max(getRetryAfterMs(error), computeRetryDelayMs(failureCount, Math.random())));
+    } finally {
+      isRunning = false;
+    }
+  }
+
+  function runNow(): void {
+    cancelTimeout();
+    if (isRunning) isRerunRequested = true;
+    else if (!isStopped) void runTask();
+  }
+
+  function stop(): void {
+    isStopped = true;
+    cancelTimeout();
+  }
+
+  return { runNow, schedule, stop };
+}

@@ -1,0 +1,92 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Database } from '@/db/database';
+
+import type { ApiClient } from '../api/client';
+import { isNetworkError } from '../api/errors';
+import type { Billing } from '../billing/billing';
+import type { MediaLibrary } from '../media/mediaLibrary';
+import type { ChangeSocket } from './changeSocket';
+import { createRetryingJob } from './retryingJob';
+import { synchronise } from './synchronise';
+
+const POLL_INTERVAL_MS = 60_000;
+/** Lets a burst of edits go out as one push. */
+const PUSH_DELAY_MS = 300;
+
+export interface SyncState {
+  isSyncing: boolean;
+  /** Why the last attempt failed; null after a success. */
+  failure: 'offline' | 'error' | null;
+  pulledRecordCount: number;
+}
+
+export interface SyncEngine {
+  store: StoreApi<SyncState>;
+  /** Syncs records, uploads and the Entitlement without waiting for a backoff. */
+  syncNow(): void;
+  stop(): void;
+}
+
+export interface SyncDependencies {
+  database: Database;
+  client: ApiClient;
+  media: MediaLibrary;
+  billing: Billing;
+  createSocket(onChanged: (cursor: number) => void): ChangeSocket;
+}
+
+export function startSyncEngine(dependencies: SyncDependencies): SyncEngine {
+  const { database, client, media, billing, createSocket } = dependencies;
+  const store = createStore<SyncState>(() => ({
+    isSyncing: false,
+    failure: null,
+    pulledRecordCount: 0,
+  }));
+  let isStopped = false;
+
+  const socket = createSocket((cursor) => {
+    if (cursor > database.store.getState().cursor) recordJob.runNow();
+  });
+
+  function countPulledRecords(recordCount: number): void {
+    store.setState((state) => ({ pulledRecordCount: state.pulledRecordCount + recordCount }));
+  }
+
+  const recordJob = createRetryingJob(async () => {
+    store.setState({ isSyncing: true });
+    try {
+      await synchronise(database, client, countPulledRecords);
+    } catch (error) {
+      store.setState({ isSyncing: false, failure: isNetworkError(error) ? 'offline' : 'error' });
+      throw error;
+    }
+    store.setState({ isSyncing: false, failure: null });
+    // The socket gives up after a refused token, and this sync has just proved the current one.
+    if (!isStopped) socket.connect();
+  });
+  const uploadJob = createRetryingJob(media.uploadPending);
+  const entitlementJob = createRetryingJob(async () =>
+    database.updateMetadata({ entitlement: await billing.getEntitlement() }),
+  );
+  const jobs = [entitlementJob, recordJob, uploadJob];
+
+  const syncNow = () => jobs.forEach((job) => job.runNow());
+  const pollInterval = setInterval(syncNow, POLL_INTERVAL_MS);
+  const unsubscribeFromWrites = database.store.subscribe(({ pendingWriteCount }) => {
+    if (pendingWriteCount > 0) recordJob.schedule(PUSH_DELAY_MS);
+  });
+  const unsubscribeFromUploads = media.store.subscribe(() => uploadJob.schedule(PUSH_DELAY_MS));
+
+  function stop(): void {
+    isStopped = true;
+    clearInterval(pollInterval);
+    unsubscribeFromWrites();
+    unsubscribeFromUploads();
+    jobs.forEach((job) => job.stop());
+    socket.disconnect();
+  }
+
+  syncNow();
+  return { store, syncNow, stop };
+}
