@@ -29,6 +29,25 @@ const productionZone = {
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'server', 'src/generated', 'android', 'ios', 'test-results'] },
   expoConfig,
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      // tsc checks these, and much faster.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'Import lucide-react-native/icons/<name>; the index bundles every icon.',
+        },
+      ],
+    },
+  },
   {
     ignores: ['**/__tests__/**'],
     rules: { 'import/no-restricted-paths': ['error', { zones: [...layerZones, productionZone] }] },

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+import { create } from 'zustand';
+
+import { getCurrentTier, isWithinLimit, type LimitName, type Tier } from '@/core/entitlement';
+import { selectActiveProjectCount } from '@/db/selectors/projects';
+
+import { useDatabase, useDatabaseState } from './useDatabase';
+
+/** An action that a limit stopped. The paywall runs it after a purchase that lifts the limit. */
+export interface BlockedAction {
+  limitName: LimitName;
+  amount?: number;
+  run(): void;
+}
+
+export const useBlockedActionStore = create<{ blockedAction: BlockedAction | null }>(() => ({
+  blockedAction: null,
+}));
+
+export function useTier(): Tier {
+  const { getNow } = useDatabase();
+  return useDatabaseState((state) => getCurrentTier(state.entitlement, getNow()));
+}
+
+/** Returns a function that runs an action if the user's tier allows it, else opens the paywall. */
+export function useLimitGuard(): (action: BlockedAction) => void {
+  const database = useDatabase();
+  return useCallback(
+    (action) => {
+      const tier = getCurrentTier(database.store.getState().entitlement, database.getNow());
+      if (isWithinLimit(tier, action.limitName, action.amount)) return action.run();
+      useBlockedActionStore.setState({ blockedAction: action });
+      router.push('/paywall');
+    },
+    [database],
+  );
+}
+
+/** `useLimitGuard` for any action that gives the user one more active project. */
+export function useProjectLimitGuard(): (run: () => void) => void {
+  const database = useDatabase();
+  const runWithinLimit = useLimitGuard();
+  return (run) => {
+    const amount = selectActiveProjectCount(database.getTables()) + 1;
+    runWithinLimit({ limitName: 'activeProjects', amount, run });
+  };
+}

@@ -1,0 +1,50 @@
+import type { Translation } from '../../translation';
+import type * as en from '../en';
+
+export const colours: Translation<typeof en.colours> = {
+  searchPlaceholder: '色番号・色名',
+  picker: {
+    suggested: '候補',
+    inStock: '在庫あり',
+    noMatchTitle: '該当する色がありません',
+    noMatchMessage: '色番号を確認するか、別のブランドを選んでください。',
+  },
+  shades: {
+    light: 'ライト{{hue}}',
+    plain: '{{hue}}',
+    deep: 'ダーク{{hue}}',
+  },
+  hues: {
+    red: 'レッド',
+    orange: 'オレンジ',
+    yellow: 'イエロー',
+    lime: 'ライムグリーン',
+    green: 'グリーン',
+    teal: 'ターコイズ',
+    skyBlue: 'スカイブルー',
+    blue: 'ブルー',
+    violet: 'バイオレット',
+    purple: 'パープル',
+    pink: 'ピンク',
+    white: 'ホワイト',
+    grey: 'グレー',
+    black: 'ブラック',
+    brown: 'ブラウン',
+    cream: 'クリーム',
+    beige: 'ベージュ',
+    olive: 'オリーブ',
+  },
+  finishes: {
+    solid: '単色',
+    transparent: '透明',
+    translucent: '半透明',
+    pearl: 'パール',
+    glitter: 'ラメ',
+    metallic: 'メタリック',
+    neon: 'ネオン',
+    fluorescent: '蛍光',
+    glow: '夜光',
+    thermochromic: '感温',
+    photochromic: 'UV変色',
+  },
+};

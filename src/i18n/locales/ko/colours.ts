@@ -1,0 +1,50 @@
+import type { Translation } from '../../translation';
+import type * as en from '../en';
+
+export const colours: Translation<typeof en.colours> = {
+  searchPlaceholder: '색상 번호 또는 이름',
+  picker: {
+    suggested: '추천',
+    inStock: '재고 있음',
+    noMatchTitle: '일치하는 색상이 없어요',
+    noMatchMessage: '색상 번호를 확인하거나 다른 브랜드를 선택해 주세요.',
+  },
+  shades: {
+    light: '연한 {{hue}}',
+    plain: '{{hue}}',
+    deep: '진한 {{hue}}',
+  },
+  hues: {
+    red: '빨강',
+    orange: '주황',
+    yellow: '노랑',
+    lime: '연두',
+    green: '초록',
+    teal: '청록',
+    skyBlue: '하늘색',
+    blue: '파랑',
+    violet: '보라',
+    purple: '자주',
+    pink: '분홍',
+    white: '흰색',
+    grey: '회색',
+    black: '검정',
+    brown: '갈색',
+    cream: '크림색',
+    beige: '베이지',
+    olive: '올리브',
+  },
+  finishes: {
+    solid: '단색',
+    transparent: '투명',
+    translucent: '반투명',
+    pearl: '펄',
+    glitter: '글리터',
+    metallic: '메탈릭',
+    neon: '네온',
+    fluorescent: '형광',
+    glow: '야광',
+    thermochromic: '온도 변색',
+    photochromic: '햇빛 변색',
+  },
+};

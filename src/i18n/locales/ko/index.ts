@@ -1,0 +1,17 @@
+export { account } from './account';
+export { colours } from './colours';
+export { common } from './common';
+export { images } from './images';
+export { iron } from './iron';
+export { paywall } from './paywall';
+export { plan } from './plan';
+export { projects } from './projects';
+export { recognition } from './recognition';
+export { settings } from './settings';
+export { sharing } from './sharing';
+export { shopping } from './shopping';
+export { stats } from './stats';
+export { stock } from './stock';
+export { stockImport } from './stockImport';
+export { sync } from './sync';
+export { viewer } from './viewer';

@@ -1,0 +1,50 @@
+import type { Translation } from '../../translation';
+import type * as en from '../en';
+
+export const colours: Translation<typeof en.colours> = {
+  searchPlaceholder: '色号或名称',
+  picker: {
+    suggested: '推荐',
+    inStock: '有库存',
+    noMatchTitle: '没有匹配的颜色',
+    noMatchMessage: '请检查色号，或换一个品牌。',
+  },
+  shades: {
+    light: '浅{{hue}}',
+    plain: '{{hue}}',
+    deep: '深{{hue}}',
+  },
+  hues: {
+    red: '红色',
+    orange: '橙色',
+    yellow: '黄色',
+    lime: '黄绿色',
+    green: '绿色',
+    teal: '青色',
+    skyBlue: '天蓝色',
+    blue: '蓝色',
+    violet: '蓝紫色',
+    purple: '紫色',
+    pink: '粉色',
+    white: '白色',
+    grey: '灰色',
+    black: '黑色',
+    brown: '棕色',
+    cream: '奶油色',
+    beige: '米色',
+    olive: '橄榄色',
+  },
+  finishes: {
+    solid: '实色',
+    transparent: '透明',
+    translucent: '半透明',
+    pearl: '珠光',
+    glitter: '闪粉',
+    metallic: '金属',
+    neon: '霓虹',
+    fluorescent: '荧光',
+    glow: '夜光',
+    thermochromic: '温变',
+    photochromic: '光变',
+  },
+};

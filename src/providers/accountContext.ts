@@ -1,0 +1,5 @@
+import type { Account } from '@/services/account';
+
+import { createRequiredContext } from './createRequiredContext';
+
+export const [AccountContext, useAccount] = createRequiredContext<Account>('AccountContext');

@@ -1,0 +1,51 @@
+import type { PropsWithChildren } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { FullWindowOverlay } from 'react-native-screens';
+
+import { useThemeColors } from '@/theme/useTheme';
+
+interface OverlayProps {
+  /** Read by screen readers. */
+  label: string;
+  onClose: () => void;
+}
+
+/** Draws `children` over the whole window, on a scrim that closes it when tapped. */
+export function Overlay({ label, onClose, children }: PropsWithChildren<OverlayProps>) {
+  const backgroundColor = useThemeColors().scrim;
+  const content = (
+    <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
+      <Animated.View
+        entering={FadeIn.duration(150)}
+        style={[StyleSheet.absoluteFill, { backgroundColor }]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
+      </Animated.View>
+      {children}
+    </View>
+  );
+
+  // iOS drops a picker, share sheet or modal screen that is presented while a Modal is closing.
+  if (Platform.OS === 'ios') {
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{content}</FullWindowOverlay>
+    );
+  }
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      {content}
+    </Modal>
+  );
+}

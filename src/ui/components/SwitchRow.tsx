@@ -1,0 +1,36 @@
+import { Switch } from 'react-native';
+
+import { playHaptic } from '@/services/device/haptics';
+import { useThemeColors } from '@/theme/useTheme';
+
+import { ListRow } from './ListRow';
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) {
+  const colors = useThemeColors();
+  function changeValue(nextValue: boolean) {
+    playHaptic('selection');
+    onChange(nextValue);
+  }
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      control={
+        <Switch
+          aria-label={title}
+          value={value}
+          onValueChange={changeValue}
+          trackColor={{ true: colors.success, false: colors.controlBorder }}
+          thumbColor={colors.surface}
+        />
+      }
+    />
+  );
+}

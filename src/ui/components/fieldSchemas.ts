@@ -1,0 +1,21 @@
+import type { TFunction } from 'i18next';
+import * as z from 'zod';
+
+import { parseInteger } from '@/core/parseInteger';
+
+export function createOptionalTextSchema(t: TFunction, max: number) {
+  return z.string().trim().max(max, t('common.validation.tooLong', { max }));
+}
+
+export function createRequiredTextSchema(t: TFunction, max: number) {
+  return createOptionalTextSchema(t, max).min(1, t('common.validation.required'));
+}
+
+/** Parses a field's text into an integer from `min` to `max`. */
+export function createIntegerSchema(t: TFunction, min: number, max: number) {
+  const message = t('common.validation.integerRange', { min, max });
+  return z
+    .string()
+    .transform(parseInteger)
+    .pipe(z.number(message).min(min, message).max(max, message));
+}
