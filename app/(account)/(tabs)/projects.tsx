@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import { TabHeader } from '@/ui/components/Header';
+import { Screen } from '@/ui/components/Screen';
+
+export default function ProjectsScreen() {
+  const { t } = useTranslation();
+  return <Screen isTab header={<TabHeader title={t('common.tabs.projects')} />} />;
+}

@@ -1,0 +1,3 @@
+import { defineScreen } from './defineScene';
+
+defineScreen('not-found', (page) => page.goto('/unknown'));
