@@ -1,0 +1,38 @@
+import { applySwapsToGrid, countCells, countPlacedCells, createCellGrid } from '../pattern';
+import { buildRunPaths, downsampleGrid } from '../previewPaths';
+
+const grid = createCellGrid(3, 2, ['red', 'red', 'blue', null, 'blue', 'green']);
+
+const createSwap = (fromColourId: string, toColourId: string) => ({
+  projectId: 'project',
+  fromColourId,
+  toColourId,
+  deltaE: 1,
+});
+
+test('counts the cells that are not empty', () => {
+  expect(countCells(grid)).toEqual({ red: 2, blue: 2, green: 1 });
+});
+
+test('refuses a cell count other than cols * rows', () => {
+  expect(() => createCellGrid(2, 2, ['red'])).toThrow('expected cols * rows = 4');
+});
+
+test('swaps apply in one step, not as a chain', () => {
+  const swaps = [createSwap('red', 'blue'), createSwap('blue', 'green')];
+  expect(countCells(applySwapsToGrid(grid, swaps))).toEqual({ blue: 2, green: 3 });
+});
+
+test('a mark on an empty cell is not counted as placed', () => {
+  expect(countPlacedCells(grid, [{ patternId: 'pattern', row: 1, placedCols: [0, 1] }])).toEqual({
+    blue: 1,
+  });
+});
+
+test('a preview draws adjacent cells of one colour as one line', () => {
+  expect(buildRunPaths(grid)[0]).toBe('M0 0.5H2');
+});
+
+test('downsampling keeps every n-th row and column', () => {
+  expect(downsampleGrid(grid, 2)).toMatchObject({ cols: 2, rows: 1, cells: [0, 1] });
+});
