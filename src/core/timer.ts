@@ -1,6 +1,9 @@
 import { compareStrings } from './compareStrings';
 import type { TimerRunData } from './records';
 
+/** Keeps `addedSeconds` within the server's limit of 10,000 hours. */
+export const MAX_TIMER_HOURS = 9999;
+
 export interface TimerRun extends TimerRunData {
   id: string;
 }
@@ -21,8 +24,35 @@ export function resolveTimerRuns(runs: readonly TimerRun[]): TimerRun[] {
   });
 }
 
+/** 0 for a run that is still going. */
+function getElapsedMs({ startedAt, stoppedAt }: TimerRunData): number {
+  return stoppedAt === null ? 0 : Math.max(0, Date.parse(stoppedAt) - Date.parse(startedAt));
+}
+
 /** A run that is still going counts only its added time. */
-export function getRunSeconds({ startedAt, stoppedAt, addedSeconds }: TimerRunData): number {
-  const elapsedMs = stoppedAt === null ? 0 : Date.parse(stoppedAt) - Date.parse(startedAt);
-  return Math.max(0, elapsedMs) / 1000 + addedSeconds;
+export function getRunSeconds(run: TimerRunData): number {
+  return getElapsedMs(run) / 1000 + run.addedSeconds;
+}
+
+/**
+ * Adjusts stopped `runs`, oldest first, to add up to `totalSeconds`. Excess time is trimmed from
+ * the latest runs and missing time is added to the last, so earlier days keep their statistics.
+ */
+export function adjustRunsToTotal(runs: readonly TimerRun[], totalSeconds: number): TimerRun[] {
+  let remainingMs = totalSeconds * 1000;
+  return runs.map((run, index) => {
+    const elapsedMs = Math.min(getElapsedMs(run), remainingMs);
+    const maxAddedSeconds = index === runs.length - 1 ? Infinity : run.addedSeconds;
+    const addedSeconds = Math.min(maxAddedSeconds, Math.round((remainingMs - elapsedMs) / 1000));
+    remainingMs = Math.max(0, remainingMs - elapsedMs - addedSeconds * 1000);
+    const stoppedAt = new Date(Date.parse(run.startedAt) + elapsedMs).toISOString();
+    return { ...run, stoppedAt, addedSeconds };
+  });
+}
+
+/** Formats a duration as `h:mm:ss`. */
+export function formatTimerText(seconds: number): string {
+  const wholeSeconds = Math.round(seconds);
+  const padUnit = (value: number) => String(Math.floor(value) % 60).padStart(2, '0');
+  return `${Math.floor(wholeSeconds / 3600)}:${padUnit(wholeSeconds / 60)}:${padUnit(wholeSeconds)}`;
 }

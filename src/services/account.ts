@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { stopOrphanedTimer } from '@/actions/timer';
 import { openDatabase, type Database } from '@/db/database';
 import { createAccountStorage, type AccountStorage } from '@/db/storage';
 
@@ -40,6 +41,9 @@ export async function openAccount(
     computeSha256,
   });
   const billing = services.createBilling(client);
+  database.store.subscribe((state, previousState) => {
+    if (state.lastSyncedAt !== previousState.lastSyncedAt) stopOrphanedTimer(database);
+  });
   const sync = startSyncEngine({
     database,
     client,
