@@ -1,4 +1,4 @@
-import type { CellGrid } from './pattern';
+import { countCells, type CellGrid } from './pattern';
 import type { CompletionData, PatternData, ProjectData, SwapData } from './records';
 import type { Usage } from './usage';
 
@@ -31,4 +31,9 @@ export function getProjectStatus(paused: boolean, isCompleted: boolean): Project
 
 export function isActiveProject(project: Pick<Project, 'status'>): boolean {
   return project.status !== 'completed';
+}
+
+/** Returns the colours of the project's own cells or colour list, before swaps. */
+export function getUnswappedColourIds({ pattern, manualUsage }: Project): string[] {
+  return Object.keys(pattern ? countCells(pattern) : (manualUsage ?? {}));
 }

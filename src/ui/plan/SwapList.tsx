@@ -1,0 +1,69 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+
+import { removeSwap } from '@/actions/swaps';
+import { isActiveProject, type Project } from '@/core/project';
+import type { SwapData } from '@/core/records';
+import { useColourLookup } from '@/hooks/useColours';
+import { useDatabase } from '@/hooks/useDatabase';
+import { showToast } from '@/providers/toasts';
+
+import { Bead } from '../colours/Bead';
+import { RowGroup } from '../components/Card';
+import { Icon } from '../components/Icon';
+import { IconButton } from '../components/IconButton';
+import { ListRow } from '../components/ListRow';
+import { Section } from '../components/Section';
+import { HStack } from '../components/Stack';
+
+function SwapRow({ swap, isRemovable }: { swap: SwapData; isRemovable: boolean }) {
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const getColour = useColourLookup();
+  const fromColour = getColour(swap.fromColourId);
+  const toColour = getColour(swap.toColourId);
+
+  function restoreColour() {
+    const onUndo = removeSwap(database, swap);
+    showToast({ message: t('plan.swaps.removed', { code: fromColour.code }), onUndo });
+  }
+
+  return (
+    <ListRow
+      leading={
+        <HStack gap="xs">
+          <Bead colour={fromColour} size={32} />
+          <Icon icon={ArrowRight} size={16} color="textSecondary" />
+          <Bead colour={toColour} size={32} />
+        </HStack>
+      }
+      title={t('plan.swaps.description', { from: fromColour.code, to: toColour.code })}
+      subtitle={t('plan.deltaE', { value: swap.deltaE.toFixed(1) })}
+      control={
+        isRemovable && (
+          <IconButton
+            icon={X}
+            label={t('plan.swaps.remove', { code: fromColour.code })}
+            onPress={restoreColour}
+          />
+        )
+      }
+    />
+  );
+}
+
+/** The project's swaps. Those of a completed project are a record and cannot be removed. */
+export function SwapList({ project }: { project: Project }) {
+  const { t } = useTranslation();
+  if (project.swaps.length === 0) return null;
+  return (
+    <Section title={t('plan.swaps.title')}>
+      <RowGroup>
+        {project.swaps.map((swap) => (
+          <SwapRow key={swap.fromColourId} swap={swap} isRemovable={isActiveProject(project)} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
