@@ -11,7 +11,7 @@ import uvicorn
 from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from pydantic import ValidationError
-from sqlalchemy.exc import ArgumentError, OperationalError
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pegwise.accounts.service import find_user
@@ -38,8 +38,6 @@ def report_setup_errors() -> Iterator[None]:
     except ValidationError as error:
         problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
         raise click.ClickException(f"Invalid settings. {'; '.join(problems)}") from error
-    except ArgumentError as error:
-        raise click.ClickException(f"Invalid settings. DATABASE_URL: {error}") from error
     except OperationalError as error:
         cause = str(error.orig).splitlines()[0]
         raise click.ClickException(f"Cannot use PostgreSQL at DATABASE_URL: {cause}") from error

@@ -1,10 +1,13 @@
 """Settings, read from the environment and from `server/.env`."""
 
+from contextlib import suppress
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, PositiveInt, SecretStr
+from pydantic import Field, NameEmail, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 MIN_JWT_SECRET_LENGTH = 32
@@ -21,6 +24,14 @@ class EnvironmentSettings(BaseSettings):
 
 class DatabaseSettings(EnvironmentSettings):
     database_url: str = Field(repr=False)
+
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, database_url: str) -> str:
+        with suppress(ArgumentError, ValueError):
+            if make_url(database_url).get_backend_name() in ("postgres", "postgresql"):
+                return database_url
+        raise ValueError("expected postgresql://USER:PASSWORD@HOST:PORT/DATABASE")
 
 
 class Settings(DatabaseSettings):
@@ -48,7 +59,7 @@ class SmtpSettings(EnvironmentSettings):
     smtp_ca_file: str | None = None
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
-    smtp_sender: str
+    smtp_sender: NameEmail
 
 
 class ProductionSettings(Settings, SmtpSettings):

@@ -2,6 +2,7 @@
 
 import logging
 from dataclasses import dataclass
+from email.headerregistry import Address
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Protocol
@@ -92,11 +93,14 @@ class SmtpMailer:
 
     def _build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()
-        message["From"] = self._settings.smtp_sender
+        sender = Address(
+            self._settings.smtp_sender.name, addr_spec=self._settings.smtp_sender.email
+        )
+        message["From"] = sender
         message["To"] = mail.recipient
         message["Subject"] = mail.subject
         message["Date"] = formatdate(usegmt=True)
-        message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
+        message["Message-ID"] = make_msgid(domain=sender.domain)
         message["Auto-Submitted"] = "auto-generated"
         message.set_content(mail.body, cte="quoted-printable")
         return message

@@ -1,6 +1,5 @@
 """Reads and replaces an account's Entitlement."""
 
-from datetime import UTC
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -14,10 +13,7 @@ FREE_ENTITLEMENT = Entitlement(tier="free", period="lifetime", expires_at=None)
 
 async def get_entitlement(db: AsyncSession, user_id: UUID) -> Entitlement:
     row = await db.get(EntitlementRow, user_id)
-    if row is None:
-        return FREE_ENTITLEMENT
-    expires_at = row.expires_at.astimezone(UTC) if row.expires_at else None
-    return Entitlement(tier=row.tier, period=row.period, expires_at=expires_at)
+    return Entitlement.model_validate(row, from_attributes=True) if row else FREE_ENTITLEMENT
 
 
 async def set_entitlement(db: AsyncSession, user_id: UUID, entitlement: Entitlement) -> None:

@@ -15,13 +15,7 @@ from pegwise.sync.schemas import MAX_BATCH_BYTES, MAX_BATCH_RECORDS
 from pegwise.sync.versions import PushOutcome, RecordVersion, parse_version, resolve_versions
 
 # Results hold the stored versions, which can be far larger than the pushed ones that lost to them.
-MAX_PUSH_RESPONSE_BYTES = 8 * MAX_BATCH_BYTES
-
-
-class PushResponseTooLargeError(ApiError):
-    def __init__(self) -> None:
-        message = f"results would exceed {MAX_PUSH_RESPONSE_BYTES} bytes, push fewer records"
-        super().__init__("payloadTooLarge", message)
+MAX_RESULT_BYTES = 8 * MAX_BATCH_BYTES
 
 
 async def push_records(
@@ -35,27 +29,16 @@ async def push_records(
 
     # Under the lock, revisions become visible in ascending order, so no cursor skips one.
     user = await get_user(db, user_id, lock=True)
-    stored_versions = await read_conflicts(db, user_id, valid_versions)
-    outcomes, new_versions = resolve_versions(items, stored_versions, user.last_revision)
-    if sum(item.version.size_bytes for item in outcomes if item.version) > MAX_PUSH_RESPONSE_BYTES:
-        raise PushResponseTooLargeError
+    conflicts = await repository.read_conflicts(db, user_id, valid_versions, MAX_RESULT_BYTES)
+    outcomes, new_versions = resolve_versions(items, conflicts.versions, user.last_revision)
+    result_bytes = sum(outcome.version.size_bytes for outcome in outcomes if outcome.version)
+    if conflicts.has_more or result_bytes > MAX_RESULT_BYTES:
+        message = f"results would exceed {MAX_RESULT_BYTES} bytes, push fewer records"
+        raise ApiError("payloadTooLarge", message)
     if new_versions:
         await store_versions(db, user, new_versions)
     await db.commit()
     return outcomes
-
-
-async def read_conflicts(
-    db: AsyncSession, user_id: UUID, versions: list[RecordVersion]
-) -> list[RecordVersion]:
-    if not versions:
-        return []
-    conflicts, has_more = await repository.read_bounded_versions(
-        db, repository.select_conflicts(user_id, versions), MAX_PUSH_RESPONSE_BYTES
-    )
-    if has_more:
-        raise PushResponseTooLargeError
-    return conflicts
 
 
 async def store_versions(db: AsyncSession, user: UserRow, versions: list[RecordVersion]) -> None:
@@ -66,9 +49,5 @@ async def store_versions(db: AsyncSession, user: UserRow, versions: list[RecordV
     await notify_change(db, user.id, user.last_revision)
 
 
-async def pull_records(
-    db: AsyncSession, user_id: UUID, since: int
-) -> tuple[list[RecordVersion], bool]:
-    """Return one page of the records after revision `since`, and whether more follow."""
-    changes = repository.select_changes(user_id, since)
-    return await repository.read_bounded_versions(db, changes, MAX_BATCH_BYTES)
+async def pull_records(db: AsyncSession, user_id: UUID, since: int) -> repository.VersionPage:
+    return await repository.read_changes(db, user_id, since, MAX_BATCH_BYTES)
