@@ -1,0 +1,10 @@
+export interface ImageSize {
+  width: number;
+  height: number;
+}
+
+/** A local image. Its size is in pixels, after its EXIF orientation is applied. */
+export interface ImageFile extends ImageSize {
+  uri: string;
+  fileName?: string | null;
+}
