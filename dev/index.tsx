@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { Platform } from 'react-native';
 
 import { registerApp } from '@/registerApp';
+import { readStoredSession } from '@/services/auth/sessionManager';
 
 import { createBrowserServices } from './browser/services';
 import { createExpoGoServices } from './expoGoServices';
@@ -10,9 +11,12 @@ import { expoPermissions } from './expoPermissions';
 import { createFakeBilling } from './fakeBilling';
 import { TestLogins } from './TestLogins';
 
+const platformServices = Platform.OS === 'web' ? createBrowserServices() : createExpoGoServices();
+const readEmail = async () => (await readStoredSession(platformServices.storage))?.user.email ?? '';
+
 registerApp({
-  ...(Platform.OS === 'web' ? createBrowserServices() : createExpoGoServices()),
+  ...platformServices,
   permissions: expoPermissions,
-  createBilling: createFakeBilling,
+  createBilling: (apiClient) => createFakeBilling(apiClient, readEmail),
   SignInFooter: TestLogins,
 });

@@ -6,6 +6,10 @@ export type Tier = Entitlement['tier'];
 export type PaidTier = Exclude<Tier, 'free'>;
 export type BillingPeriod = Entitlement['period'];
 
+// Both are in ascending order.
+export const TIERS: readonly Tier[] = ['free', 'vip', 'svip'];
+const BILLING_PERIODS: readonly BillingPeriod[] = ['month', 'year', 'lifetime'];
+
 export interface TierLimits {
   activeProjects: number;
   dailyRecognitions: number;
@@ -50,4 +54,16 @@ export function getCurrentTier({ tier, expiresAt }: Entitlement, now: Date): Tie
 export function isWithinLimit(tier: Tier, limitName: LimitName, amount = 1): boolean {
   const limit = TIER_LIMITS[tier][limitName];
   return typeof limit === 'boolean' ? limit : amount <= limit;
+}
+
+/** True for a higher tier than the current one, or for the same tier over a longer period. */
+export function isUpgrade(
+  entitlement: Entitlement,
+  now: Date,
+  { tier, period }: Pick<Entitlement, 'tier' | 'period'>,
+): boolean {
+  const tierDifference = TIERS.indexOf(tier) - TIERS.indexOf(getCurrentTier(entitlement, now));
+  return tierDifference === 0
+    ? BILLING_PERIODS.indexOf(period) > BILLING_PERIODS.indexOf(entitlement.period)
+    : tierDifference > 0;
 }

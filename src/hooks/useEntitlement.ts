@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 
 import { getCurrentTier, isWithinLimit, type LimitName, type Tier } from '@/core/entitlement';
@@ -18,9 +18,18 @@ export const useBlockedActionStore = create<{ blockedAction: BlockedAction | nul
   blockedAction: null,
 }));
 
+/** One timeout until `expiresAt` would overflow after 24 days, and pause while the device sleeps. */
+const EXPIRY_CHECK_INTERVAL_MS = 5000;
+
+function subscribeToClock(onTick: () => void): () => void {
+  const interval = setInterval(onTick, EXPIRY_CHECK_INTERVAL_MS);
+  return () => clearInterval(interval);
+}
+
 export function useTier(): Tier {
   const { getNow } = useDatabase();
-  return useDatabaseState((state) => getCurrentTier(state.entitlement, getNow()));
+  const entitlement = useDatabaseState((state) => state.entitlement);
+  return useSyncExternalStore(subscribeToClock, () => getCurrentTier(entitlement, getNow()));
 }
 
 /** Returns a function that runs an action if the user's tier allows it, else opens the paywall. */

@@ -29,6 +29,10 @@ export interface SessionManager {
 
 const SESSION_KEY = 'session';
 
+export async function readStoredSession(storage: KeyValueStorage): Promise<Session | null> {
+  return JSON.parse((await storage.getItem(SESSION_KEY)) ?? 'null') as Session | null;
+}
+
 export function createSessionManager(
   storage: KeyValueStorage,
   publicClient: ApiClient,
@@ -42,8 +46,7 @@ export function createSessionManager(
 
   async function loadSession(): Promise<void> {
     try {
-      const json = await storage.getItem(SESSION_KEY);
-      store.setState({ session: JSON.parse(json ?? 'null') as Session | null });
+      store.setState({ session: await readStoredSession(storage) });
     } finally {
       store.setState({ isLoaded: true });
     }

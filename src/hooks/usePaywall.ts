@@ -1,0 +1,68 @@
+import { useEffect, useState } from 'react';
+
+import {
+  getCurrentTier,
+  isUpgrade,
+  isWithinLimit,
+  type BillingPeriod,
+  type PaidTier,
+  type Tier,
+} from '@/core/entitlement';
+
+import { useOffers, usePurchase } from './useBilling';
+import { useDatabase, useDatabaseState } from './useDatabase';
+import { useBlockedActionStore, useTier, type BlockedAction } from './useEntitlement';
+
+function allowsAction(tier: Tier, { limitName, amount }: BlockedAction): boolean {
+  return isWithinLimit(tier, limitName, amount);
+}
+
+/** Takes the action that opened the paywall, and runs it on closing if the tier then allows it. */
+function useBlockedAction(): BlockedAction | null {
+  const database = useDatabase();
+  const [blockedAction] = useState(useBlockedActionStore.getState().blockedAction);
+  useEffect(() => {
+    useBlockedActionStore.setState({ blockedAction: null });
+    return () => {
+      const tier = getCurrentTier(database.store.getState().entitlement, database.getNow());
+      if (blockedAction && allowsAction(tier, blockedAction)) blockedAction.run();
+    };
+  }, [blockedAction, database]);
+  return blockedAction;
+}
+
+/** Calls `onFinished`, which must be stable, when the user has what they came for. */
+export function usePaywall(onFinished: () => void) {
+  const { getNow } = useDatabase();
+  const entitlement = useDatabaseState((state) => state.entitlement);
+  const currentTier = useTier();
+  const blockedAction = useBlockedAction();
+  const isVipEnough = blockedAction ? allowsAction('vip', blockedAction) : currentTier === 'free';
+  const [selectedTier, selectTier] = useState<PaidTier>(isVipEnough ? 'vip' : 'svip');
+  const [selectedPeriod, selectPeriod] = useState<BillingPeriod>('year');
+  const [wasActivated, setWasActivated] = useState(false);
+  const { offers, ...offersState } = useOffers();
+  const purchaseState = usePurchase(() => setWasActivated(true));
+
+  // Watching the tier also covers a pending purchase that is approved while the paywall is open.
+  const isFinished = blockedAction ? allowsAction(currentTier, blockedAction) : wasActivated;
+  useEffect(() => {
+    if (isFinished) onFinished();
+  }, [isFinished, onFinished]);
+
+  const tierOffers = (offers ?? []).filter(
+    (offer) => offer.tier === selectedTier && isUpgrade(entitlement, getNow(), offer),
+  );
+  return {
+    ...offersState,
+    ...purchaseState,
+    limitName: blockedAction?.limitName,
+    currentTier,
+    selectedTier,
+    selectTier,
+    isLoadingOffers: offers === null,
+    tierOffers,
+    selectedOffer: tierOffers.find((offer) => offer.period === selectedPeriod) ?? tierOffers.at(0),
+    selectPeriod,
+  };
+}
