@@ -47,6 +47,8 @@ export interface ChartOptions {
   fillDeviation: number;
   /** Whether every cell holds a bead. */
   fullCoverage: boolean;
+  /** Thickness, in cells, of a frame of one bead colour, which can pass for a ruler. */
+  frameWidth?: number;
   beadShape: 'square' | 'disc' | 'ring';
   emptyStyle: 'white' | 'offWhite' | 'transparent' | 'checkerboard' | 'fineCheckerboard' | 'dot';
   shadow: boolean;

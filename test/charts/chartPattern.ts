@@ -49,7 +49,7 @@ function pickPalette(options: ChartOptions, random: Random): ChartColour[] {
 
 /** Returns Voronoi regions with isolated beads, inside a lobed outline unless `fullCoverage` is set. */
 export function createChartPattern(options: ChartOptions, random: Random): ChartPattern {
-  const { cols, rows, fullCoverage } = options;
+  const { cols, rows, fullCoverage, frameWidth = 0 } = options;
   const palette = pickPalette(options, random);
   const regions = range(palette.length * REGIONS_PER_COLOUR).map((index) => ({
     x: random.nextFloat(-1, 1),
@@ -60,8 +60,11 @@ export function createChartPattern(options: ChartOptions, random: Random): Chart
   const lobeCount = random.nextInt(2, 6);
   const lobePhase = random.nextFloat(0, 2 * Math.PI);
   return range(cols * rows).map((cellIndex) => {
-    const x = (2 * (cellIndex % cols) + 1) / cols - 1;
-    const y = (2 * Math.floor(cellIndex / cols) + 1) / rows - 1;
+    const col = cellIndex % cols;
+    const row = Math.floor(cellIndex / cols);
+    if (Math.min(col, row, cols - 1 - col, rows - 1 - row) < frameWidth) return palette[0];
+    const x = (2 * col + 1) / cols - 1;
+    const y = (2 * row + 1) / rows - 1;
     const outlineRadius = radius + 0.15 * Math.sin(lobeCount * Math.atan2(y, x) + lobePhase);
     if (!fullCoverage && Math.hypot(x, y) > outlineRadius) return null;
     if (random.nextBoolean(ISOLATED_BEAD_PROBABILITY)) return random.pickItem(palette);

@@ -1,5 +1,6 @@
+import { hasVerticalEdge } from './cellEdges';
 import { countCells, getPosition, type Lattice } from './lattice';
-import { computeLuma, measureContrast, transposeRaster, type Raster } from './raster';
+import { measureContrast, transposeRaster, type Raster } from './raster';
 import type { Steps } from './steps';
 
 /** `misaligned` content, such as a title or a legend, takes no account of the cell's outline. */
@@ -19,19 +20,10 @@ const FILL_OFFSET = 0.26;
 /** Diagonal offset from the centre, in cells, that is outside a disc but clear of the lines. */
 const CORNER_OFFSET = 0.42;
 const MARK_OFFSETS = [-0.2, -0.13, -0.07, 0, 0.07, 0.13, 0.2];
-/** Offsets along a side from its middle, in cells, that are clear of codes and crossing lines. */
-const EDGE_INNER_OFFSET = 0.26;
-const EDGE_OUTER_OFFSET = 0.36;
-/** Distance from a line at which the fill beside it is read. */
-const EDGE_CLEARANCE_CELLS = 0.1;
-const MIN_EDGE_CLEARANCE_PIXELS = 2;
-const MIN_LINE_CONTRAST = 3;
 const MIN_FILL_CONTRAST = 12;
 const MIN_MARK_CONTRAST = 40;
 /** Above the contrast of most watermarks. */
 const MIN_MISALIGNED_CONTRAST = 70;
-/** The contrast at one end of a line is at most this multiple of that at the other end. */
-const MAX_LINE_CONTRAST_RATIO = 3;
 
 function readDiagonals({ readPixel }: Raster, x: number, y: number, dx: number, dy: number) {
   return [
@@ -80,45 +72,6 @@ function classifyCell(
       MIN_MARK_CONTRAST,
   );
   return hasMark ? 'centredMark' : 'blank';
-}
-
-/** Returns the mean luma near the lower end of a side, or its upper end if `height` is negative. */
-function readEndLuma({ readPixel }: Raster, x: number, y: number, height: number): number {
-  const inner = computeLuma(readPixel(x, y + EDGE_INNER_OFFSET * height));
-  return (inner + computeLuma(readPixel(x, y + EDGE_OUTER_OFFSET * height))) / 2;
-}
-
-function isConsistentContrast(upper: number, lower: number): boolean {
-  if (upper < 0) return isConsistentContrast(-upper, -lower);
-  return (
-    upper >= MIN_LINE_CONTRAST &&
-    lower >= MIN_LINE_CONTRAST &&
-    upper <= lower * MAX_LINE_CONTRAST_RATIO &&
-    lower <= upper * MAX_LINE_CONTRAST_RATIO
-  );
-}
-
-/** Tests the vertical side whose midpoint is (x, y), of a cell of the given size. */
-function hasVerticalEdge(
-  raster: Raster,
-  x: number,
-  y: number,
-  width: number,
-  height: number,
-): boolean {
-  const clearance = Math.max(MIN_EDGE_CLEARANCE_PIXELS, EDGE_CLEARANCE_CELLS * width);
-  const upperLeft = readEndLuma(raster, x - clearance, y, -height);
-  const lowerLeft = readEndLuma(raster, x - clearance, y, height);
-  const upperRight = readEndLuma(raster, x + clearance, y, -height);
-  const lowerRight = readEndLuma(raster, x + clearance, y, height);
-  // A line of one pixel may lie on either side of the boundary.
-  for (let offset = -0.5; offset <= 0.5; offset++) {
-    const upper = readEndLuma(raster, x + offset, y, -height);
-    const lower = readEndLuma(raster, x + offset, y, height);
-    if (isConsistentContrast(upper - upperLeft, lower - lowerLeft)) return true;
-    if (isConsistentContrast(upper - upperRight, lower - lowerRight)) return true;
-  }
-  return false;
 }
 
 /** Describes every cell of `lattice` within the raster, indexed by row and then by column. */

@@ -11,14 +11,12 @@ import { selectLattice } from './selectLattice';
 import { reportProgress, type Steps } from './steps';
 import { trimRulers } from './trimRulers';
 
-const MIN_MATCH_STRENGTH = 0.05;
-
 function* detectChartGrid(raster: Raster, profiles: EdgeProfiles): Steps<Grid | null> {
-  const match = yield* selectLattice(raster, profiles);
-  if (!match || match.periodicity * match.alignment < MIN_MATCH_STRENGTH) return null;
-  const cells = yield* measureCellFeatures(raster, match.lattice);
+  const roughLattice = yield* selectLattice(raster, profiles);
+  if (!roughLattice) return null;
+  const cells = yield* measureCellFeatures(raster, roughLattice);
   const extent = yield* findExtent(cells);
-  const lattice = yield* fitLattice(raster, match.lattice, extent);
+  const lattice = yield* fitLattice(raster, roughLattice, extent);
   return createGrid(lattice, yield* trimRulers(raster, lattice, extent));
 }
 

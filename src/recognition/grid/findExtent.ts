@@ -1,21 +1,29 @@
-import type { CellContent, CellFeatures } from './cellFeatures';
+import { sum } from 'es-toolkit';
+import type { CellFeatures } from './cellFeatures';
 import type { CellRange, Extent } from './lattice';
+import { measureContrast } from './raster';
 import type { Steps } from './steps';
 
-const PASS_COUNT = 3;
+type EdgeName = 'hasLeftEdge' | 'hasTopEdge';
+
+/** Returns the evidence that a cell is in the grid, judged by the named edge. Negative is against. */
+type CellScorer = (row: number, col: number, edgeName: EdgeName) => number;
+
+interface ScoredRange extends CellRange {
+  total: number;
+}
+
 /** A row or column inside the grid has at least this share of the expected lines. */
 const MIN_LINE_SHARE = 0.45;
 /** Keeps blank margins with a few stray edges out of the extent. */
 const CELL_COST = 0.01;
-const MISALIGNED_COST = 0.5;
-/** Evidence for a cell from its content. It counts to the degree that no line is expected. */
-const CONTENT_SCORES: Record<CellContent, number> = {
-  blank: 0,
-  centredMark: 0.4,
-  roundBead: 1,
-  misaligned: 0,
-};
+const MISALIGNED_COST = 1;
+const MARK_SCORE = 0.4;
+const MAX_SAME_FILL_CONTRAST = 8;
 const FILL_BIN_COUNT = 64;
+/** A fill with fewer pairs of cells than this takes most of its line visibility from the mean. */
+const PRIOR_PAIR_COUNT = 3;
+const STRIPS_PER_SLICE = 32;
 
 /** Keeps the top two bits of each channel. */
 function getFillBin(fill: number): number {
@@ -23,37 +31,57 @@ function getFillBin(fill: number): number {
 }
 
 /**
- * Returns, by fill bin, the share of neighbouring cells of that fill with a line between them.
+ * Returns, by fill bin, the share of neighbouring inner cells of that fill with a line between them.
  * It is low in a gridless chart, and for a fill that has the colour of the lines.
  */
-function* measureLineVisibility(
-  cells: CellFeatures[][],
-  { cols, rows }: Extent,
-): Steps<Float64Array> {
-  const pairCounts = new Float64Array(FILL_BIN_COUNT);
-  const lineCounts = new Float64Array(FILL_BIN_COUNT);
-  for (let row = rows.start; row < rows.end; row++) {
-    let previousBin = -1;
-    for (let col = cols.start; col < cols.end; col++) {
-      const cell = cells[row][col];
-      const bin = getFillBin(cell.fill);
-      if (bin === previousBin) {
-        pairCounts[bin]++;
-        if (cell.hasLeftEdge) lineCounts[bin]++;
-      }
-      previousBin = bin;
+function* measureLineVisibility(cells: CellFeatures[][], { cols, rows }: Extent): Steps<number[]> {
+  const pairCounts = new Array<number>(FILL_BIN_COUNT).fill(0);
+  const lineCounts = new Array<number>(FILL_BIN_COUNT).fill(0);
+  for (let row = rows.start + 1; row < rows.end - 1; row++) {
+    for (let col = cols.start + 2; col < cols.end - 1; col++) {
+      const { fill, content, hasLeftEdge } = cells[row][col];
+      const contrast = measureContrast(fill, cells[row][col - 1].fill);
+      if (content === 'roundBead' || contrast > MAX_SAME_FILL_CONTRAST) continue;
+      const bin = getFillBin(fill);
+      pairCounts[bin]++;
+      if (hasLeftEdge) lineCounts[bin]++;
     }
     if (row % STRIPS_PER_SLICE === 0) yield;
   }
-  return lineCounts.map((lineCount, bin) => lineCount / (pairCounts[bin] || 1));
+  const priorLineCount = (PRIOR_PAIR_COUNT * sum(lineCounts)) / (sum(pairCounts) || 1);
+  return lineCounts.map(
+    (lineCount, bin) => (lineCount + priorLineCount) / (pairCounts[bin] + PRIOR_PAIR_COUNT),
+  );
 }
-const STRIPS_PER_SLICE = 32;
 
-function scoreCell(cell: CellFeatures, hasEdge: boolean, lineVisibility: Float64Array): number {
-  const visibility = lineVisibility[getFillBin(cell.fill)];
-  const edgeScore = (hasEdge ? 1 : 0) - MIN_LINE_SHARE * visibility;
-  const cost = cell.content === 'misaligned' ? MISALIGNED_COST : CELL_COST;
-  return edgeScore + CONTENT_SCORES[cell.content] * (1 - visibility) - cost;
+function hasMisalignedNeighbour(cells: CellFeatures[][], row: number, col: number): boolean {
+  return (
+    cells[row][col - 1]?.content === 'misaligned' ||
+    cells[row][col + 1]?.content === 'misaligned' ||
+    cells[row - 1]?.[col].content === 'misaligned' ||
+    cells[row + 1]?.[col].content === 'misaligned'
+  );
+}
+
+function createCellScorer(
+  cells: CellFeatures[][],
+  lineVisibility: number[],
+  markScore: number,
+): CellScorer {
+  return (row, col, edgeName) => {
+    const cell = cells[row][col];
+    const visibility = lineVisibility[getFillBin(cell.fill)];
+    const hasOutline = cell[edgeName] || cell.content === 'roundBead';
+    const score = (hasOutline ? 1 : 0) - MIN_LINE_SHARE * visibility - CELL_COST;
+    if (cell.content === 'misaligned' && !(cell.hasLeftEdge && cell.hasTopEdge)) {
+      return score - MISALIGNED_COST;
+    }
+    // A code stands in for a line that is not visible. Beside misaligned text it is more such text.
+    if (cell.content === 'centredMark' && !hasMisalignedNeighbour(cells, row, col)) {
+      return score + markScore * (1 - visibility);
+    }
+    return score;
+  };
 }
 
 /** Returns the consecutive strips whose cells within `span` have the highest total score. */
@@ -61,9 +89,8 @@ function* findBestRange(
   stripCount: number,
   span: CellRange,
   getScore: (strip: number, index: number) => number,
-): Steps<CellRange> {
-  let bestRange = { start: 0, end: 0 };
-  let bestTotal = 0;
+): Steps<ScoredRange> {
+  let bestRange = { start: 0, end: 0, total: 0 };
   let start = 0;
   let total = 0;
   for (let strip = 0; strip < stripCount; strip++) {
@@ -71,31 +98,43 @@ function* findBestRange(
     if (total <= 0) {
       start = strip + 1;
       total = 0;
-    } else if (total > bestTotal) {
-      bestRange = { start, end: strip + 1 };
-      bestTotal = total;
+    } else if (total > bestRange.total) {
+      bestRange = { start, end: strip + 1, total };
     }
     if (strip % STRIPS_PER_SLICE === 0) yield;
   }
   return bestRange;
 }
 
-/**
- * Returns the rectangle of cells that follow the lattice, which may still include rulers. A row is
- * judged by its vertical edges only, since a legend's horizontal edge can lie on the lattice by chance.
- */
+/** A row is judged by its vertical edges: a legend's horizontal edge can lie on the lattice by chance. */
+function findRows(cells: CellFeatures[][], cols: CellRange, scoreCell: CellScorer) {
+  return findBestRange(cells.length, cols, (row, col) => scoreCell(row, col, 'hasLeftEdge'));
+}
+
+function findCols(cells: CellFeatures[][], rows: CellRange, scoreCell: CellScorer) {
+  return findBestRange(cells[0].length, rows, (col, row) => scoreCell(row, col, 'hasTopEdge'));
+}
+
+/** Starts with whichever axis better separates the grid from the legend. */
+function* findInitialExtent(cells: CellFeatures[][]): Steps<Extent> {
+  const whole = { cols: { start: 0, end: cells[0].length }, rows: { start: 0, end: cells.length } };
+  const scoreCell = createCellScorer(cells, yield* measureLineVisibility(cells, whole), 0);
+  const rows = yield* findRows(cells, whole.cols, scoreCell);
+  const cols = yield* findCols(cells, whole.rows, scoreCell);
+  return rows.total >= cols.total
+    ? { rows, cols: yield* findCols(cells, rows, scoreCell) }
+    : { cols, rows: yield* findRows(cells, cols, scoreCell) };
+}
+
+/** Returns the rectangle of cells that follow the lattice, which may still include rulers. */
 export function* findExtent(cells: CellFeatures[][]): Steps<Extent> {
-  const colCount = cells[0].length;
-  let cols = { start: 0, end: colCount };
-  let rows = { start: 0, end: cells.length };
-  for (let pass = 0; pass < PASS_COUNT; pass++) {
+  let { cols, rows } = yield* findInitialExtent(cells);
+  // Marks count only once the edges have shown where lines are visible.
+  for (const markScore of [0, MARK_SCORE]) {
     const visibility = yield* measureLineVisibility(cells, { cols, rows });
-    rows = yield* findBestRange(cells.length, cols, (row, col) =>
-      scoreCell(cells[row][col], cells[row][col].hasLeftEdge, visibility),
-    );
-    cols = yield* findBestRange(colCount, rows, (col, row) =>
-      scoreCell(cells[row][col], cells[row][col].hasTopEdge, visibility),
-    );
+    const scoreCell = createCellScorer(cells, visibility, markScore);
+    rows = yield* findRows(cells, cols, scoreCell);
+    cols = yield* findCols(cells, rows, scoreCell);
   }
   return { cols, rows };
 }

@@ -23,6 +23,10 @@ const SCANLINE_COUNT = 48;
 const SCANLINE_OFFSETS = [0.18, 0.82];
 /** In cells. */
 const SEARCH_RADIUS = 0.25;
+/** In cells. A fit that moves further has followed the rims of round beads. */
+const MAX_SHIFT = 0.15;
+/** Below this pitch, the edges of a code merge with those of the boundary. */
+const MIN_FITTED_PITCH = 8;
 const MIN_BOUNDARY_COUNT = 4;
 const OUTLIER_PASS_COUNT = 3;
 /** Multiple of the median residual above which a boundary is an outlier. */
@@ -64,6 +68,7 @@ function* fitColumns(
   cols: CellRange,
   rows: CellRange,
 ): Steps<LatticeAxis> {
+  if (x.pitch < MIN_FITTED_PITCH) return x;
   const scanlines = spreadIndices(2 * getRangeLength(rows), SCANLINE_COUNT).map((index) =>
     getPosition(y, rows.start + Math.floor(index / 2) + SCANLINE_OFFSETS[index % 2]),
   );
@@ -80,7 +85,10 @@ function* fitColumns(
     const maxResidual = Math.max(ROUNDING_RESIDUAL, OUTLIER_FACTOR * median(residuals));
     axis = fitLine(boundaries.filter((_, index) => residuals[index] <= maxResidual));
   }
-  return axis;
+  const shifts = [cols.start, cols.end].map((index) =>
+    Math.abs(getPosition(axis, index) - getPosition(x, index)),
+  );
+  return Math.max(...shifts) <= MAX_SHIFT * x.pitch ? axis : x;
 }
 
 /** Fits `lattice` to the cell boundaries within `extent`, to a fraction of a pixel. */

@@ -1,6 +1,7 @@
 import { maxBy, range } from 'es-toolkit';
 import type { EdgeProfile, EdgeProfiles } from './edgeProfile';
 import { MIN_GRID_SIZE } from './lattice';
+import { integrateValues, interpolateValue } from './signal';
 import type { Steps } from './steps';
 
 export interface PitchCandidate {
@@ -27,12 +28,6 @@ const SQUARE_CANDIDATE_COUNT = 14;
 const CANDIDATES_PER_AXIS = 4;
 const MIN_OBLONG_ASPECT_RATIO = 1.007;
 const MAX_OBLONG_ASPECT_RATIO = 1.6;
-
-/** Returns the running integral by the trapezoidal rule. */
-function integrateValues(values: Float64Array): Float64Array {
-  let total = 0;
-  return values.map((value) => (total += value) - value / 2);
-}
 
 /** Removes the slow variation that margins, legends and app chrome cause. */
 function subtractLocalMean(profile: EdgeProfile): Float64Array {
@@ -78,11 +73,6 @@ function* createPitchScorer(profile: EdgeProfile): Steps<PitchScorer> {
       interpolateValue(integral, pitch / 2);
     return (total - area / pitch) / Math.sqrt(multipleCount);
   };
-}
-
-function interpolateValue(values: Float64Array, position: number): number {
-  const index = position | 0;
-  return values[index] + (values[index + 1] - values[index]) * (position - index);
 }
 
 /** Returns the `count` pitches at the highest local maxima of `scores`. */

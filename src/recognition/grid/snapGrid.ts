@@ -9,7 +9,6 @@ import type { Steps } from './steps';
 import { straightenCorners } from './straightenCorners';
 
 const MIN_SIDE_PIXELS = 16;
-const MIN_PERIODICITY = 0.3;
 
 /** Returns the cells between the boundaries nearest to the positions 0 and `length`. */
 function findNearestRange({ origin, pitch }: LatticeAxis, length: number): CellRange {
@@ -23,13 +22,13 @@ export function* snapGrid(image: RgbaImage, roughCorners: Corners): Steps<Grid |
   if (Math.min(roughSize.width, roughSize.height) < MIN_SIDE_PIXELS) return null;
   const corners = yield* straightenCorners(source, roughCorners);
   const raster = rectifyRaster(source, corners);
-  const match = yield* selectLattice(raster, yield* measureEdgeProfiles(raster));
-  if (!match || match.periodicity < MIN_PERIODICITY) return null;
+  const lattice = yield* selectLattice(raster, yield* measureEdgeProfiles(raster));
+  if (!lattice) return null;
   const extent = {
-    cols: findNearestRange(match.lattice.x, raster.width),
-    rows: findNearestRange(match.lattice.y, raster.height),
+    cols: findNearestRange(lattice.x, raster.width),
+    rows: findNearestRange(lattice.y, raster.height),
   };
-  const grid = createGrid(yield* fitLattice(raster, match.lattice, extent), extent);
+  const grid = createGrid(yield* fitLattice(raster, lattice, extent), extent);
   if (!grid) return null;
   const homography = computeHomography(corners);
   return {

@@ -1,0 +1,50 @@
+import { computeLuma, type Raster } from './raster';
+
+/** Offsets along a side from its middle, in cells, that are clear of codes and crossing lines. */
+const EDGE_INNER_OFFSET = 0.26;
+const EDGE_OUTER_OFFSET = 0.36;
+/** Distance from a line at which the fill beside it is read. */
+const EDGE_CLEARANCE_CELLS = 0.1;
+const MIN_EDGE_CLEARANCE_PIXELS = 2;
+const MIN_LINE_CONTRAST = 3;
+/** The contrast at one end of a line is at most this multiple of that at the other end. */
+const MAX_LINE_CONTRAST_RATIO = 3;
+
+/** Returns the mean luma near the lower end of a side, or its upper end if `height` is negative. */
+function readEndLuma({ readPixel }: Raster, x: number, y: number, height: number): number {
+  const inner = computeLuma(readPixel(x, y + EDGE_INNER_OFFSET * height));
+  return (inner + computeLuma(readPixel(x, y + EDGE_OUTER_OFFSET * height))) / 2;
+}
+
+function isConsistentContrast(upper: number, lower: number): boolean {
+  if (upper < 0) return isConsistentContrast(-upper, -lower);
+  return (
+    upper >= MIN_LINE_CONTRAST &&
+    lower >= MIN_LINE_CONTRAST &&
+    upper <= lower * MAX_LINE_CONTRAST_RATIO &&
+    lower <= upper * MAX_LINE_CONTRAST_RATIO
+  );
+}
+
+/** Tests the vertical side whose midpoint is (x, y), of a cell of the given size. */
+export function hasVerticalEdge(
+  raster: Raster,
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+): boolean {
+  const clearance = Math.max(MIN_EDGE_CLEARANCE_PIXELS, EDGE_CLEARANCE_CELLS * width);
+  const upperLeft = readEndLuma(raster, x - clearance, y, -height);
+  const lowerLeft = readEndLuma(raster, x - clearance, y, height);
+  const upperRight = readEndLuma(raster, x + clearance, y, -height);
+  const lowerRight = readEndLuma(raster, x + clearance, y, height);
+  // A line of one pixel may lie on either side of the boundary.
+  for (let offset = -0.5; offset <= 0.5; offset++) {
+    const upper = readEndLuma(raster, x + offset, y, -height);
+    const lower = readEndLuma(raster, x + offset, y, height);
+    if (isConsistentContrast(upper - upperLeft, lower - lowerLeft)) return true;
+    if (isConsistentContrast(upper - upperRight, lower - lowerRight)) return true;
+  }
+  return false;
+}
