@@ -91,7 +91,13 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_records_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "type", "id", name=op.f("pk_records")),
-        sa.UniqueConstraint("user_id", "revision", name=op.f("uq_records_user_id_revision")),
+    )
+    op.create_index(
+        "ix_records_by_revision",
+        "records",
+        ["user_id", "revision"],
+        unique=True,
+        postgresql_where=sa.text("revision > 0"),
     )
     op.create_index(
         "ix_records_with_media",
@@ -131,6 +137,9 @@ def downgrade() -> None:
         "ix_records_with_media",
         table_name="records",
         postgresql_where=sa.text("media_keys IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_records_by_revision", table_name="records", postgresql_where=sa.text("revision > 0")
     )
     op.drop_table("records")
     op.drop_table("media")

@@ -1,6 +1,6 @@
 """The newest version of each synced record."""
 
-from sqlalchemy import ARRAY, JSON, BigInteger, Index, Text, UniqueConstraint, Uuid, text
+from sqlalchemy import ARRAY, JSON, BigInteger, Index, Text, Uuid, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pegwise.accounts.models import OwnerId
@@ -10,7 +10,15 @@ from pegwise.database import Base
 class RecordRow(Base):
     __tablename__ = "records"
     __table_args__ = (
-        UniqueConstraint("user_id", "revision"),
+        # Every row meets the condition, but only a pull's query implies it. That keeps PostgreSQL
+        # from looking up an id by scanning this index for an account that it believes is small.
+        Index(
+            "ix_records_by_revision",
+            "user_id",
+            "revision",
+            unique=True,
+            postgresql_where=text("revision > 0"),
+        ),
         Index("ix_records_with_media", "user_id", postgresql_where=text("media_keys IS NOT NULL")),
     )
 
