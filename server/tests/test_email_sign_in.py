@@ -59,6 +59,7 @@ def test_addresses_compare_without_case(client, device):
         "a@example.com, b@example.com",
         "a@example.com\r\nBcc: b@example.com",
         "用户@example.com",
+        "=?utf-8?q?=0A?=@example.com",
         "a" * 300 + "@example.com",
     ],
 )

@@ -2,8 +2,9 @@ import json
 import math
 
 import pytest
+from pydantic import ValidationError
 
-from pegwise.sync.versions import parse_version
+from pegwise.sync.versions import parse_version, record_adapter
 from tests.support.factories import COLOUR_ID, create_record
 
 INVALID_RECORDS = {
@@ -21,7 +22,8 @@ INVALID_RECORDS = {
     "deleted_with_data": create_record() | {"deleted": True},
     "not_deleted_without_data": create_record() | {"data": None},
     "unknown_field": create_record(comment="text"),
-    "snake_case_field": create_record(colour_id=COLOUR_ID),
+    "snake_case_field": create_record("shoppingItem")
+    | {"data": {"colour_id": COLOUR_ID, "bought": True}},
     "string_as_integer": create_record(delta="5"),
     "boolean_as_integer": create_record(delta=True),
     "fraction_as_integer": create_record(delta=1.5),
@@ -54,6 +56,21 @@ def test_error_names_the_field_and_values():
 
     assert error.message.startswith("pattern.data: ")
     assert error.message.endswith("cells.length is 3, expected cols * rows = 4")
+
+
+@pytest.mark.parametrize(
+    "record",
+    [
+        create_record(first=0, second=0),
+        create_record("pattern", palette=[0, 0]),
+        create_record("completion", actualUsage={"first": 0, "second": 0}),
+    ],
+)
+def test_validation_stops_at_the_first_invalid_item(record):
+    with pytest.raises(ValidationError) as raised:
+        record_adapter.validate_python(record)
+
+    assert raised.value.error_count() == 1
 
 
 def test_invalid_records_do_not_block_the_others(device):

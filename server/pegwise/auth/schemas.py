@@ -14,6 +14,9 @@ CODE_LENGTH = 6
 def normalise_email(value: str) -> str:
     # Lower-casing a non-ASCII local part could map two mailboxes to one account.
     address = validate_email(value.strip(), allow_smtputf8=False, check_deliverability=False)
+    if "=?" in address.local_part:
+        # Mail libraries decode these, which would change the recipient.
+        raise ValueError("the address contains an RFC 2047 encoded word")
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 

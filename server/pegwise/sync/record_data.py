@@ -6,7 +6,7 @@ from pydantic import Field, model_validator
 
 from pegwise.media.schemas import MediaKey
 from pegwise.schemas import Language, Text
-from pegwise.sync.fields import LocalDate, RecordModel, Timestamp, Uuid
+from pegwise.sync.fields import FailFastList, LocalDate, RecordData, Timestamp, Uuid
 
 MAX_PATTERN_SIZE = 300
 MAX_CELL_COUNT = MAX_PATTERN_SIZE * MAX_PATTERN_SIZE
@@ -18,7 +18,7 @@ BeadCount = Annotated[int, Field(ge=0, le=MAX_BEAD_COUNT)]
 PatternSize = Annotated[int, Field(ge=1, le=MAX_PATTERN_SIZE)]
 Coordinate = Annotated[int, Field(ge=0, lt=MAX_PATTERN_SIZE)]
 Title = Annotated[Text, Field(min_length=1, max_length=100)]
-Usage = Annotated[dict[Uuid, BeadCount], Field(max_length=MAX_COLOUR_COUNT)]
+Usage = Annotated[dict[Uuid, BeadCount], Field(max_length=MAX_COLOUR_COUNT, fail_fast=True)]
 SurfaceFinish = Literal[
     "solid",
     "transparent",
@@ -34,7 +34,7 @@ SurfaceFinish = Literal[
 ]
 
 
-class ColourData(RecordModel):
+class ColourData(RecordData):
     brand: Annotated[Text, Field(min_length=1, max_length=40)]
     code: Annotated[Text, Field(min_length=1, max_length=20)]
     name: Annotated[Text, Field(max_length=60)]
@@ -44,13 +44,13 @@ class ColourData(RecordModel):
     hidden: bool = Field(description="The user deleted the colour; patterns may still refer to it.")
 
 
-class StockItemData(RecordModel):
+class StockItemData(RecordData):
     colour_id: Uuid
     low_threshold: BeadCount | None = Field(description="Null selects the account's default.")
     favourite: bool
 
 
-class StockChangeData(RecordModel):
+class StockChangeData(RecordData):
     colour_id: Uuid
     delta: Annotated[int, Field(ge=-MAX_BEAD_COUNT, le=MAX_BEAD_COUNT)]
     reason: Literal["manual", "purchase", "projectComplete", "import"]
@@ -58,11 +58,11 @@ class StockChangeData(RecordModel):
     at: Timestamp
 
 
-class ProjectData(RecordModel):
+class ProjectData(RecordData):
     title: Title
     paused: bool
     pattern_id: Uuid | None
-    photo_keys: Annotated[list[MediaKey], Field(max_length=50)]
+    photo_keys: Annotated[FailFastList[MediaKey], Field(max_length=50)]
     in_plan: bool
     created_at: Timestamp
     manual_usage: Usage | None = Field(
@@ -70,12 +70,12 @@ class ProjectData(RecordModel):
     )
 
 
-class ProjectNotesData(RecordModel):
+class ProjectNotesData(RecordData):
     project_id: Uuid
     notes: Annotated[Text, Field(max_length=20_000)]
 
 
-class CompletionData(RecordModel):
+class CompletionData(RecordData):
     project_id: Uuid
     project_title: Title = Field(description="Shown in history after the project is deleted.")
     actual_usage: Usage
@@ -83,34 +83,33 @@ class CompletionData(RecordModel):
     deducts_stock: bool
 
 
-class TimerRunData(RecordModel):
+class TimerRunData(RecordData):
     project_id: Uuid
     started_at: Timestamp
     stopped_at: Timestamp | None
     added_seconds: int = Field(ge=0, le=36_000_000, description="Time added by a correction.")
 
 
-class ImagePoint(RecordModel):
+class ImagePoint(RecordData):
     """A position as fractions of an image's width and height; it may lie outside the image."""
 
     x: Annotated[float, Field(ge=-10, le=10)]
     y: Annotated[float, Field(ge=-10, le=10)]
 
 
-class GridCorners(RecordModel):
+class GridCorners(RecordData):
     top_left: ImagePoint
     top_right: ImagePoint
     bottom_right: ImagePoint
     bottom_left: ImagePoint
 
 
-class PatternData(RecordModel):
+class PatternData(RecordData):
     cols: PatternSize
     rows: PatternSize
-    palette: Annotated[list[Uuid], Field(max_length=MAX_COLOUR_COUNT)]
-    cells: list[int] = Field(
+    palette: Annotated[FailFastList[Uuid], Field(max_length=MAX_COLOUR_COUNT)]
+    cells: FailFastList[int] = Field(
         max_length=MAX_CELL_COUNT,
-        fail_fast=True,
         description="Row-major indices into palette; -1 is empty.",
     )
     source_image_key: MediaKey | None
@@ -128,10 +127,10 @@ class PatternData(RecordModel):
         return self
 
 
-class PatternProgressData(RecordModel):
+class PatternProgressData(RecordData):
     pattern_id: Uuid
     current_cell: Annotated[int, Field(ge=0, lt=MAX_CELL_COUNT)] | None
-    highlights: Annotated[list[Uuid], Field(max_length=5)]
+    highlights: Annotated[FailFastList[Uuid], Field(max_length=5)]
     split_into_boards: bool
     board_size: PatternSize
     board_offset_cols: Coordinate = Field(description="Free pegs left of the pattern.")
@@ -139,37 +138,37 @@ class PatternProgressData(RecordModel):
     iron_progress: int = Field(ge=0, le=MAX_CELL_COUNT, description="Number of ironed zones.")
 
 
-class PlacedRowData(RecordModel):
+class PlacedRowData(RecordData):
     pattern_id: Uuid
     row: Coordinate
-    placed_cols: Annotated[list[Coordinate], Field(max_length=MAX_PATTERN_SIZE)]
+    placed_cols: Annotated[FailFastList[Coordinate], Field(max_length=MAX_PATTERN_SIZE)]
 
 
-class SwapData(RecordModel):
+class SwapData(RecordData):
     project_id: Uuid
     from_colour_id: Uuid
     to_colour_id: Uuid
     delta_e: Annotated[float, Field(ge=0, le=1000)]
 
 
-class ShoppingItemData(RecordModel):
+class ShoppingItemData(RecordData):
     colour_id: Uuid
     bought: bool
 
 
-class RecognitionUsageData(RecordModel):
+class RecognitionUsageData(RecordData):
     local_date: LocalDate
     count: Annotated[int, Field(ge=0, le=1_000_000)]
 
 
-class BrandSettings(RecordModel):
+class BrandSettings(RecordData):
     brand: Annotated[Text, Field(min_length=1, max_length=40)]
     bag_size: Annotated[int, Field(ge=1, le=1_000_000)]
     beads_per_gram: Annotated[float, Field(gt=0, le=10_000)]
 
 
-class SettingsData(RecordModel):
+class SettingsData(RecordData):
     language: Language | None = Field(description="Null follows the device.")
     default_board_size: PatternSize
     default_low_threshold: BeadCount
-    brands: Annotated[list[BrandSettings], Field(max_length=200)]
+    brands: Annotated[FailFastList[BrandSettings], Field(max_length=200)]

@@ -8,14 +8,14 @@ from pydantic_core import CoreSchema
 
 from pegwise.schemas import ApiModel
 from pegwise.sync import record_data
-from pegwise.sync.fields import RecordModel, Timestamp, Uuid
+from pegwise.sync.fields import RecordData, StrictModel, Timestamp, Uuid
 
 # The bounds of one push and of one pull page.
 MAX_BATCH_RECORDS = 1000
 MAX_BATCH_BYTES = 8 * 1024 * 1024
 
 
-class RecordEnvelope(RecordModel):
+class RecordEnvelope(StrictModel):
     """Fields of every record. `data` is null exactly when `deleted` is true."""
 
     # A pulled record can be pushed again with its `revision`.
@@ -24,7 +24,7 @@ class RecordEnvelope(RecordModel):
     id: Uuid
     updated_at: Timestamp
     deleted: bool
-    data: RecordModel | None
+    data: RecordData | None
 
     @model_validator(mode="after")
     def validate_tombstone(self) -> Self:
