@@ -1,7 +1,7 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
 
 /** Packages that ship only ES modules, which Jest must transform. */
-const ES_MODULES = 'uuid|fast-png|iobuffer';
+const ES_MODULES = 'uuid|fast-png|iobuffer|fast-check|pure-rand';
 const REACT_NATIVE_MODULES =
   '@?react-native(?!/babel-preset|-reanimated/plugin)|@?expo|standard-navigation|@shopify/flash-list|lucide-react-native';
 
