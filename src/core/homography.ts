@@ -35,6 +35,20 @@ export function computeHomography(corners: Corners): Homography {
   };
 }
 
+export function invertHomography({ a, b, c, d, e, f, g, h }: Homography): Homography {
+  const divisor = a * e - b * d;
+  return {
+    a: (e - f * h) / divisor,
+    b: (c * h - b) / divisor,
+    c: (b * f - c * e) / divisor,
+    d: (f * g - d) / divisor,
+    e: (a - c * g) / divisor,
+    f: (c * d - a * f) / divisor,
+    g: (d * h - e * g) / divisor,
+    h: (b * g - a * h) / divisor,
+  };
+}
+
 export function projectPoint({ a, b, c, d, e, f, g, h }: Homography, u: number, v: number): Point {
   const w = g * u + h * v + 1;
   return { x: (a * u + b * v + c) / w, y: (d * u + e * v + f) / w };

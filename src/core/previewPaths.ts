@@ -23,15 +23,22 @@ export function downsampleGrid(grid: CellGrid, maxSize: number): CellGrid {
   };
 }
 
-/** Each horizontal run of one colour is one line, to be stroked one cell wide. */
-export function buildRunPaths({ cols, rows, palette, cells }: CellGrid): string[] {
+function buildRunLine(row: number, startCol: number, endCol: number): string {
+  return `M${startCol} ${row}.5H${endCol}`;
+}
+
+/** Each horizontal run of one colour is one shape: by default a line, to stroke one cell wide. */
+export function buildRunPaths(
+  { cols, rows, palette, cells }: CellGrid,
+  buildRun = buildRunLine,
+): string[] {
   const paths = palette.map(() => '');
   for (let row = 0; row < rows; row++) {
     let startCol = 0;
     for (let col = 1; col <= cols; col++) {
       const paletteIndex = cells[row * cols + startCol];
       if (col < cols && cells[row * cols + col] === paletteIndex) continue;
-      if (paletteIndex !== EMPTY_CELL) paths[paletteIndex] += `M${startCol} ${row}.5H${col}`;
+      if (paletteIndex !== EMPTY_CELL) paths[paletteIndex] += buildRun(row, startCol, col);
       startCol = col;
     }
   }
