@@ -1,8 +1,5 @@
 import { normaliseCode, type Colour } from './colour';
-
-function normaliseText(text: string): string {
-  return text.normalize('NFKC').toUpperCase();
-}
+import { normaliseSearchText } from './text';
 
 /**
  * Returns a search over `colours`. Each word of a query must be part of the code or of
@@ -15,11 +12,11 @@ export function createColourSearch(
   const entries = colours.map((colour) => ({
     colour,
     code: normaliseCode(colour.code),
-    text: normaliseText(getSearchText(colour)),
+    text: normaliseSearchText(getSearchText(colour)),
   }));
 
   return (query) => {
-    const words = normaliseText(query).split(/\s+/).filter(Boolean).map(normaliseCode);
+    const words = normaliseSearchText(query).split(/\s+/).filter(Boolean).map(normaliseCode);
     if (words.length === 0) return colours;
     // A single letter occurs in most names, and the user who types one means a series.
     const isSeriesLetter = words.length === 1 && /^[A-Z]$/.test(words[0]);

@@ -25,6 +25,7 @@ export interface Formatters {
   /** Day and month, with the year unless it is the current one. */
   formatDate(date: DateInput): string;
   formatDateTime(date: DateInput): string;
+  formatDayAndMonth(date: DateInput): string;
   formatMonth(date: DateInput): string;
   formatTimeAgo(date: DateInput): string;
   /** Hours and minutes, such as "1 h 12 min". */
@@ -51,6 +52,7 @@ export const getFormatters = memoize((language: Language): Formatters => {
     formatNumber: (value) => numberFormat.format(value),
     formatDate,
     formatDateTime: (date) => `${formatDate(date)} ${format(date, 'p', { locale })}`,
+    formatDayAndMonth: (date) => format(date, day, { locale }),
     formatMonth: (date) => format(date, 'MMM', { locale }),
     formatTimeAgo: (date) => formatDistanceToNow(date, { addSuffix: true, locale }),
     formatDuration,

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { radius, spacing } from '@/theme/tokens';
-import { createThemedStyles } from '@/theme/useTheme';
+import { spacing } from '@/theme/tokens';
 
 import { Card } from './Card';
-import { Icon, type IconComponent } from './Icon';
+import type { IconComponent } from './Icon';
+import { IconTile } from './IconTile';
 import { VStack } from './Stack';
 import { Text } from './Text';
 
@@ -24,15 +24,10 @@ export function EmptyState({
   illustration,
   children,
 }: PropsWithChildren<EmptyStateProps>) {
-  const styles = useStyles();
   return (
     <Card style={styles.card}>
       {illustration}
-      {icon && (
-        <View style={styles.icon}>
-          <Icon icon={icon} size={28} />
-        </View>
-      )}
+      {icon && <IconTile icon={icon} />}
       <VStack gap="sm">
         <Text variant="subtitle" role="heading">
           {title}
@@ -44,12 +39,4 @@ export function EmptyState({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  card: { padding: 20, gap: spacing.lg },
-  icon: {
-    alignSelf: 'flex-start',
-    padding: spacing.md,
-    borderRadius: radius.card,
-    backgroundColor: colors.surfaceMuted,
-  },
-}));
+const styles = StyleSheet.create({ card: { padding: 20, gap: spacing.lg } });

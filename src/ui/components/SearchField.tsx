@@ -9,10 +9,11 @@ import { TextField } from './TextField';
 interface SearchFieldProps {
   placeholder: string;
   value: string;
+  autoFocus?: boolean;
   onChange: (value: string) => void;
 }
 
-export function SearchField({ placeholder, value, onChange }: SearchFieldProps) {
+export function SearchField({ placeholder, value, autoFocus, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
   return (
     <TextField
@@ -21,6 +22,7 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps) 
       placeholder={placeholder}
       value={value}
       onChangeText={onChange}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

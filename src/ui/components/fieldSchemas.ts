@@ -2,9 +2,14 @@ import type { TFunction } from 'i18next';
 import * as z from 'zod';
 
 import { parseInteger } from '@/core/parseInteger';
+import { removeUnstorableCharacters } from '@/core/text';
 
 export function createOptionalTextSchema(t: TFunction, max: number) {
-  return z.string().trim().max(max, t('common.validation.tooLong', { max }));
+  return z
+    .string()
+    .overwrite(removeUnstorableCharacters)
+    .trim()
+    .max(max, t('common.validation.tooLong', { max }));
 }
 
 export function createRequiredTextSchema(t: TFunction, max: number) {
