@@ -1,9 +1,15 @@
+import { once, without } from 'es-toolkit';
+
+import { MAX_PHOTO_COUNT } from '@/core/limits';
 import type { CellGrid } from '@/core/pattern';
 import { deriveSwapId } from '@/core/recordIds';
 import type { PatternData, ProjectData, SwapData } from '@/core/records';
+import { removeUnstorableCharacters } from '@/core/text';
 import type { Usage } from '@/core/usage';
 import type { Database } from '@/db/database';
 import type { RecordChange } from '@/db/tables';
+
+import type { Undo } from './undo';
 
 export interface NewProject {
   title: string;
@@ -57,4 +63,37 @@ export function updateProject(
   values: Partial<ProjectData>,
 ): void {
   database.write(buildProjectUpdate(database, projectId, values));
+}
+
+/** Writes nothing for a project that was deleted while the user typed. */
+export function saveProjectNotes(database: Database, projectId: string, text: string): void {
+  if (!database.getTables().project.has(projectId)) return;
+  const data = { projectId, notes: removeUnstorableCharacters(text) };
+  database.write([{ type: 'projectNotes', id: projectId, data }]);
+}
+
+function getPhotoKeys(database: Database, projectId: string): string[] {
+  return database.getTables().project.get(projectId)?.photoKeys ?? [];
+}
+
+/** Inserts the photo at `index`, by default at the end. */
+export function addProjectPhoto(
+  database: Database,
+  projectId: string,
+  photoKey: string,
+  index = MAX_PHOTO_COUNT,
+): 'added' | 'duplicate' | 'limitReached' {
+  const photoKeys = [...getPhotoKeys(database, projectId)];
+  if (photoKeys.includes(photoKey)) return 'duplicate';
+  if (photoKeys.length >= MAX_PHOTO_COUNT) return 'limitReached';
+  photoKeys.splice(index, 0, photoKey);
+  updateProject(database, projectId, { photoKeys });
+  return 'added';
+}
+
+/** The undo restores only the photo, and keeps other changes made to the project since. */
+export function removeProjectPhoto(database: Database, projectId: string, photoKey: string): Undo {
+  const photoKeys = getPhotoKeys(database, projectId);
+  updateProject(database, projectId, { photoKeys: without(photoKeys, photoKey) });
+  return once(() => addProjectPhoto(database, projectId, photoKey, photoKeys.indexOf(photoKey)));
 }

@@ -1,6 +1,6 @@
 import { countCells, type CellGrid } from './pattern';
 import type { CompletionData, PatternData, ProjectData, SwapData } from './records';
-import type { Usage } from './usage';
+import { countBeads, type Usage } from './usage';
 
 export type ProjectStatus = 'inProgress' | 'paused' | 'completed';
 
@@ -36,4 +36,19 @@ export function isActiveProject(project: Pick<Project, 'status'>): boolean {
 /** Returns the colours of the project's own cells or colour list, before swaps. */
 export function getUnswappedColourIds({ pattern, manualUsage }: Project): string[] {
   return Object.keys(pattern ? countCells(pattern) : (manualUsage ?? {}));
+}
+
+/** The project has a pattern whose record has not reached this device yet. */
+export function isPatternPending(project: Pick<Project, 'patternId' | 'pattern'>): boolean {
+  return project.patternId !== null && project.pattern === null;
+}
+
+/** Rounded down, so that 100 means that every bead is placed. */
+export function getPlacedPercentage(
+  project: Pick<Project, 'plannedUsage' | 'placedUsage'>,
+): number {
+  const plannedCount = countBeads(project.plannedUsage);
+  return plannedCount === 0
+    ? 0
+    : Math.floor((100 * countBeads(project.placedUsage)) / plannedCount);
 }

@@ -1,4 +1,5 @@
 import { compareStrings } from './compareStrings';
+import type { Project } from './project';
 import type { TimerRunData } from './records';
 
 /** Keeps `addedSeconds` within the server's limit of 10,000 hours. */
@@ -7,6 +8,8 @@ export const MAX_TIMER_HOURS = 9999;
 export interface TimerRun extends TimerRunData {
   id: string;
 }
+
+export type ProjectTimer = Pick<Project, 'timerSeconds' | 'timerStartedAt'>;
 
 /**
  * Orders the runs of all projects and ends each at its stop or at the next run's start, whichever
@@ -48,6 +51,15 @@ export function adjustRunsToTotal(runs: readonly TimerRun[], totalSeconds: numbe
     const stoppedAt = new Date(Date.parse(run.startedAt) + elapsedMs).toISOString();
     return { ...run, stoppedAt, addedSeconds };
   });
+}
+
+/** Includes the run that is still going. */
+export function getTotalTimerSeconds(
+  { timerSeconds, timerStartedAt }: ProjectTimer,
+  now: Date,
+): number {
+  const runningMs = timerStartedAt === null ? 0 : now.getTime() - Date.parse(timerStartedAt);
+  return timerSeconds + Math.max(0, runningMs) / 1000;
 }
 
 /** Formats a duration as `h:mm:ss`. */
