@@ -1,9 +1,65 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { isWithinLimit } from '@/core/entitlement';
+import { STATS_PERIODS, type StatsPeriod } from '@/core/stats';
+import { selectStats } from '@/db/selectors/stats';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useTables } from '@/hooks/useDatabase';
+import { useTier } from '@/hooks/useEntitlement';
+import { useFormatters } from '@/hooks/useFormatters';
+import { usePreference } from '@/hooks/usePreference';
+import { GUTTER, spacing } from '@/theme/tokens';
 import { TabHeader } from '@/ui/components/Header';
+import { LockedState } from '@/ui/components/LockedState';
 import { Screen } from '@/ui/components/Screen';
+import { ScrollBody } from '@/ui/components/ScreenBody';
+import { SegmentedControl } from '@/ui/components/SegmentedControl';
+import { ChartIllustration } from '@/ui/stats/ChartIllustration';
+import { StatsReport } from '@/ui/stats/StatsReport';
+
+/** Follows a running timer and the change of day. */
+const REFRESH_INTERVAL_MS = 60_000;
 
 export default function StatsScreen() {
   const { t } = useTranslation();
-  return <Screen isTab header={<TabHeader title={t('common.tabs.stats')} />} />;
+  const { formatDate } = useFormatters();
+  const [period, setPeriod] = usePreference<StatsPeriod>('statsPeriod', 30);
+  const isUnlocked = isWithinLimit(useTier(), 'statsDays', period);
+  const now = useCurrentTime(REFRESH_INTERVAL_MS);
+  const stats = useTables((tables) => selectStats(tables, period, now));
+  const dateRange = t('stats.dateRange', {
+    first: formatDate(stats.firstDay),
+    last: formatDate(stats.lastDay),
+  });
+
+  return (
+    <Screen isTab header={<TabHeader title={t('common.tabs.stats')} subtitle={dateRange} />}>
+      <View style={styles.periods}>
+        <SegmentedControl
+          label={t('stats.periodLabel')}
+          options={STATS_PERIODS.map((value) => ({ value, label: t(`stats.periods.${value}`) }))}
+          value={period}
+          onChange={setPeriod}
+        />
+      </View>
+      {isUnlocked ? (
+        <StatsReport key={period} stats={stats} />
+      ) : (
+        <ScrollBody>
+          <LockedState
+            limitName="statsDays"
+            amount={period}
+            title={t('stats.locked.title')}
+            message={t('stats.locked.message')}
+            illustration={<ChartIllustration />}
+          />
+        </ScrollBody>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  periods: { paddingHorizontal: GUTTER, paddingBottom: spacing.md },
+});

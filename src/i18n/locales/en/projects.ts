@@ -1,1 +1,169 @@
-export const projects = {};
+export const projects = {
+  statusLabel: 'Status',
+  status: {
+    inProgress: 'In progress',
+    paused: 'Paused',
+    completed: 'Completed',
+  },
+  total: {
+    inProgress: '{{total, number}} in progress',
+    paused: '{{total, number}} paused',
+    completed: '{{total, number}} completed',
+    found: '{{total, number}} found',
+  },
+  titleLabel: 'Title',
+  colourList: 'Colour list',
+  placedPercentage: '{{percentage}}% placed',
+  createdOn: 'Added {{date}}',
+  completedOn: 'Completed {{date}}',
+  unlockWithSvip: 'Unlock with SVIP',
+  patternPending: {
+    title: 'Pattern on its way',
+    message:
+      'This pattern has not reached this device yet. It will appear once both devices have been online.',
+  },
+  search: {
+    open: 'Search projects',
+    placeholder: 'Title or notes',
+    emptyTitle: 'No projects match',
+    emptyMessage: 'Check the spelling, or try fewer words.',
+  },
+  empty: {
+    inProgress: {
+      title: 'What will you make next?',
+      message:
+        'Turn a picture of a chart into a pattern, or draw your own. Pegwise counts the beads and checks your stock.',
+    },
+    paused: {
+      title: 'Nothing on hold',
+      message: 'Pause a project to set it aside. It waits here with its progress and time.',
+    },
+    completed: {
+      title: 'No finished pieces yet',
+      message: 'Open a project and tap Complete when it is done. Its beads come off your stock.',
+    },
+    action: 'Start a project',
+  },
+  new: {
+    title: 'New project',
+    image: {
+      title: 'From an image',
+      description: 'Read the codes and counts from a screenshot or photo of a chart',
+    },
+    blank: {
+      title: 'Blank pattern',
+      description: 'Choose a size and draw your own design',
+    },
+    list: {
+      title: 'Colour list',
+      description: 'Just codes and counts, for a chart you keep on paper',
+    },
+    package: {
+      title: 'Import a package',
+      description: 'Open a project that someone shared from Pegwise',
+    },
+    limit:
+      'The free plan holds {{limit}} unfinished projects, and you have {{activeCount}}. Completed ones do not count.',
+  },
+  blank: {
+    titlePlaceholder: 'Such as Cat keyring',
+    size: 'Size',
+    cols: 'Columns',
+    rows: 'Rows',
+    hint: 'Up to {{max}} beads each way. The size cannot be changed later, so leave some room.',
+    create: 'Create pattern',
+  },
+  detail: {
+    openPattern: 'Open pattern',
+    continueAtRow: 'Continue at row {{row}}',
+    editColourList: 'Edit colour list',
+    pause: 'Pause',
+    paused: 'Moved to Paused',
+    resume: 'Resume',
+    resumed: 'Moved to In progress',
+    complete: 'Complete',
+    editUsage: 'Edit usage',
+    rename: 'Rename',
+    makeAgain: 'Make again',
+    makeAgainHint: 'A copy with no progress, time or photos',
+    copyTitle: '{{title}} (copy)',
+    copied: 'Here is your fresh copy',
+  },
+  delete: {
+    action: 'Delete project',
+    title: 'Delete “{{title}}”?',
+    message:
+      'Its pattern, progress, photos and notes go for good, on all your devices. Your stock and stats stay as they are.',
+    done: 'Deleted “{{title}}”',
+  },
+  timer: {
+    timeSpent: 'Time spent',
+    running: 'Timer running',
+    start: 'Start',
+    stop: 'Stop',
+    otherStopped: 'Stopped the timer of “{{title}}”',
+    correct: 'Correct the time',
+    correctLabel: 'Time spent {{time}}. Correct the time',
+    correctHint:
+      'Left the timer on, or forgot to start it? Enter the total for this project. Saving stops its timer.',
+    hours: 'Hours',
+    minutes: 'Minutes',
+    corrected: 'Time set to {{time}}',
+  },
+  usage: {
+    title: 'Beads',
+    planned: 'Planned',
+    actual: 'Actual',
+    total: 'Total',
+    notDeducted: 'Not taken from stock',
+    expand: 'Show all {{total, number}} colours',
+    collapse: 'Show fewer',
+  },
+  notes: {
+    title: 'Notes',
+    placeholder: 'Where the chart came from, who it is for, what to change next time',
+    hint: 'Saved as you type',
+  },
+  photos: {
+    title: 'Photos',
+    add: 'Add photo',
+    position: 'Photo {{number}} of {{total}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    remove: 'Remove photo',
+    removed: 'Photo removed',
+    unavailable:
+      'This photo is not on this device yet. It will appear once both devices have been online.',
+    unreadable: 'This photo cannot be shown. Remove it and add it again.',
+    emptyTitle: 'No photos',
+    emptyMessage: 'Go back to the project to add one.',
+    outcome: {
+      added: 'Photo added',
+      duplicate: 'That photo is already in this project.',
+      limitReached: 'A project holds up to {{max}} photos. Remove one first.',
+      failed: 'That photo could not be saved. Check your free space, or try another.',
+    },
+  },
+  complete: {
+    title: 'Complete project',
+    correctTitle: 'Edit actual usage',
+    deduct: 'Take these beads from stock',
+    deductHint: 'Turn off for a piece made before you counted your stock',
+    used: 'Beads used',
+    planned: '{{plannedCount, number}} planned',
+    countLabel: '{{code}} used',
+    stockChange: 'Stock {{countBefore, number}} → {{countAfter, number}}',
+    deficit: '{{deficit, number}} more than you had',
+    deficitWarning_one:
+      '{{count, number}} colour will stop at 0. Its history will show the beads you were short.',
+    deficitWarning_other:
+      '{{count, number}} colours will stop at 0. Their history will show the beads you were short.',
+    addColour: 'Add another colour',
+    completed: 'Project completed',
+    completedWithDeficit_one: 'Completed. {{count, number}} colour ran short and stopped at 0.',
+    completedWithDeficit_other: 'Completed. {{count, number}} colours ran short and stopped at 0.',
+    corrected: 'Usage updated',
+    correctedWithDeficit_one: 'Usage updated. {{count, number}} colour ran short.',
+    correctedWithDeficit_other: 'Usage updated. {{count, number}} colours ran short.',
+  },
+};

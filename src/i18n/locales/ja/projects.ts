@@ -1,4 +1,169 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en';
 
-export const projects: Translation<typeof en.projects> = {};
+export const projects: Translation<typeof en.projects> = {
+  statusLabel: 'ステータス',
+  status: {
+    inProgress: '制作中',
+    paused: '休止中',
+    completed: '完成',
+  },
+  total: {
+    inProgress: '制作中 {{total, number}}件',
+    paused: '休止中 {{total, number}}件',
+    completed: '完成 {{total, number}}件',
+    found: '検索結果 {{total, number}}件',
+  },
+  titleLabel: 'タイトル',
+  colourList: '色リスト',
+  placedPercentage: '{{percentage}}% 配置済み',
+  createdOn: '{{date}}に追加',
+  completedOn: '{{date}}に完成',
+  unlockWithSvip: 'SVIPで利用する',
+  patternPending: {
+    title: '図案を同期しています',
+    message: 'この図案はまだこの端末に届いていません。両方の端末がオンラインになると表示されます。',
+  },
+  search: {
+    open: '作品を検索',
+    placeholder: 'タイトル・メモ',
+    emptyTitle: '作品が見つかりません',
+    emptyMessage: '入力内容を確認するか、短い言葉で検索してください。',
+  },
+  empty: {
+    inProgress: {
+      title: '次は何を作りますか？',
+      message:
+        '図案の画像を読み取るか、自分で描いてみましょう。Pegwiseがビーズを数えて在庫を確認します。',
+    },
+    paused: {
+      title: '休止中の作品はありません',
+      message: '作品を休止すると、進み具合と時間を残したままここに移動します。',
+    },
+    completed: {
+      title: '完成した作品はまだありません',
+      message: '作り終えたら作品を開いて「完成」をタップ。使ったビーズが在庫から引かれます。',
+    },
+    action: '作品を始める',
+  },
+  new: {
+    title: '新しい作品',
+    image: {
+      title: '画像から',
+      description: '図案のスクリーンショットや写真から色番号と個数を読み取ります',
+    },
+    blank: {
+      title: '白紙の図案',
+      description: 'サイズを決めて自由に描きます',
+    },
+    list: {
+      title: '色リスト',
+      description: '色番号と個数だけを記録します。紙の図案に便利です',
+    },
+    package: {
+      title: 'パッケージを読み込む',
+      description: 'Pegwiseで共有された作品を開きます',
+    },
+    limit:
+      '無料プランで持てる未完成の作品は{{limit}}件までです（現在{{activeCount}}件）。完成した作品は数えません。',
+  },
+  blank: {
+    titlePlaceholder: '例：ねこのキーホルダー',
+    size: 'サイズ',
+    cols: '列数',
+    rows: '行数',
+    hint: '縦横それぞれ{{max}}個まで。あとからサイズは変えられないので、少し余裕を持たせましょう。',
+    create: '図案を作成',
+  },
+  detail: {
+    openPattern: '図案を開く',
+    continueAtRow: '{{row}}行目から続ける',
+    editColourList: '色リストを編集',
+    pause: '休止',
+    paused: '「休止中」に移動しました',
+    resume: '再開',
+    resumed: '「制作中」に移動しました',
+    complete: '完成',
+    editUsage: '使用数修正',
+    rename: '名前を変更',
+    makeAgain: 'また作る',
+    makeAgainHint: '進み具合・時間・写真を除いて複製します',
+    copyTitle: '{{title}}（コピー）',
+    copied: 'コピーを作成しました',
+  },
+  delete: {
+    action: '作品を削除',
+    title: '「{{title}}」を削除しますか？',
+    message:
+      '図案、進み具合、写真、メモがすべての端末から完全に削除されます。在庫と統計は変わりません。',
+    done: '「{{title}}」を削除しました',
+  },
+  timer: {
+    timeSpent: '制作時間',
+    running: '計測中',
+    start: '開始',
+    stop: '停止',
+    otherStopped: '「{{title}}」のタイマーを止めました',
+    correct: '時間を修正',
+    correctLabel: '制作時間 {{time}}。時間を修正',
+    correctHint:
+      'タイマーの止め忘れや押し忘れは、この作品の合計時間を入力して直せます。保存するとタイマーは止まります。',
+    hours: '時間',
+    minutes: '分',
+    corrected: '時間を{{time}}に修正しました',
+  },
+  usage: {
+    title: 'ビーズ',
+    planned: '予定',
+    actual: '実績',
+    total: '合計',
+    notDeducted: '在庫から引いていません',
+    expand: '{{total, number}}色すべて表示',
+    collapse: '折りたたむ',
+  },
+  notes: {
+    title: 'メモ',
+    placeholder: '図案の出典、贈る相手、次に変えたいところなど',
+    hint: '入力すると自動で保存されます',
+  },
+  photos: {
+    title: '写真',
+    add: '写真を追加',
+    position: '写真 {{number}} / {{total}}',
+    previous: '前の写真',
+    next: '次の写真',
+    remove: '写真を削除',
+    removed: '写真を削除しました',
+    unavailable: 'この写真はまだこの端末にありません。両方の端末がオンラインになると表示されます。',
+    unreadable: 'この写真は表示できません。削除してから追加し直してください。',
+    emptyTitle: '写真がありません',
+    emptyMessage: '作品の画面に戻って追加できます。',
+    outcome: {
+      added: '写真を追加しました',
+      duplicate: 'その写真はすでに追加されています。',
+      limitReached: '写真は1作品につき{{max}}枚までです。先に1枚削除してください。',
+      failed: '写真を保存できませんでした。空き容量を確認するか、別の写真をお試しください。',
+    },
+  },
+  complete: {
+    title: '作品を完成にする',
+    correctTitle: '使用数を修正',
+    deduct: '在庫から引く',
+    deductHint: '在庫を記録する前に作った作品ならオフにします',
+    used: '使ったビーズ',
+    planned: '予定 {{plannedCount, number}}',
+    countLabel: '{{code}}の使用数',
+    stockChange: '在庫 {{countBefore, number}} → {{countAfter, number}}',
+    deficit: '在庫より{{deficit, number}}個多い',
+    deficitWarning_one: '{{count, number}}色の在庫が0で止まります。不足分は色の履歴に残ります。',
+    deficitWarning_other: '{{count, number}}色の在庫が0で止まります。不足分は色の履歴に残ります。',
+    addColour: 'ほかの色を追加',
+    completed: '作品が完成しました',
+    completedWithDeficit_one: '完成しました。{{count, number}}色は在庫が足りず0になりました。',
+    completedWithDeficit_other: '完成しました。{{count, number}}色は在庫が足りず0になりました。',
+    corrected: '使用数を更新しました',
+    correctedWithDeficit_one: '使用数を更新しました。{{count, number}}色は在庫が足りませんでした。',
+    correctedWithDeficit_other:
+      '使用数を更新しました。{{count, number}}色は在庫が足りませんでした。',
+  },
+};

@@ -1,0 +1,71 @@
+import { memo } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { DeductionPreview } from '@/core/completion';
+import { useColourLookup } from '@/hooks/useColours';
+import { useLayout } from '@/hooks/useLayout';
+
+import { ColourRow } from '../colours/ColourRow';
+import { Text } from '../components/Text';
+import { TextField } from '../components/TextField';
+import type { CompletionFormControl } from './useCompletionForm';
+
+interface CompletionRowProps extends DeductionPreview {
+  control: CompletionFormControl;
+  plannedCount: number;
+}
+
+/** A colour's actual usage, with its stock before and after. */
+export const CompletionRow = memo(function CompletionRow(props: CompletionRowProps) {
+  const { control, colourId, plannedCount, countBefore, countAfter, deficit } = props;
+  const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
+  const colour = useColourLookup()(colourId);
+  const { field, fieldState } = useController({ control, name: `counts.${colourId}` });
+  const { value, onChange, onBlur } = field;
+  return (
+    <ColourRow
+      colour={colour}
+      codeSuffix={<Text variant="caption">{t('projects.complete.planned', { plannedCount })}</Text>}
+      subtitle={
+        <>
+          <Text variant="secondary">
+            {t('projects.complete.stockChange', { countBefore, countAfter })}
+          </Text>
+          {deficit > 0 && (
+            <Text variant="captionStrong" color="warning">
+              {t('projects.complete.deficit', { deficit })}
+            </Text>
+          )}
+          {/* The field is too narrow to hold its own error. */}
+          {fieldState.error && (
+            <Text variant="captionStrong" color="error" role="alert">
+              {fieldState.error.message}
+            </Text>
+          )}
+        </>
+      }
+      control={
+        <TextField
+          label={t('projects.complete.countLabel', { code: colour.code })}
+          isLabelHidden
+          inputMode="numeric"
+          selectTextOnFocus
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          containerStyle={hasLargeText ? styles.wideField : styles.field}
+          style={styles.input}
+        />
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  field: { width: 88 },
+  wideField: { width: 120 },
+  input: { textAlign: 'right' },
+});

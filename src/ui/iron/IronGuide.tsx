@@ -1,0 +1,138 @@
+import { sumBy } from 'es-toolkit';
+import { useKeepAwake } from 'expo-keep-awake';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useTranslation } from 'react-i18next';
+
+import { isWholeRouteVisible } from '@/core/ironing';
+import { useFormatters } from '@/hooks/useFormatters';
+import { INTRO_INDEX, useIronProgress } from '@/hooks/useIronProgress';
+import { showToast } from '@/providers/toasts';
+
+import { Button } from '../components/Button';
+import { IconButton } from '../components/IconButton';
+import { HStack } from '../components/Stack';
+import { closeScreen } from '../navigation';
+import { IronAdvice } from './IronAdvice';
+import { IronScreen } from './IronScreen';
+import { RouteMap, type RouteProps } from './RouteMap';
+import { OverviewCard, ZoneCard } from './ZoneCard';
+
+const ADVICE_MAP_HEIGHT_FRACTION = 0.3;
+const ZONE_MAP_HEIGHT_FRACTION = 0.46;
+
+type StepProps = RouteProps & ReturnType<typeof useIronProgress>;
+
+function IntroStep({ grid, route, zoneIndex, goToZone }: StepProps) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const minutes = Math.ceil(sumBy(route.zones, (zone) => zone.dwellSeconds) / 60);
+  return (
+    <IronScreen
+      subtitle={t('iron.summary', {
+        count: route.zones.length,
+        time: formatDuration(60 * minutes),
+      })}
+      footer={<Button label={t('iron.start')} onPress={() => goToZone(0)} />}
+    >
+      <RouteMap
+        grid={grid}
+        route={route}
+        currentIndex={zoneIndex}
+        heightFraction={ADVICE_MAP_HEIGHT_FRACTION}
+      />
+      <IronAdvice stage="before" />
+    </IronScreen>
+  );
+}
+
+function ZoneStep({ grid, route, zoneIndex, countdownStartedAtMs, goToZone }: StepProps) {
+  const { t } = useTranslation();
+  const { col, row, cols, rows } = route.zones[zoneIndex];
+  const isLastZone = zoneIndex === route.zones.length - 1;
+
+  function resetProgress() {
+    goToZone(INTRO_INDEX);
+    showToast({ message: t('iron.wasReset'), onUndo: () => goToZone(zoneIndex) });
+  }
+
+  const footer = (
+    <HStack gap="sm" align="stretch">
+      <Button
+        fill
+        variant="secondary"
+        label={t('common.back')}
+        onPress={() => goToZone(zoneIndex - 1)}
+      />
+      {!isLastZone && (
+        <Button fill variant="secondary" label={t('common.done')} onPress={closeScreen} />
+      )}
+      <Button
+        fill
+        label={t(isLastZone ? 'common.done' : 'common.next')}
+        onPress={() => goToZone(zoneIndex + 1)}
+      />
+    </HStack>
+  );
+
+  return (
+    <IronScreen
+      subtitle={t('iron.zoneCells', {
+        rows: `${row + 1}–${row + rows}`,
+        cols: `${col + 1}–${col + cols}`,
+      })}
+      actions={
+        zoneIndex > 0 && (
+          <IconButton icon={RotateCcw} label={t('iron.reset')} onPress={resetProgress} />
+        )
+      }
+      footer={footer}
+    >
+      <RouteMap
+        grid={grid}
+        route={route}
+        currentIndex={zoneIndex}
+        heightFraction={ZONE_MAP_HEIGHT_FRACTION}
+      />
+      <ZoneCard
+        route={route}
+        zoneIndex={zoneIndex}
+        countdownStartedAtMs={countdownStartedAtMs}
+        onRestart={() => goToZone(zoneIndex)}
+      />
+      {!isWholeRouteVisible(route) && (
+        <OverviewCard grid={grid} route={route} zoneIndex={zoneIndex} />
+      )}
+    </IronScreen>
+  );
+}
+
+function FinishedStep({ grid, route, zoneIndex, goToZone }: StepProps) {
+  const { t } = useTranslation();
+  const footer = (
+    <HStack gap="sm" align="stretch">
+      <Button fill variant="secondary" label={t('iron.secondSide')} onPress={() => goToZone(0)} />
+      <Button fill label={t('common.done')} onPress={closeScreen} />
+    </HStack>
+  );
+  return (
+    <IronScreen subtitle={t('iron.finished')} footer={footer}>
+      <RouteMap
+        grid={grid}
+        route={route}
+        currentIndex={zoneIndex}
+        heightFraction={ADVICE_MAP_HEIGHT_FRACTION}
+      />
+      <IronAdvice stage="after" />
+    </IronScreen>
+  );
+}
+
+export function IronGuide({ patternId, ...routeProps }: RouteProps & { patternId: string }) {
+  // Deactivation rejects on Android if the activity is already gone.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const zoneCount = routeProps.route.zones.length;
+  const stepProps = { ...routeProps, ...useIronProgress(patternId, zoneCount) };
+  if (stepProps.zoneIndex === INTRO_INDEX) return <IntroStep {...stepProps} />;
+  if (stepProps.zoneIndex === zoneCount) return <FinishedStep {...stepProps} />;
+  return <ZoneStep {...stepProps} />;
+}

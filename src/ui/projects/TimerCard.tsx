@@ -1,0 +1,80 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { startTimer, stopTimer } from '@/actions/timer';
+import { isActiveProject, type Project } from '@/core/project';
+import { selectProjects } from '@/db/selectors/projects';
+import { useDatabase } from '@/hooks/useDatabase';
+import { useTimerText } from '@/hooks/useTimerText';
+import { showToast } from '@/providers/toasts';
+import { playHaptic } from '@/services/device/haptics';
+import { spacing } from '@/theme/tokens';
+
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { Icon } from '../components/Icon';
+import { HStack } from '../components/Stack';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { TimeCorrectionSheet } from './TimeCorrectionSheet';
+
+export function TimerCard({ project }: { project: Project }) {
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const timerText = useTimerText(project);
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const isRunning = project.timerStartedAt !== null;
+
+  function toggleTimer() {
+    playHaptic('selection');
+    if (isRunning) return stopTimer(database);
+    const timedProject = selectProjects(database.getTables()).find(
+      ({ timerStartedAt }) => timerStartedAt !== null,
+    );
+    startTimer(database, project.id);
+    if (timedProject) {
+      showToast({ message: t('projects.timer.otherStopped', { title: timedProject.title }) });
+    }
+  }
+
+  return (
+    <Card style={styles.card}>
+      <HStack gap="sm" justify="space-between" wrap>
+        <Touchable
+          aria-label={t('projects.timer.correctLabel', { time: timerText })}
+          onPress={() => setIsCorrecting(true)}
+        >
+          <Text variant="caption" color={isRunning ? 'success' : undefined}>
+            {t(isRunning ? 'projects.timer.running' : 'projects.timer.timeSpent')}
+          </Text>
+          <HStack gap="sm">
+            <Text variant="title" maxFontSizeMultiplier={1.4} style={styles.time}>
+              {timerText}
+            </Text>
+            <Icon icon={Pencil} size={16} color="textSecondary" />
+          </HStack>
+        </Touchable>
+        {isActiveProject(project) && (
+          <Button
+            variant="secondary"
+            icon={isRunning ? Pause : Play}
+            label={t(isRunning ? 'projects.timer.stop' : 'projects.timer.start')}
+            onPress={toggleTimer}
+          />
+        )}
+      </HStack>
+      {isCorrecting && (
+        <TimeCorrectionSheet project={project} onClose={() => setIsCorrecting(false)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md, gap: 0 },
+  time: { fontSize: 26, lineHeight: 32 },
+});

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Stats } from '@/core/stats';
+import { useColourLookup } from '@/hooks/useColours';
+import { useFormatters } from '@/hooks/useFormatters';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { Bead } from '../colours/Bead';
+import { Card } from '../components/Card';
+import { Section } from '../components/Section';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+
+interface ColourBarProps {
+  colourId: string;
+  count: number;
+  maxCount: number;
+}
+
+function ColourBar({ colourId, count, maxCount }: ColourBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatNumber } = useFormatters();
+  const colour = useColourLookup()(colourId);
+  const width = `${(100 * count) / maxCount}%` as const;
+  return (
+    <Touchable
+      aria-label={`${colour.brand} ${colour.code}, ${t('common.beadCount', { count })}`}
+      style={styles.row}
+      onPress={() => router.push(`/colour/${colourId}`)}
+    >
+      <Bead colour={colour} size={28} />
+      <Text variant="bodyStrong" style={styles.code}>
+        {colour.code}
+      </Text>
+      <View style={styles.track}>
+        <View style={[styles.bar, { width, backgroundColor: colour.hex }]} />
+      </View>
+      <Text variant="label" align="right" style={styles.count}>
+        {formatNumber(count)}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TopColours({ topColours }: Pick<Stats, 'topColours'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Section title={t('stats.topColours')}>
+      <Card style={styles.card}>
+        {topColours.map(([colourId, count]) => (
+          <ColourBar key={colourId} colourId={colourId} count={count} maxCount={topColours[0][1]} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: 0, paddingVertical: spacing.xs },
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  code: { minWidth: 44, maxWidth: '35%' },
+  count: { minWidth: 48 },
+  track: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.background },
+  bar: {
+    height: 10,
+    minWidth: 10,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.beadEdge,
+  },
+}));
