@@ -17,6 +17,20 @@ export function runTaskSync<Result>(task: Task<Result>): Result {
   return step.value;
 }
 
+/** Reports the progress of `task` as the part of `stage` from `start` to `end`. */
+export function* mapProgress<Result>(
+  task: Task<Result>,
+  stage: RecognitionStage,
+  start: number,
+  end: number,
+): Task<Result> {
+  let step = task.next();
+  for (; !step.done; step = task.next()) {
+    yield { stage, fraction: start * (1 - step.value.fraction) + end * step.value.fraction };
+  }
+  return step.value;
+}
+
 export class TaskCancelledError extends Error {}
 
 /** Runs `task` in time slices. Rejects with `TaskCancelledError` once `signal` is aborted. */

@@ -1,0 +1,94 @@
+import { meanBy } from 'es-toolkit';
+
+import type { Lab } from '@/core/colourSpace';
+
+import type { ChartAnalysis } from './analyseChart';
+import { selectLegendCounts } from './legend/legendCounts';
+import { assignCodes, type CodedChart } from './matching/assignCodes';
+import type { ChartEvidence } from './matching/codeWeights';
+import { findLikelyColour, fitFillModel, listFillTables } from './matching/fillModel';
+import { hasSmallText } from './classifyMarks';
+import { readGroups, type GroupReading } from './reading/readGroup';
+import { hasPageColour } from './sampling/sampleFill';
+import { computeQuantile } from './statistics';
+import { summariseClusters } from './summariseClusters';
+import { mapProgress, type Task } from './task';
+import type { RecognitionResult, RecognitionWarning } from './types';
+
+/** Compression leaves little contrast in small white text on a light fill. */
+const MIN_FAINT_CONTRAST = 3;
+const FITTED_GROUP_COUNT = 40;
+const BACKGROUND_GROUP_COUNT = 8;
+const WHITE: Lab = [100, 0, 0];
+/** A chart whose fills are typically farther from its codes' colours is of another brand. */
+const MAX_MEDIAN_FILL_ERROR = 30;
+const MIN_LEGIBILITY = 0.3;
+
+function* readAllGroups(analysis: ChartAnalysis): Task<GroupReading[]> {
+  const { chart, lexicon, inkedGroups, blankGroups, probeReadings } = analysis;
+  const faintGroups = blankGroups.filter(
+    (group) => group.ink.contrast > MIN_FAINT_CONTRAST && !hasPageColour(group),
+  );
+  const unreadGroups = [...inkedGroups.slice(probeReadings.length), ...faintGroups];
+  return [...probeReadings, ...(yield* readGroups(chart, unreadGroups, lexicon))];
+}
+
+function collectEvidence(analysis: ChartAnalysis, readings: GroupReading[]): ChartEvidence {
+  const { catalogue, tolerance, blankGroups, legendFills } = analysis;
+  const observations = readings
+    .flatMap(({ codes, group: { fill, ink } }) => {
+      const colour = findLikelyColour(codes, fill.lab);
+      return colour ? [{ colour, fill: fill.lab, contrast: ink.contrast }] : [];
+    })
+    .slice(0, FITTED_GROUP_COUNT);
+  // A chart for printing in black and white has codes but no fills.
+  const whiteTable = new Map(catalogue.colours.map((colour) => [colour, WHITE]));
+  return {
+    fillModel: fitFillModel(observations, [...listFillTables(catalogue), whiteTable]),
+    legendFills,
+    fillNoise: tolerance.chroma / 3,
+    codeContrast: computeQuantile(
+      observations.map(({ contrast }) => contrast),
+      0.5,
+    ),
+    backgrounds: [
+      WHITE,
+      ...blankGroups.slice(0, BACKGROUND_GROUP_COUNT).map(({ fill }) => fill.lab),
+    ],
+  };
+}
+
+function listWarnings(
+  { chart, probeReadings }: ChartAnalysis,
+  { fillModel }: ChartEvidence,
+): RecognitionWarning[] {
+  const legibility = meanBy(
+    probeReadings.filter((reading) => reading.noTextProbability < 0.5),
+    ({ codes }) => Math.max(0, ...codes.values()),
+  );
+  if (hasSmallText(chart) && legibility < MIN_LEGIBILITY) return ['tooSmallToRead'];
+  return fillModel.medianError > MAX_MEDIAN_FILL_ERROR ? ['otherBrand'] : [];
+}
+
+/** Recognises a chart that prints a code in each bead's cell. */
+export function* recognizeCodes(analysis: ChartAnalysis): Task<RecognitionResult> {
+  const { chart, catalogue, blankGroups, legend } = analysis;
+  const readings = yield* mapProgress(readAllGroups(analysis), 'reading', 0, 0.8);
+  const evidence = collectEvidence(analysis, readings);
+  const codedChart: CodedChart = {
+    grid: chart.grid,
+    colours: catalogue.colours,
+    readings,
+    blankGroups,
+    evidence,
+  };
+
+  let clusters = yield* mapProgress(assignCodes(codedChart, {}), 'reading', 0.8, 0.9);
+  // Only the first assignment shows which of the legend's numbers are counts.
+  const legendCounts = selectLegendCounts(legend, clusters);
+  const rows = summariseClusters(clusters, legendCounts);
+  if (rows.some(({ count, legendCount }) => count > (legendCount ?? Infinity))) {
+    clusters = yield* mapProgress(assignCodes(codedChart, legendCounts), 'reading', 0.9, 1);
+  }
+  return { clusters, legendCounts, warnings: listWarnings(analysis, evidence) };
+}
