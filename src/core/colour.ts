@@ -5,6 +5,20 @@ import type { ColourData } from './records';
 
 export type SurfaceFinish = ColourData['surfaceFinish'];
 
+export const SURFACE_FINISHES = [
+  'solid',
+  'transparent',
+  'translucent',
+  'pearl',
+  'glitter',
+  'metallic',
+  'neon',
+  'fluorescent',
+  'glow',
+  'thermochromic',
+  'photochromic',
+] as const satisfies SurfaceFinish[];
+
 export interface Colour extends ColourData {
   id: string;
   lab: Lab;
@@ -50,4 +64,12 @@ export function sortColours(colours: readonly Colour[]): Colour[] {
     .map((colour) => ({ colour, sortKey: getSortKey(colour) }))
     .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
     .map(({ colour }) => colour);
+}
+
+/** Keeps the order of `items`, both among the brands and within each. */
+export function groupByBrand<Item extends { colour: Colour }>(
+  items: readonly Item[],
+): [brand: string, items: Item[]][] {
+  const brands = new Set(items.map(({ colour }) => colour.brand));
+  return [...brands].map((brand) => [brand, items.filter(({ colour }) => colour.brand === brand)]);
 }

@@ -18,6 +18,7 @@ const HUES = [
 ] as const;
 
 const MAX_NEUTRAL_CHROMA = 8;
+const MAX_MUTED_CHROMA = 36;
 /** Difference in L* from the plain shade at which a colour is called light or deep. */
 const SHADE_LIGHTNESS_STEP = 12;
 
@@ -29,7 +30,11 @@ export type HueName =
   | 'brown'
   | 'cream'
   | 'beige'
-  | 'olive';
+  | 'olive'
+  | 'peach'
+  | 'coral'
+  | 'dustyPink'
+  | 'lavender';
 
 export interface ColourDescription {
   hue: HueName;
@@ -51,9 +56,44 @@ export function isNeutralColour(colour: Pick<Colour, 'lab'>): boolean {
   return getChroma(colour) < MAX_NEUTRAL_CHROMA;
 }
 
-function describeShade(hue: HueName, lightnessOffset: number): ColourDescription {
+function describeShade(hue: HueName, lightnessOffset = 0): ColourDescription {
   if (Math.abs(lightnessOffset) < SHADE_LIGHTNESS_STEP) return { hue, shade: 'plain' };
   return { hue, shade: lightnessOffset > 0 ? 'light' : 'deep' };
+}
+
+/** Pale, dark and muted shades of some hues have terms of their own: a dark orange is brown. */
+function findSpecificTerm(
+  hue: HueName,
+  angle: number,
+  lightness: number,
+  chroma: number,
+): ColourDescription | null {
+  const isMuted = chroma < MAX_MUTED_CHROMA;
+  const paleNeutral = describeShade(lightness > 90 ? 'cream' : 'beige');
+  switch (hue) {
+    case 'red':
+      if (lightness > 72) return describeShade('pink', lightness - 72);
+      if (!isMuted) return lightness > 63 ? describeShade('coral') : null;
+      return lightness > 45 ? describeShade('dustyPink') : describeShade('brown', lightness - 48);
+    case 'orange':
+      if (lightness < 60) return describeShade('brown', lightness - 48);
+      if (!isMuted) return null;
+      return angle < 25 && lightness > 78 ? describeShade('peach') : paleNeutral;
+    case 'yellow':
+      if (lightness < 70) return describeShade('olive', lightness - 58);
+      if (isMuted) return paleNeutral;
+      return { hue, shade: chroma < 58 ? 'light' : 'plain' };
+    case 'lime':
+      return lightness < 70 ? describeShade('olive', lightness - 58) : null;
+    case 'skyBlue':
+      return lightness < 58 ? describeShade('blue', lightness - 48) : null;
+    case 'blue':
+      return angle > 230 && lightness > 68 ? describeShade('lavender') : null;
+    case 'pink':
+      return isMuted && lightness < 75 ? describeShade('dustyPink') : null;
+    default:
+      return null;
+  }
 }
 
 /** Classifies a colour by everyday colour terms, for brands that publish no names. */
@@ -66,14 +106,8 @@ export function describeColour(colour: Pick<Colour, 'hex' | 'lab'>): ColourDescr
   }
   const angle = computeHueAngle(colour.hex);
   const hue = HUES.find(({ maxAngle }) => angle < maxAngle) ?? HUES[0];
-  const isMuted = getChroma(colour) < 36;
-  const isOrangeOrYellow = hue.name === 'orange' || hue.name === 'yellow';
-  // Dark, pale and muted warm colours have terms of their own.
-  if (hue.name === 'red' && lightness > 68) return describeShade('pink', lightness - 72);
-  if (hue.name === 'red' && isMuted) return describeShade('brown', lightness - 48);
-  if (hue.name === 'orange' && lightness < 60) return describeShade('brown', lightness - 48);
-  if (hue.name === 'yellow' && lightness < 70) return describeShade('olive', lightness - 58);
-  if (isOrangeOrYellow && isMuted)
-    return { hue: lightness > 90 ? 'cream' : 'beige', shade: 'plain' };
-  return describeShade(hue.name, lightness - hue.lightness);
+  return (
+    findSpecificTerm(hue.name, angle, lightness, getChroma(colour)) ??
+    describeShade(hue.name, lightness - hue.lightness)
+  );
 }

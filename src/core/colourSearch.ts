@@ -18,14 +18,14 @@ export function createColourSearch(
   return (query) => {
     const words = normaliseSearchText(query).split(/\s+/).filter(Boolean).map(normaliseCode);
     if (words.length === 0) return colours;
-    // A single letter occurs in most names, and the user who types one means a series.
-    const isSeriesLetter = words.length === 1 && /^[A-Z]$/.test(words[0]);
+    const exactCode = words.join(' ');
+    // A single letter occurs in most names, so it means a series. So does `A0`, the start of `A01`.
+    const seriesLetter = /^([A-Z])0*$/.exec(exactCode)?.[1];
     const matches = entries.filter(({ code, text }) =>
-      isSeriesLetter
-        ? code.startsWith(words[0])
+      seriesLetter
+        ? code.startsWith(seriesLetter)
         : words.every((word) => code.includes(word) || text.includes(word)),
     );
-    const exactCode = words.join(' ');
     return [
       ...matches.filter(({ code }) => code === exactCode),
       ...matches.filter(({ code }) => code !== exactCode),

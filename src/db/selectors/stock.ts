@@ -4,6 +4,7 @@ import type { StockChangeData } from '@/core/records';
 import {
   computeLedger,
   deriveDeductions,
+  hasLastingAddition,
   type LedgerEntry,
   type StockChange,
   type StockItem,
@@ -63,13 +64,15 @@ export const selectStockCounts = createSelector([selectLedgers], (ledgers) =>
 );
 
 export const selectStockItemLookup = createSelector(
-  [(tables: Tables) => tables.stockItem, selectStoredChanges, selectStockCounts, selectSettings],
-  (stockItems, storedChanges, stockCounts, settings) =>
+  [(tables: Tables) => tables.stockItem, selectLedgers, selectStockCounts, selectSettings],
+  (stockItems, ledgers, stockCounts, settings) =>
     (colourId: string): StockItem => {
       const data = stockItems.get(colourId);
       const count = stockCounts[colourId] ?? 0;
       const lowThreshold = data?.lowThreshold ?? settings.defaultLowThreshold;
-      const isLow = storedChanges.has(colourId) && count <= lowThreshold;
-      return { colourId, count, lowThreshold, favourite: data?.favourite ?? false, isLow };
+      const favourite = data?.favourite ?? false;
+      const wasStocked = count > 0 || hasLastingAddition(ledgers.get(colourId) ?? EMPTY_GROUP);
+      const isLow = wasStocked && count <= lowThreshold;
+      return { colourId, count, lowThreshold, favourite, wasStocked, isLow };
     },
 );

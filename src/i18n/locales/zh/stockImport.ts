@@ -1,4 +1,45 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en';
 
-export const stockImport: Translation<typeof en.stockImport> = {};
+export const stockImport: Translation<typeof en.stockImport> = {
+  title: '导入库存',
+  defaultBrand: '未注明品牌时使用',
+  chooseFile: '选择 CSV 文件',
+  removeFile: '移除文件',
+  paste: '粘贴',
+  clipboardEmpty: '没有可粘贴的文字，请先复制清单。',
+  fileFailed: '无法打开这个文件，请重试。',
+  text: '你的清单',
+  textHint: '每行一种颜色：先写色号或名称，再写颗数、包数或克数。',
+  placeholder: '{{first}} 500\n{{second}} 2包\n{{third}} 15克',
+  noRows: '这份清单里没有找到颜色。',
+  newColour: '新颜色',
+  countChange: '{{before, number}} → {{after, number}}',
+  submitEmpty: '导入',
+  submit_one: '导入 {{count, number}} 种颜色',
+  submit_other: '导入 {{count, number}} 种颜色',
+  imported_one: '已导入 {{count, number}} 种颜色',
+  imported_other: '已导入 {{count, number}} 种颜色',
+  problemCount_one: '有 {{count, number}} 行无法读取',
+  problemCount_other: '有 {{count, number}} 行无法读取',
+  line: '第 {{lineNumber}} 行：{{text}}',
+  problems: {
+    missingCount: '缺少数量。',
+    invalidCount: '“{{value}}”不是数量。请写成 500、2包 或 15克。',
+    negativeCount: '“{{value}}”小于零。',
+    fractionalCount: '“{{value}}”不是整数颗。如果是包或克，请加上单位。',
+    ambiguousCount: '“{{value}}”有两种理解。请只写一个普通数字，例如 1200 或 1.2。',
+    countTooLarge: '这会让该颜色超过 {{max, number}} 颗。',
+    missingColour: '缺少色号。',
+    unknownColour: '找不到颜色“{{value}}”。请检查品牌和色号。',
+    invalidCustomColour: '新颜色不能使用“{{value}}”：内容太长，或不是有效的色值、质感或尺寸。',
+    extraCells: '这一行的单元格比表头多。数字请写成 1200，不要加逗号。',
+    unbalancedQuote: '引号没有闭合，后面的行可能也未被读取。',
+  },
+  refusals: {
+    tooLarge: '清单超过 {{megabytes, number}} MB，请拆分后再导入。',
+    tooManyRows: '清单超过 {{rows, number}} 行，请拆分后再导入。',
+    notUtf8: '这不是 UTF-8 文本。请在表格软件中另存为“CSV UTF-8”后重新选择。',
+    duplicateColumn: '有两列含义相同，例如两列数量。请删除或重命名其中一列。',
+  },
+};

@@ -1,0 +1,180 @@
+import { formatStockCsv } from '@/core/colourList/formatColourList';
+import { parseColourList } from '@/core/colourList/parseColourList';
+import { MAX_BEAD_COUNT } from '@/core/limits';
+import { DEFAULT_SETTINGS } from '@/core/settings';
+import type { Database } from '@/db/database';
+import { selectColourLookup, selectVisibleColours } from '@/db/selectors/colours';
+import { selectProjects } from '@/db/selectors/projects';
+import { selectStockCounts } from '@/db/selectors/stock';
+import { selectOwnEntries } from '@/db/selectors/stockEntries';
+import {
+  addTestStock,
+  createTestDatabase,
+  createTestProject,
+  createTestUsage,
+  getColourId,
+} from '@test/factories';
+
+import { updateColourListProject } from '../colourLists';
+import { addCustomColour, deleteCustomColour, updateCustomColour } from '../customColours';
+import { changeStockCounts, importStock, updateStockItem } from '../stock';
+
+const COLOUR_DATA = {
+  brand: 'Corner Shop',
+  code: 'K1',
+  name: 'Moss',
+  hex: '#55AA77',
+  surfaceFinish: 'glow',
+  beadSizeMm: 5,
+  hidden: false,
+} as const;
+
+const getCounts = (database: Database) => selectStockCounts(database.getTables());
+const getOwnEntries = (database: Database) => selectOwnEntries(database.getTables());
+
+function parseText(database: Database, text: string) {
+  const colours = selectVisibleColours(database.getTables());
+  return parseColourList(text, { colours, defaultBrand: 'MARD', settings: DEFAULT_SETTINGS });
+}
+
+async function createColourFixture() {
+  const database = await createTestDatabase();
+  const colourId = addCustomColour(database, COLOUR_DATA, 40);
+  return { database, colour: selectColourLookup(database.getTables())(colourId) };
+}
+
+describe('counts', () => {
+  test.each([
+    ['add', { A1: 130, A2: 50, A3: 30 }],
+    ['set', { A1: 30, A3: 30 }],
+  ] as const)('%s applies to every colour', async (mode, expectedCounts) => {
+    const database = await createTestDatabase();
+    addTestStock(database, { A1: 100, A2: 50 });
+    changeStockCounts(database, createTestUsage({ A1: 30, A2: 0, A3: 30 }), mode);
+    expect(getCounts(database)).toEqual(createTestUsage(expectedCounts));
+  });
+
+  test('a count stops at the limit', async () => {
+    const database = await createTestDatabase();
+    addTestStock(database, { A1: 100 });
+    changeStockCounts(database, createTestUsage({ A1: MAX_BEAD_COUNT }), 'add');
+    expect(getCounts(database)).toEqual(createTestUsage({ A1: MAX_BEAD_COUNT }));
+  });
+
+  test('an undone addition leaves no colour in the collection', async () => {
+    const database = await createTestDatabase();
+    const undo = changeStockCounts(database, createTestUsage({ A1: 1000, A2: 1000 }), 'add');
+    undo();
+    expect(getOwnEntries(database)).toEqual([]);
+  });
+
+  test('a colour that runs out later stays in the collection as low', async () => {
+    let now = new Date('2026-03-01');
+    const database = await createTestDatabase({ getNow: () => now });
+    addTestStock(database, { A1: 1000 });
+    now = new Date('2026-03-02');
+    changeStockCounts(database, createTestUsage({ A1: 0 }), 'set');
+    expect(getOwnEntries(database)).toMatchObject([{ count: 0, isLow: true }]);
+  });
+});
+
+describe('import and export', () => {
+  test('an import is one write, and undo removes its counts and colours', async () => {
+    const database = await createTestDatabase();
+    const undo = importStock(
+      database,
+      parseText(database, 'code,count,hex\nA1,5,\nK1,6,#123456'),
+      'add',
+    );
+    expect(getOwnEntries(database).map(({ count }) => count)).toEqual([5, 6]);
+    expect(database.store.getState().pendingWriteCount).toBe(1);
+
+    undo();
+    expect(getOwnEntries(database)).toEqual([]);
+  });
+
+  test('an export imports into another account as the same stock', async () => {
+    const { database } = await createColourFixture();
+    changeStockCounts(
+      database,
+      {
+        [getColourId('H7')]: 1200,
+        [getColourId('H7', 'Hama')]: 3,
+        [getColourId('19001', 'Perler')]: 4,
+      },
+      'add',
+    );
+    ['=1+1', "'=quoted", '-5', 'Total', 'a,"b"', '薄荷'].forEach((text, index) =>
+      addCustomColour(database, { ...COLOUR_DATA, brand: '@home', code: text, name: text }, index),
+    );
+    const otherDatabase = await createTestDatabase();
+
+    importStock(
+      otherDatabase,
+      parseText(otherDatabase, formatStockCsv(getOwnEntries(database))),
+      'set',
+    );
+
+    expect(getOwnEntries(otherDatabase)).toEqual(getOwnEntries(database));
+  });
+
+  test('an export escapes formulae', async () => {
+    const database = await createTestDatabase();
+    addCustomColour(database, { ...COLOUR_DATA, name: '=SUM(D:D)' }, 1);
+    expect(formatStockCsv(getOwnEntries(database))).toContain(`"'=SUM(D:D)"`);
+  });
+});
+
+describe('custom colours', () => {
+  test('deleting zeroes the count, and undo restores both', async () => {
+    const { database, colour } = await createColourFixture();
+    const result = deleteCustomColour(database, colour);
+    expect([getCounts(database), getOwnEntries(database)]).toEqual([{}, []]);
+
+    if ('undo' in result) result.undo();
+    expect(getOwnEntries(database)).toMatchObject([{ colour, count: 40 }]);
+  });
+
+  test('a colour on either side of a swap cannot be deleted', async () => {
+    const { database, colour } = await createColourFixture();
+    for (const [fromColourId, toColourId] of [
+      [colour.id, getColourId('A1')],
+      [getColourId('A1'), colour.id],
+    ]) {
+      createTestProject(database, {
+        manualUsage: { [fromColourId]: 5 },
+        swaps: [{ fromColourId, toColourId, deltaE: 1 }],
+      });
+    }
+    expect(deleteCustomColour(database, colour)).toEqual({
+      blockingProjects: selectProjects(database.getTables()),
+    });
+    expect(getCounts(database)).toEqual({ [colour.id]: 40 });
+  });
+
+  test('a new code takes the count and the favourite mark with it', async () => {
+    const { database, colour } = await createColourFixture();
+    updateStockItem(database, colour.id, { favourite: true });
+    updateCustomColour(database, colour, { ...COLOUR_DATA, code: 'K2' });
+    expect(getOwnEntries(database)).toMatchObject([
+      { colour: { code: 'K2' }, count: 40, favourite: true },
+    ]);
+  });
+});
+
+test('removing a colour from a colour list removes its swap', async () => {
+  const database = await createTestDatabase();
+  const swaps = [{ fromColourId: getColourId('A1'), toColourId: getColourId('A2'), deltaE: 1 }];
+  createTestProject(database, { manualUsage: createTestUsage({ A1: 5 }), swaps });
+
+  updateColourListProject(
+    database,
+    selectProjects(database.getTables())[0],
+    'Star',
+    parseText(database, 'B1 7'),
+  );
+
+  expect(selectProjects(database.getTables())).toMatchObject([
+    { title: 'Star', swaps: [], plannedUsage: createTestUsage({ B1: 7 }) },
+  ]);
+});
