@@ -1,9 +1,21 @@
-import { useTranslation } from 'react-i18next';
-
-import { TabHeader } from '@/ui/components/Header';
+import { selectOwnEntries } from '@/db/selectors/stockEntries';
+import { useTables } from '@/hooks/useDatabase';
+import { useStockView } from '@/hooks/useStockView';
 import { Screen } from '@/ui/components/Screen';
+import { StockEmptyState } from '@/ui/stock/StockEmptyState';
+import { StockHeader } from '@/ui/stock/StockHeader';
+import { StockList } from '@/ui/stock/StockList';
 
 export default function StockScreen() {
-  const { t } = useTranslation();
-  return <Screen isTab header={<TabHeader title={t('common.tabs.stock')} />} />;
+  const view = useStockView();
+  const isEmpty = useTables(selectOwnEntries).length === 0;
+  return (
+    <Screen
+      isTab
+      width={isEmpty ? 'form' : 'grid'}
+      header={<StockHeader view={view} isEmpty={isEmpty} />}
+    >
+      {isEmpty && !view.isSearching ? <StockEmptyState /> : <StockList view={view} />}
+    </Screen>
+  );
 }

@@ -24,3 +24,11 @@ export function createIntegerSchema(t: TFunction, min: number, max: number) {
     .transform(parseInteger)
     .pipe(z.number(message).min(min, message).max(max, message));
 }
+
+/** Like `createIntegerSchema`, but parses an empty field into null. */
+export function createOptionalIntegerSchema(t: TFunction, min: number, max: number) {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(createIntegerSchema(t, min, max).nullable());
+}

@@ -1,0 +1,6 @@
+import { ColourDetail } from '@/ui/stock/ColourDetail';
+import { ColourRoute } from '@/ui/stock/ColourRoute';
+
+export default function ColourScreen() {
+  return <ColourRoute>{(entry) => <ColourDetail entry={entry} />}</ColourRoute>;
+}

@@ -1,0 +1,37 @@
+import { Redirect } from 'expo-router';
+
+import { updateColourListProject } from '@/actions/colourLists';
+import { sortColours } from '@/core/colour';
+import type { Project } from '@/core/project';
+import { useColourLookup } from '@/hooks/useColours';
+import { useDatabase } from '@/hooks/useDatabase';
+import { ColourListForm } from '@/ui/colourList/ColourListForm';
+import { closeScreen } from '@/ui/navigation';
+import { ProjectRoute } from '@/ui/projects/ProjectRoute';
+
+function ColourListEditor({ project }: { project: Project }) {
+  const database = useDatabase();
+  const getColour = useColourLookup();
+  // The usage of a project with a pattern derives from its cells.
+  if (project.patternId) return <Redirect href={`/project/${project.id}/plan`} />;
+
+  const usage = project.manualUsage ?? {};
+  const entries = sortColours(Object.keys(usage).map(getColour)).map((colour) => ({
+    colour,
+    count: usage[colour.id],
+  }));
+  return (
+    <ColourListForm
+      savedList={{ title: project.title, entries }}
+      onSubmit={({ title, list, releaseGuard }) => {
+        updateColourListProject(database, project, title, list);
+        releaseGuard();
+        closeScreen();
+      }}
+    />
+  );
+}
+
+export default function EditColourListScreen() {
+  return <ProjectRoute>{(project) => <ColourListEditor project={project} />}</ProjectRoute>;
+}

@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+
+import { createColourListProject } from '@/actions/colourLists';
+import { useDatabase } from '@/hooks/useDatabase';
+import { useProjectLimitGuard } from '@/hooks/useEntitlement';
+import { ColourListForm, type ColourListSubmission } from '@/ui/colourList/ColourListForm';
+
+export default function NewColourListScreen() {
+  const database = useDatabase();
+  const runWithinProjectLimit = useProjectLimitGuard();
+
+  function saveProject({ title, list, releaseGuard }: ColourListSubmission) {
+    const projectId = createColourListProject(database, title, list);
+    releaseGuard();
+    router.replace(`/project/${projectId}`);
+  }
+
+  return (
+    <ColourListForm
+      onSubmit={(submission) => runWithinProjectLimit(() => saveProject(submission))}
+    />
+  );
+}

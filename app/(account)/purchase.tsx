@@ -1,0 +1,1 @@
+export { PurchaseForm as default } from '@/ui/shopping/PurchaseForm';

@@ -1,0 +1,72 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { changeStockCounts } from '@/actions/stock';
+import type { CountMode } from '@/core/stock';
+import { groupBySeries } from '@/core/stockView';
+import type { Usage } from '@/core/usage';
+import { selectBrands, selectStockEntries } from '@/db/selectors/stockEntries';
+import { useColourLookup } from '@/hooks/useColours';
+import { useColourSelection } from '@/hooks/useColourSelection';
+import { useDatabase, useTables } from '@/hooks/useDatabase';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { showToast } from '@/providers/toasts';
+import { Button } from '@/ui/components/Button';
+import { Header } from '@/ui/components/Header';
+import { Screen } from '@/ui/components/Screen';
+import { closeScreen } from '@/ui/navigation';
+import { AmountSheet } from '@/ui/stock/AmountSheet';
+import { CatalogueGrid } from '@/ui/stock/CatalogueGrid';
+
+export default function AddFromCatalogueScreen() {
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const getColour = useColourLookup();
+  const [defaultBrand] = useTables(selectBrands);
+  const { brand = defaultBrand, series } = useLocalSearchParams<{
+    brand?: string;
+    series?: string;
+  }>();
+  const selection = useColourSelection(() =>
+    groupBySeries(selectStockEntries(database.getTables()))
+      .filter((group) => group.brand === brand && group.prefix === series)
+      .flatMap((group) => group.entries.map(({ colourId }) => colourId)),
+  );
+  const [isEnteringAmount, setIsEnteringAmount] = useState(false);
+  const releaseGuard = useDiscardGuard(selection.isChanged);
+  const count = selection.selectedIds.size;
+
+  function saveCounts(counts: Usage, mode: CountMode) {
+    const onUndo = changeStockCounts(database, counts, mode);
+    releaseGuard();
+    closeScreen();
+    showToast({ message: t('stock.amount.updated', { count }), onUndo });
+  }
+
+  return (
+    <Screen
+      width="grid"
+      header={<Header isModal title={t('stock.menu.catalogue')} />}
+      footer={
+        <Button
+          label={
+            count > 0 ? t('stock.catalogue.continue', { count }) : t('stock.catalogue.noSelection')
+          }
+          disabled={count === 0}
+          onPress={() => setIsEnteringAmount(true)}
+        />
+      }
+    >
+      <CatalogueGrid initialBrand={brand} selection={selection} />
+      {isEnteringAmount && (
+        <AmountSheet
+          title={t('common.colourCount', { count })}
+          colours={[...selection.selectedIds].map(getColour)}
+          onSubmit={saveCounts}
+          onClose={() => setIsEnteringAmount(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import Blend from 'lucide-react-native/icons/blend';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { PlanRow } from '@/core/plan';
+import { isActiveProject, type Project } from '@/core/project';
+import { useColourLookup } from '@/hooks/useColours';
+import { spacing } from '@/theme/tokens';
+
+import { Bead } from '../colours/Bead';
+import { Badge } from '../components/Badge';
+import { Button } from '../components/Button';
+import { ListRow } from '../components/ListRow';
+import { HStack } from '../components/Stack';
+import { ColourTitle } from '../stock/ColourTitle';
+import { openColour } from '../stock/openColour';
+
+const STATUS_TONES = { ok: 'success', short: 'warning', missing: 'error' } as const;
+const BEAD_SIZE = 44;
+
+export function PlanRowView({ project, row }: { project: Project; row: PlanRow }) {
+  const { t } = useTranslation();
+  const { colourId, status, shortfall } = row;
+  const colour = useColourLookup()(colourId);
+  return (
+    <View testID="plan-row">
+      <ListRow
+        leading={<Bead colour={colour} size={BEAD_SIZE} />}
+        title={
+          <HStack gap="sm" justify="space-between">
+            <ColourTitle colour={colour} />
+            <View>
+              <Badge
+                tone={STATUS_TONES[status]}
+                label={t(`plan.check.status.${status}`, { shortfall })}
+              />
+            </View>
+          </HStack>
+        }
+        subtitle={t('plan.check.amounts', {
+          needed: row.neededCount,
+          stock: row.stockCount,
+          reserved: row.reservedCount,
+        })}
+        onPress={() => openColour(colourId)}
+      />
+      {status !== 'ok' && isActiveProject(project) && (
+        <Button
+          variant="secondary"
+          isCompact
+          icon={Blend}
+          label={t('plan.check.findSimilar')}
+          aria-label={`${t('plan.check.findSimilar')}: ${colour.code}`}
+          style={styles.action}
+          onPress={() => router.push(`/project/${project.id}/similar?colourId=${colourId}`)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    alignSelf: 'flex-start',
+    marginLeft: BEAD_SIZE + 2 * spacing.md,
+    marginTop: -spacing.xs,
+    marginBottom: spacing.md,
+  },
+});

@@ -1,0 +1,35 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StockEntry } from '@/core/stockView';
+import { selectStockEntriesById } from '@/db/selectors/stockEntries';
+import { useTables } from '@/hooks/useDatabase';
+
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { Header } from '../components/Header';
+import { Screen } from '../components/Screen';
+import { ScrollBody } from '../components/ScreenBody';
+
+/** Renders `children` with the colour of the route's `id` parameter, or says that it was deleted. */
+export function ColourRoute({ children }: { children: (entry: StockEntry) => ReactNode }) {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const entry = useTables(selectStockEntriesById).get(id);
+  if (entry) return children(entry);
+  return (
+    <Screen header={<Header />}>
+      <ScrollBody>
+        <EmptyState
+          icon={CircleOff}
+          title={t('stock.detail.goneTitle')}
+          message={t('common.projectDeleted.message')}
+        >
+          <Button label={t('common.notFound.action')} onPress={() => router.dismissTo('/')} />
+        </EmptyState>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+
+import type { Colour } from '@/core/colour';
+import { useColourNamer } from '@/hooks/useColours';
+
+import { Text } from '../components/Text';
+
+/** The code and the name in one text, for rows whose subtitle says something else. */
+export function ColourTitle({ colour }: { colour: Colour }) {
+  const name = useColourNamer()(colour);
+  return (
+    <Text variant="heading" style={styles.title}>
+      {colour.code} <Text variant="secondary">{name}</Text>
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });

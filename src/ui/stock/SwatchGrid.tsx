@@ -1,0 +1,125 @@
+import type { TFunction } from 'i18next';
+import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { DEFAULT_CATALOGUE } from '@/core/catalogue';
+import type { Colour } from '@/core/colour';
+import type { Series } from '@/core/stockView';
+import { useColourNamer } from '@/hooks/useColours';
+import { useFormatters } from '@/hooks/useFormatters';
+import { GRID_MAX_WIDTH, GUTTER, radius, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { Bead } from '../colours/Bead';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+
+const MIN_SWATCH_WIDTH = 64;
+const NAMED_MARD_SERIES = ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H', 'M'] as const;
+/** A longer code is a product number, and people know such a colour by its name. */
+const MAX_SWATCH_CODE_LENGTH = 6;
+
+export function useSwatchColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const gridWidth = Math.min(width, GRID_MAX_WIDTH) - 2 * GUTTER;
+  return Math.max(2, Math.floor(gridWidth / (MIN_SWATCH_WIDTH * Math.max(1, fontScale))));
+}
+
+export function getSeriesTitle(
+  t: TFunction,
+  { brand, prefix, entries }: Series,
+  showsBrand: boolean,
+): string {
+  const isMard = brand === DEFAULT_CATALOGUE.brand;
+  const label = isMard && prefix && !showsBrand ? prefix : `${brand} ${prefix}`.trim();
+  const namedSeries = isMard && NAMED_MARD_SERIES.find((name) => name === prefix);
+  if (namedSeries) return `${label} · ${t(`stock.series.names.${namedSeries}`)}`;
+  const { surfaceFinish } = entries[0].colour;
+  const hasOneFinish = entries.every(({ colour }) => colour.surfaceFinish === surfaceFinish);
+  const isFinishSeries = prefix !== '' && hasOneFinish && surfaceFinish !== 'solid';
+  return isFinishSeries ? `${label} · ${t(`colours.finishes.${surfaceFinish}`)}` : label;
+}
+
+interface SwatchProps {
+  colour: Colour;
+  count: number;
+  isLow: boolean;
+  /** Makes the swatch a checkbox. */
+  isSelected?: boolean;
+  onPress: (colourId: string) => void;
+}
+
+export const Swatch = memo(function Swatch({
+  colour,
+  count,
+  isLow,
+  isSelected,
+  onPress,
+}: SwatchProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const name = useColourNamer()(colour);
+  const styles = useStyles();
+  const showsName = colour.code.length > MAX_SWATCH_CODE_LENGTH && colour.name !== '';
+  const labelParts = [colour.code, name, t('common.beadCount', { count }), isLow && t('stock.low')];
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      style={[styles.swatch, isSelected && styles.selected]}
+      onPress={() => onPress(colour.id)}
+    >
+      <Bead colour={colour} size={42} />
+      <Text
+        variant={showsName ? 'captionStrong' : 'label'}
+        align="center"
+        numberOfLines={2}
+        style={styles.label}
+      >
+        {showsName ? name : colour.code}
+      </Text>
+      <Text
+        variant={isLow ? 'captionStrong' : 'caption'}
+        color={isLow ? 'warning' : undefined}
+        style={isLow && styles.lowCount}
+      >
+        {count > 0 || isLow ? formatNumber(count) : '–'}
+      </Text>
+      {isSelected && (
+        <View style={styles.checkMark}>
+          <Icon icon={Check} size={14} color="textInverse" />
+        </View>
+      )}
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  swatch: {
+    flexGrow: 1,
+    alignItems: 'center',
+    margin: 1,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+  },
+  selected: { backgroundColor: colors.surfaceMuted },
+  label: { maxWidth: '100%', marginTop: 2 },
+  lowCount: {
+    paddingHorizontal: 6,
+    borderRadius: radius.control,
+    overflow: 'hidden',
+    backgroundColor: colors.warningSurface,
+  },
+  checkMark: {
+    position: 'absolute',
+    top: 2,
+    right: 2,
+    padding: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.text,
+  },
+}));
