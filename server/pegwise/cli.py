@@ -28,6 +28,8 @@ from pegwise.entitlements.service import set_entitlement
 
 PERIOD_DURATIONS = {"month": timedelta(days=31), "year": timedelta(days=366), "lifetime": None}
 SHUTDOWN_TIMEOUT_SECONDS = 10
+# A new worker answers only after its imports, which can exceed uvicorn's 5 s on a busy host.
+WORKER_HEALTH_TIMEOUT_SECONDS = 60
 
 
 @contextmanager
@@ -85,6 +87,7 @@ def serve_api(host: str, port: int, workers: int) -> None:
         port=port,
         workers=workers,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTH_TIMEOUT_SECONDS,
     )
 
 
