@@ -23,7 +23,7 @@ COUNT_SCANNED_ROWS = text("""
 """)
 
 
-@pytest.fixture(params=[1, 100], ids=lambda count: f"{count}_analysed_accounts")
+@pytest.fixture(params=[1, 200], ids=lambda count: f"{count}_analysed_accounts")
 def count_scanned_rows(request, client, database, device):
     """Measure a read of an account with 3,000 records that the statistics do not know of."""
     database.execute("TRUNCATE records")
