@@ -7,7 +7,7 @@ import { getRecordKey, type StoredRecord, type SyncRecord } from '@/core/records
 import { getTimestampAfter } from '@/core/timestamps';
 
 import { migrateStore } from './migrations';
-import type { PushOutcome, Rejection } from './rejections';
+import { SUPERSEDED, type PushOutcome, type Rejection } from './rejections';
 import { loadReplica } from './replica';
 import type { AccountStorage } from './storage';
 import { applyRecords, EMPTY_TABLES, type RecordChange, type Tables } from './tables';
@@ -156,10 +156,16 @@ export async function openDatabase(dependencies: DatabaseDependencies): Promise<
     return updateStorage(() => replica.removeRejection(getRecordKey(record)), [record]);
   }
 
-  async function retryRejection(rejection: Rejection): Promise<void> {
-    writeRecords([createRecord(rejection.record)]);
-    await updateStorage(replica.queue.persist);
-    await discardRejection(rejection);
+  function retryRejection({ record, cause }: Rejection): Promise<void> {
+    const recordKey = getRecordKey(record);
+    // A refused version stays visible, so a queued write was made on top of it and includes it.
+    const isAlreadyQueued = cause !== SUPERSEDED && replica.queue.get(recordKey) !== undefined;
+    if (!isAlreadyQueued) writeRecords([createRecord(record)]);
+    // One operation, so that the removal cannot hit a new rejection of the retried write.
+    return updateStorage(async () => {
+      await replica.queue.persist();
+      await replica.removeRejection(recordKey);
+    }, [record]);
   }
 
   return {

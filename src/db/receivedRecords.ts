@@ -27,6 +27,8 @@ export async function loadReceivedRecords(storage: AccountStorage): Promise<Rece
   const collection = storage.getCollection<StoredRecord[]>('records');
   const segments = await collection.readAll();
   const latestRecords = new Map<string, StoredRecord>();
+  /** Segments that hold an outdated version, which a kill or a failed write can leave behind. */
+  const outdatedSegmentNames = new Set<string>();
 
   function isNewer(record: StoredRecord, recordKey = getRecordKey(record)): boolean {
     return record.revision > (latestRecords.get(recordKey)?.revision ?? 0);
@@ -35,7 +37,10 @@ export async function loadReceivedRecords(storage: AccountStorage): Promise<Rece
   function indexRecords(records: readonly StoredRecord[]): void {
     for (const record of records) {
       const recordKey = getRecordKey(record);
-      if (isNewer(record, recordKey)) latestRecords.set(recordKey, record);
+      const knownRecord = latestRecords.get(recordKey);
+      const isLatest = isNewer(record, recordKey);
+      if (isLatest) latestRecords.set(recordKey, record);
+      if (knownRecord) outdatedSegmentNames.add(getSegmentName(isLatest ? knownRecord : record));
     }
   }
 
@@ -47,19 +52,17 @@ export async function loadReceivedRecords(storage: AccountStorage): Promise<Rece
     const records = [...currentRecords, ...addedRecords];
     await (records.length > 0 ? collection.write(name, records) : collection.remove(name));
     segments.set(name, records);
+    outdatedSegmentNames.delete(name);
   }
 
   async function save(records: readonly StoredRecord[]): Promise<void> {
     const newRecords = records.filter((record) => isNewer(record));
-    const outdatedRecords = newRecords.flatMap(
-      (record) => latestRecords.get(getRecordKey(record)) ?? [],
-    );
     // Each new version is stored before its old one is removed, so a kill leaves at least one.
     for (const [name, addedRecords] of Object.entries(groupBy(newRecords, getSegmentName))) {
       await rewriteSegment(name, addedRecords);
       indexRecords(addedRecords);
     }
-    for (const name of new Set(outdatedRecords.map(getSegmentName))) await rewriteSegment(name, []);
+    for (const name of outdatedSegmentNames) await rewriteSegment(name, []);
   }
 
   segments.forEach((records) => indexRecords(records));

@@ -70,13 +70,24 @@ export async function loadReplica(storage: AccountStorage): Promise<Replica> {
     }
   }
 
+  async function savePulledRecords(records: readonly StoredRecord[]): Promise<void> {
+    // A queued edit that a pulled version hides is listed now: the next edit would replace it unsent.
+    for (const storedRecord of records) {
+      const sentRecord = queue.get(getRecordKey(storedRecord));
+      if (sentRecord && selectLatest(storedRecord, sentRecord) === storedRecord) {
+        await updateRejection({ status: 'superseded', sentRecord, storedRecord });
+      }
+    }
+    await received.save(records);
+  }
+
   return {
     queue,
     getRecord,
     getAllRecords,
     getRejections: () => [...rejections.values()],
     removeRejection,
-    savePulledRecords: received.save,
+    savePulledRecords,
     async savePushOutcomes(entries, outcomes) {
       await received.save(outcomes.flatMap(getStoredRecords));
       for (const outcome of outcomes) await updateRejection(outcome);

@@ -1,4 +1,7 @@
-/** The part of AsyncStorage that the app uses. Only a write to a single key is atomic. */
+/**
+ * The part of AsyncStorage that the app uses. Writes take effect in call order, and only a write
+ * to a single key is atomic.
+ */
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
   getItem(key: string): Promise<string | null>;
@@ -22,10 +25,19 @@ async function findKeys(storage: KeyValueStorage, prefix: string): Promise<strin
 /** The keys of one account. The user id prefix keeps one account's queue from another's. */
 export interface AccountStorage {
   getCollection<Value>(collectionName: string): Collection<Value>;
+  /** Makes every later write to a collection fail. `clear` still works. */
+  close(): void;
   clear(): Promise<void>;
 }
 
 export function createAccountStorage(storage: KeyValueStorage, userId: string): AccountStorage {
+  let isClosed = false;
+
+  async function writeKey(key: string, json: string | null): Promise<void> {
+    if (isClosed) throw new Error(`cannot write ${key}: the account's storage is closed`);
+    await (json === null ? storage.removeItem(key) : storage.setItem(key, json));
+  }
+
   function getCollection<Value>(collectionName: string): Collection<Value> {
     const prefix = `${userId}/${collectionName}/`;
     return {
@@ -39,8 +51,8 @@ export function createAccountStorage(storage: KeyValueStorage, userId: string): 
         }
         return values;
       },
-      write: (name, value) => storage.setItem(prefix + name, JSON.stringify(value)),
-      remove: (name) => storage.removeItem(prefix + name),
+      write: (name, value) => writeKey(prefix + name, JSON.stringify(value)),
+      remove: (name) => writeKey(prefix + name, null),
     };
   }
 
@@ -49,5 +61,9 @@ export function createAccountStorage(storage: KeyValueStorage, userId: string): 
     await Promise.all(keys.map((key) => storage.removeItem(key)));
   }
 
-  return { getCollection, clear };
+  function close(): void {
+    isClosed = true;
+  }
+
+  return { getCollection, close, clear };
 }

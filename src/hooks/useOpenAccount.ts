@@ -14,7 +14,7 @@ export function useOpenAccount(userId: string): Account | null {
   useEffect(() => {
     const opening = openAccount(services, services.sessionManager, userId);
     opening.then(setAccount, setLoadError);
-    return () => void opening.then(({ sync }) => sync.stop(), setLoadError);
+    return () => void opening.then(({ close }) => close(), setLoadError);
   }, [services, userId]);
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { Mutex, once } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 
 import { stopOrphanedTimer } from '@/actions/timer';
@@ -21,25 +22,29 @@ export interface Account {
   media: MediaLibrary;
   billing: Billing;
   sync: SyncEngine;
+  /** Stops syncing and stores the last writes. The local data stays. */
+  close(): Promise<void>;
 }
 
-/** Opens the local data, which needs no network, and starts syncing. Stop `sync` when done. */
-export async function openAccount(
+/** Held while an account is open. Two replicas of one store would overwrite each other's keys. */
+const openAccountMutex = new Mutex();
+
+async function loadAccount(
   services: AppServices,
   sessionManager: SessionManager,
   userId: string,
 ): Promise<Account> {
+  const { files, apiUrl } = services;
+  const abortController = new AbortController();
   const storage = createAccountStorage(services.storage, userId);
   const tokens = sessionManager.createTokenSource(userId);
-  const client = createAuthorisedClient(sessionManager.publicClient, tokens);
+  const client = createAuthorisedClient(
+    sessionManager.publicClient,
+    tokens,
+    abortController.signal,
+  );
   const database = await openDatabase({ storage, createId: randomUUID, getNow: () => new Date() });
-  const media = await openMediaLibrary({
-    userId,
-    storage,
-    files: services.files,
-    client,
-    computeSha256,
-  });
+  const media = await openMediaLibrary({ userId, storage, files, client, computeSha256 });
   const billing = services.createBilling(client);
   database.store.subscribe((state, previousState) => {
     if (state.lastSyncedAt !== previousState.lastSyncedAt) stopOrphanedTimer(database);
@@ -49,7 +54,43 @@ export async function openAccount(
     client,
     media,
     billing,
-    createSocket: (onChanged) => createChangeSocket(services.apiUrl, tokens, onChanged),
+    createSocket: (onChanged) => createChangeSocket(apiUrl, tokens, onChanged),
   });
-  return { storage, database, client, media, billing, sync };
+  const close = once(async () => {
+    sync.stop();
+    abortController.abort();
+    await database.flush();
+    storage.close();
+    openAccountMutex.release();
+  });
+  return { storage, database, client, media, billing, sync, close };
+}
+
+/** Once the previous account has closed, opens the local data, even offline, and starts syncing. */
+export async function openAccount(
+  services: AppServices,
+  sessionManager: SessionManager,
+  userId: string,
+): Promise<Account> {
+  await openAccountMutex.acquire();
+  try {
+    return await loadAccount(services, sessionManager, userId);
+  } catch (error) {
+    openAccountMutex.release();
+    throw error;
+  }
+}
+
+/** Deletes the account on the server and only then on this device. */
+export async function deleteAccount(
+  account: Account,
+  sessionManager: SessionManager,
+): Promise<void> {
+  await account.client.delete('/account');
+  await account.close();
+  try {
+    await Promise.all([account.storage.clear(), account.media.removeLocalFiles()]);
+  } finally {
+    await sessionManager.clearSession();
+  }
 }

@@ -1,4 +1,9 @@
-import { create, isAxiosError, type AxiosAdapter, type AxiosInstance } from 'axios';
+import axios, {
+  isAxiosError,
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosResponseHeaders,
+} from 'axios';
 
 export type ApiClient = AxiosInstance;
 
@@ -10,13 +15,29 @@ export interface TokenSource {
   refreshAccessToken(rejectedToken: string): Promise<string>;
 }
 
-export function createPublicClient(apiUrl: string, adapter?: AxiosAdapter): ApiClient {
-  return create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
+/** A proxy's maintenance page must not be stored as a session or taken for a finished upload. */
+function rejectHtmlPage(data: unknown, headers: AxiosResponseHeaders, status?: number): unknown {
+  if (status === 200 && headers.has('content-type', /html/)) {
+    throw new Error('the response has status 200 and an HTML body, expected an API response');
+  }
+  return data;
 }
 
-/** Returns a client that sends the bearer token and, on a 401, refreshes it and retries once. */
-export function createAuthorisedClient(publicClient: ApiClient, tokens: TokenSource): ApiClient {
-  const client = publicClient.create();
+export function createPublicClient(apiUrl: string, adapter?: AxiosAdapter): ApiClient {
+  const transformResponse = [rejectHtmlPage, axios.defaults.transformResponse ?? []].flat();
+  return axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, adapter, transformResponse });
+}
+
+/**
+ * Returns a client that sends the bearer token and, on a 401, refreshes it and retries once.
+ * `signal` cancels all of its requests.
+ */
+export function createAuthorisedClient(
+  publicClient: ApiClient,
+  tokens: TokenSource,
+  signal?: AbortSignal,
+): ApiClient {
+  const client = publicClient.create({ signal });
   client.interceptors.request.use((config) => {
     config.headers.setAuthorization(`Bearer ${tokens.getAccessToken()}`);
     return config;

@@ -3,6 +3,15 @@ import type { Language } from '@/core/settings';
 import type { ApiClient } from '../api/client';
 import type { Session } from './sessionManager';
 
+export const CODE_LENGTH = 6;
+
+/** Returns the code's digits from typed or pasted text, which may be a whole line of the email. */
+export function extractCode(text: string): string {
+  const digitGroups: string[] = text.normalize('NFKC').match(/\d+/g) ?? [];
+  const completeCode = digitGroups.find((digits) => digits.length === CODE_LENGTH);
+  return completeCode ?? digitGroups.join('').slice(0, CODE_LENGTH);
+}
+
 export async function requestEmailCode(
   client: ApiClient,
   email: string,

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiSchemas } from '@/core/records';
@@ -12,8 +13,8 @@ export type User = Session['user'];
 export interface SessionState {
   isLoaded: boolean;
   session: Session | null;
-  /** The server ended the last session. Its local data opens again after signing in. */
-  wasExpired: boolean;
+  /** The user whose session the server ended. Their local data opens again after signing in. */
+  expiredUser: User | null;
 }
 
 export interface SessionManager {
@@ -23,6 +24,8 @@ export interface SessionManager {
   loadSession(): Promise<void>;
   saveSession(session: Session): Promise<void>;
   clearSession(): Promise<void>;
+  /** Clears the session, and revokes it on the server if that can be reached. */
+  signOut(): Promise<void>;
   /** The source throws once `userId` is no longer the signed-in user. */
   createTokenSource(userId: string): TokenSource;
 }
@@ -40,26 +43,31 @@ export function createSessionManager(
   const store = createStore<SessionState>(() => ({
     isLoaded: false,
     session: null,
-    wasExpired: false,
+    expiredUser: null,
   }));
-  let pendingRefresh: Promise<void> | null = null;
+  const pendingRefreshes = new Map<Session, Promise<void>>();
 
   async function loadSession(): Promise<void> {
-    try {
-      store.setState({ session: await readStoredSession(storage) });
-    } finally {
-      store.setState({ isLoaded: true });
-    }
+    const session = await readStoredSession(storage).catch(() => null);
+    store.setState({ session, isLoaded: true });
   }
+
+  const writeSession = (session: Session) => storage.setItem(SESSION_KEY, JSON.stringify(session));
 
   async function saveSession(session: Session): Promise<void> {
-    await storage.setItem(SESSION_KEY, JSON.stringify(session));
-    store.setState({ session, wasExpired: false });
+    await writeSession(session);
+    store.setState({ session, expiredUser: null });
   }
 
-  async function clearSession(wasExpired = false): Promise<void> {
-    store.setState({ session: null, wasExpired });
+  async function clearSession(expiredUser: User | null = null): Promise<void> {
+    store.setState({ session: null, expiredUser });
     await storage.removeItem(SESSION_KEY);
+  }
+
+  async function signOut(): Promise<void> {
+    const refreshToken = store.getState().session?.refreshToken;
+    if (refreshToken) publicClient.post('/auth/sign-out', { refreshToken }).catch(noop);
+    await clearSession();
   }
 
   async function refreshSession(session: Session): Promise<void> {
@@ -67,10 +75,15 @@ export function createSessionManager(
     try {
       const { refreshToken } = session;
       const response = await publicClient.post<Session>('/auth/refresh', { refreshToken });
-      if (isStillCurrent()) await saveSession(response.data);
+      if (!isStillCurrent()) return;
+      // The state changes first, so a sign-out during the write holds and a full disk still syncs.
+      store.setState({ session: response.data });
+      await writeSession(response.data).catch(noop);
     } catch (error) {
-      if (getResponseStatus(error) === 401 && isStillCurrent()) await clearSession(true);
+      if (getResponseStatus(error) === 401 && isStillCurrent()) await clearSession(session.user);
       throw error;
+    } finally {
+      pendingRefreshes.delete(session);
     }
   }
 
@@ -83,14 +96,24 @@ export function createSessionManager(
     return {
       getAccessToken: () => getSession().accessToken,
       async refreshAccessToken(rejectedToken) {
-        if (getSession().accessToken === rejectedToken) {
-          pendingRefresh ??= refreshSession(getSession()).finally(() => (pendingRefresh = null));
-          await pendingRefresh;
+        const session = getSession();
+        if (session.accessToken === rejectedToken) {
+          const refresh = pendingRefreshes.get(session) ?? refreshSession(session);
+          pendingRefreshes.set(session, refresh);
+          await refresh;
         }
         return getSession().accessToken;
       },
     };
   }
 
-  return { store, publicClient, loadSession, saveSession, clearSession, createTokenSource };
+  return {
+    store,
+    publicClient,
+    loadSession,
+    saveSession,
+    clearSession,
+    signOut,
+    createTokenSource,
+  };
 }

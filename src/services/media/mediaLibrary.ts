@@ -1,10 +1,9 @@
-import { isAxiosError } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ApiSchemas } from '@/core/records';
 import type { AccountStorage } from '@/db/storage';
 
 import type { ApiClient } from '../api/client';
+import { getErrorCode, getResponseStatus } from '../api/errors';
 import type { FileService } from '../device/types';
 
 /** Long enough for 20 MB on a slow mobile network. */
@@ -27,6 +26,8 @@ export interface MediaLibrary {
   getUri(key: string): Promise<string>;
   readBytes(key: string): Promise<Uint8Array>;
   uploadPending(): Promise<void>;
+  /** Downloads those of `keys` that are not on this device, so that they show offline. */
+  downloadMissing(keys: readonly string[]): Promise<void>;
   retryUpload(key: string): Promise<void>;
   /** Gives up on the upload. The local file stays. */
   discardUpload(key: string): Promise<void>;
@@ -42,10 +43,10 @@ export interface MediaDependencies {
 }
 
 function getRefusal(error: unknown): UploadRefusal | null {
-  const response = isAxiosError<ApiSchemas['ErrorResponse']>(error) ? error.response : undefined;
-  if (response?.status === 415) return 'unsupportedMediaType';
-  if (response?.status !== 413) return null;
-  return response.data.code === 'quotaExceeded' ? 'quotaExceeded' : 'payloadTooLarge';
+  const status = getResponseStatus(error);
+  if (status === 415) return 'unsupportedMediaType';
+  if (status !== 413) return null;
+  return getErrorCode(error) === 'quotaExceeded' ? 'quotaExceeded' : 'payloadTooLarge';
 }
 
 export async function openMediaLibrary(dependencies: MediaDependencies): Promise<MediaLibrary> {
@@ -57,6 +58,8 @@ export async function openMediaLibrary(dependencies: MediaDependencies): Promise
     uploads: [...uploads.values()],
   }));
   const uriRequests = new Map<string, Promise<string>>();
+  /** Spares `downloadMissing` a file lookup for every image after every sync. */
+  const localKeys = new Set<string>();
 
   const findLocalUri = (key: string) => files.findUri(`${directory}/${key}`);
 
@@ -88,13 +91,17 @@ export async function openMediaLibrary(dependencies: MediaDependencies): Promise
   }
 
   async function uploadPending(): Promise<void> {
-    for (const { key } of store.getState().uploads.filter(({ refusal }) => refusal === null)) {
+    for (const { key } of [...uploads.values()].filter(({ refusal }) => refusal === null)) {
       try {
         await uploadImage(key);
         await removeUpload(key);
       } catch (error) {
         const refusal = getRefusal(error);
-        if (!refusal) throw error;
+        if (!refusal) {
+          // Moves the upload to the end, so that one which always fails does not block the others.
+          if (uploads.delete(key)) uploads.set(key, { key, refusal });
+          throw error;
+        }
         await saveUpload({ key, refusal });
       }
     }
@@ -117,12 +124,25 @@ export async function openMediaLibrary(dependencies: MediaDependencies): Promise
     return request;
   }
 
+  async function downloadMissing(keys: readonly string[]): Promise<void> {
+    for (const key of keys.filter((candidate) => !localKeys.has(candidate))) {
+      try {
+        await getUri(key);
+        localKeys.add(key);
+      } catch (error) {
+        // A 404 means that the other device has not uploaded the image yet.
+        if (getResponseStatus(error) !== 404) throw error;
+      }
+    }
+  }
+
   return {
     store,
     addImage,
     getUri,
     readBytes: async (key) => files.readBytes(await getUri(key)),
     uploadPending,
+    downloadMissing,
     retryUpload: (key) => saveUpload({ key, refusal: null }),
     discardUpload: removeUpload,
     removeLocalFiles: () => files.removeDirectory(directory),

@@ -3,9 +3,11 @@ import { getRetryAfterMs } from '../api/errors';
 const INITIAL_RETRY_DELAY_MS = 1000;
 /** Below the poll interval, so that a write reaches other devices within a minute of reconnecting. */
 const MAX_RETRY_DELAY_MS = 30_000;
+/** Keeps a mistaken `Retry-After` header from stopping sync until the next launch. */
+const MAX_RETRY_AFTER_MS = 3_600_000;
 
 export interface RetryingJob {
-  /** Runs the task now, or after the current run, even during a backoff. */
+  /** Runs the task now, or after the current run. It cuts a backoff short, but not a `Retry-After`. */
   runNow(): void;
   /** Runs the task after `delayMs`, unless a run or a retry is already scheduled. */
   schedule(delayMs: number): void;
@@ -24,6 +26,7 @@ export function createRetryingJob(task: () => Promise<void>): RetryingJob {
   let failureCount = 0;
   let isRunning = false;
   let isRerunRequested = false;
+  let isRateLimited = false;
   let isStopped = false;
 
   function cancelTimeout(): void {
@@ -31,8 +34,13 @@ export function createRetryingJob(task: () => Promise<void>): RetryingJob {
     timeout = undefined;
   }
 
+  function handleTimeout(): void {
+    isRateLimited = false;
+    runNow();
+  }
+
   function schedule(delayMs: number): void {
-    if (!isStopped) timeout ??= setTimeout(runNow, delayMs);
+    if (!isStopped) timeout ??= setTimeout(handleTimeout, delayMs);
   }
 
   async function runTask(): Promise<void> {
@@ -44,14 +52,17 @@ export function createRetryingJob(task: () => Promise<void>): RetryingJob {
       if (isRerunRequested) schedule(0);
     } catch (error) {
       failureCount++;
+      const retryAfterMs = Math.min(getRetryAfterMs(error), MAX_RETRY_AFTER_MS);
+      isRateLimited = retryAfterMs > 0;
       cancelTimeout();
-      schedule(Math.max(getRetryAfterMs(error), computeRetryDelayMs(failureCount, Math.random())));
+      schedule(Math.max(retryAfterMs, computeRetryDelayMs(failureCount, Math.random())));
     } finally {
       isRunning = false;
     }
   }
 
   function runNow(): void {
+    if (isRateLimited) return;
     cancelTimeout();
     if (isRunning) isRerunRequested = true;
     else if (!isStopped) void runTask();

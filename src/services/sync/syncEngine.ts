@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '@/db/database';
+import { selectMediaKeys } from '@/db/selectors/media';
 
 import type { ApiClient } from '../api/client';
 import { isNetworkError } from '../api/errors';
@@ -18,6 +19,8 @@ export interface SyncState {
   isSyncing: boolean;
   /** Why the last attempt failed; null after a success. */
   failure: 'offline' | 'error' | null;
+  /** Failed attempts since the last success. */
+  failureCount: number;
   pulledRecordCount: number;
 }
 
@@ -36,11 +39,20 @@ export interface SyncDependencies {
   createSocket(onChanged: (cursor: number) => void): ChangeSocket;
 }
 
+async function refreshEntitlement(database: Database, billing: Billing): Promise<void> {
+  const cachedEntitlement = database.store.getState().entitlement;
+  const entitlement = await billing.getEntitlement();
+  // A purchase that ended during the request is newer than the response.
+  if (database.store.getState().entitlement !== cachedEntitlement) return;
+  await database.updateMetadata({ entitlement });
+}
+
 export function startSyncEngine(dependencies: SyncDependencies): SyncEngine {
   const { database, client, media, billing, createSocket } = dependencies;
   const store = createStore<SyncState>(() => ({
     isSyncing: false,
     failure: null,
+    failureCount: 0,
     pulledRecordCount: 0,
   }));
   let isStopped = false;
@@ -58,20 +70,26 @@ export function startSyncEngine(dependencies: SyncDependencies): SyncEngine {
     try {
       await synchronise(database, client, countPulledRecords);
     } catch (error) {
-      store.setState({ isSyncing: false, failure: isNetworkError(error) ? 'offline' : 'error' });
+      store.setState((state) => ({
+        isSyncing: false,
+        failure: isNetworkError(error) ? 'offline' : 'error',
+        failureCount: state.failureCount + 1,
+      }));
       throw error;
     }
-    store.setState({ isSyncing: false, failure: null });
+    store.setState({ isSyncing: false, failure: null, failureCount: 0 });
     // The socket gives up after a refused token, and this sync has just proved the current one.
     if (!isStopped) socket.connect();
+    downloadJob.schedule(0);
   });
   const uploadJob = createRetryingJob(media.uploadPending);
-  const entitlementJob = createRetryingJob(async () =>
-    database.updateMetadata({ entitlement: await billing.getEntitlement() }),
+  const downloadJob = createRetryingJob(() =>
+    media.downloadMissing(selectMediaKeys(database.getTables())),
   );
-  const jobs = [entitlementJob, recordJob, uploadJob];
+  const entitlementJob = createRetryingJob(() => refreshEntitlement(database, billing));
+  const polledJobs = [entitlementJob, recordJob, uploadJob];
 
-  const syncNow = () => jobs.forEach((job) => job.runNow());
+  const syncNow = () => polledJobs.forEach((job) => job.runNow());
   const pollInterval = setInterval(syncNow, POLL_INTERVAL_MS);
   const unsubscribeFromWrites = database.store.subscribe(({ pendingWriteCount }) => {
     if (pendingWriteCount > 0) recordJob.schedule(PUSH_DELAY_MS);
@@ -83,7 +101,7 @@ export function startSyncEngine(dependencies: SyncDependencies): SyncEngine {
     clearInterval(pollInterval);
     unsubscribeFromWrites();
     unsubscribeFromUploads();
-    jobs.forEach((job) => job.stop());
+    for (const job of [...polledJobs, downloadJob]) job.stop();
     socket.disconnect();
   }
 

@@ -20,9 +20,19 @@ async function pushRecords(client: ApiClient, records: SyncRecord[]): Promise<Pu
   } catch (error) {
     const responseStatus = getResponseStatus(error) ?? 0;
     if (!INVALID_BODY_STATUSES.includes(responseStatus)) throw error;
+    if (records.length > 1) return pushHalves(client, records);
     const errorCode = responseStatus === 413 ? 'payloadTooLarge' : 'invalidData';
-    return records.map((sentRecord) => ({ status: 'rejected', sentRecord, errorCode }));
+    return [{ status: 'rejected', sentRecord: records[0], errorCode }];
   }
+}
+
+/** Bisects a refused push, so that only a record that is refused on its own is rejected. */
+async function pushHalves(client: ApiClient, records: SyncRecord[]): Promise<PushOutcome[]> {
+  const middleIndex = Math.ceil(records.length / 2);
+  return [
+    ...(await pushRecords(client, records.slice(0, middleIndex))),
+    ...(await pushRecords(client, records.slice(middleIndex))),
+  ];
 }
 
 /** Moves the cursor over revisions that the push returned, so the pull does not fetch them again. */
@@ -51,6 +61,8 @@ export async function synchronise(
   client: ApiClient,
   onRecordsPulled?: (recordCount: number) => void,
 ): Promise<void> {
+  // Retries a failed storage write. If it fails again, the push still saves the records.
+  await database.flush();
   await pushQueue(database, client);
   let hasMore = true;
   while (hasMore) {

@@ -1,0 +1,34 @@
+import type { FileService } from '@/services/device/types';
+
+/** Files in `contents`, where a file's URI is its path. */
+export function createMemoryFiles(contents = new Map<string, Uint8Array>()): FileService {
+  async function readBytes(uri: string) {
+    const bytes = contents.get(uri);
+    if (!bytes) throw new Error(`no file exists at ${uri}`);
+    return new Uint8Array(bytes);
+  }
+
+  async function write(path: string, bytes: Uint8Array) {
+    contents.set(path, bytes);
+    return path;
+  }
+
+  return {
+    readBytes,
+    write,
+    findUri: async (path) => (contents.has(path) ? path : null),
+    async removeDirectory(path) {
+      for (const uri of contents.keys()) if (uri.startsWith(`${path}/`)) contents.delete(uri);
+    },
+    getSize: async (uri) => (await readBytes(uri)).length,
+    readRange: async (uri, offset, length) => (await readBytes(uri)).slice(offset, offset + length),
+    async createTemporaryFile(fileName) {
+      const chunks: Uint8Array[] = [];
+      return {
+        write: async (bytes) => void chunks.push(bytes.slice()),
+        close: () => write(`temporary/${fileName}`, Buffer.concat(chunks)),
+      };
+    },
+    createFormPart: async (uri) => new Blob([await readBytes(uri)]),
+  };
+}
