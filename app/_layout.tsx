@@ -37,6 +37,7 @@ export default function RootLayout() {
           </Stack.Protected>
           <Stack.Protected guard={!isSignedIn}>
             <Stack.Screen name="sign-in" />
+            <Stack.Screen name="sign-in-code" />
           </Stack.Protected>
         </Stack>
         <ConfirmationDialog />

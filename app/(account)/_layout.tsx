@@ -8,6 +8,7 @@ import { AccountContext } from '@/providers/accountContext';
 import { useSessionState } from '@/providers/ServicesProvider';
 import { useThemeColors } from '@/theme/useTheme';
 import { LoadingState } from '@/ui/components/LoadingState';
+import { FirstSyncScreen } from '@/ui/sync/FirstSyncScreen';
 
 /** A screen that a link opens gets the tabs beneath it. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -29,7 +30,7 @@ function AccountStack() {
   const backgroundColor = useThemeColors().background;
   const hasSynced = useDatabaseState((state) => state.lastSyncedAt !== null);
   useAppLanguage(useTables(selectSettings).language);
-  if (!hasSynced) return <LoadingState />;
+  if (!hasSynced) return <FirstSyncScreen />;
   return (
     <Stack
       screenOptions={({ route }) => ({

@@ -25,7 +25,7 @@ export default function PaywallScreen() {
       {notice && (
         <PaywallNotice notice={notice} onRetry={canReloadOffers ? paywall.loadOffers : undefined} />
       )}
-      {selectedOffer && (
+      {selectedOffer && notice !== 'pending' && (
         <Button
           label={t(`paywall.purchase.${selectedOffer.period}`, {
             tier: t(`paywall.tiers.${selectedOffer.tier}`),

@@ -13,6 +13,7 @@ import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FORM_MAX_WIDTH, GRID_MAX_WIDTH, GUTTER, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
+import { ConnectionBanner } from './ConnectionBanner';
 import { StorageErrorBanner } from './StorageErrorBanner';
 import { ToastView } from './ToastView';
 
@@ -58,6 +59,7 @@ export function Screen({
       <View style={[column, styles.body]}>
         {header}
         <StorageErrorBanner />
+        {isTab && <ConnectionBanner />}
         <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>
       </View>
       <KeyboardStickyView

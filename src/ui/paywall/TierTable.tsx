@@ -11,12 +11,18 @@ import { playHaptic } from '@/services/device/haptics';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
+import { Bead } from '../colours/Bead';
 import { Card } from '../components/Card';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 
 const LIMIT_NAMES = Object.keys(TIER_LIMITS.free) as LimitName[];
+const TIER_BEADS = {
+  free: { hex: '#D5D8DC' },
+  vip: { hex: '#FE9F3C' },
+  svip: { hex: '#6B4BC3', surfaceFinish: 'glitter' },
+} as const;
 const COLUMN_WIDTH = 60;
 /** The columns have a fixed width, so their text grows less than the row labels. */
 const MAX_COLUMN_FONT_SCALE = 1.3;
@@ -40,6 +46,7 @@ function TierHeader({
   const isSelected = tier === selectedTier;
   const content = (
     <>
+      <Bead colour={TIER_BEADS[tier]} size={32} />
       <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
         {t(`paywall.tiers.${tier}`)}
       </Text>
@@ -50,7 +57,8 @@ function TierHeader({
       )}
     </>
   );
-  if (tier === 'free') return <View style={styles.header}>{content}</View>;
+  const isDowngrade = TIERS.indexOf(tier) < TIERS.indexOf(currentTier);
+  if (tier === 'free' || isDowngrade) return <View style={styles.header}>{content}</View>;
   return (
     <Touchable
       role="radio"

@@ -1,4 +1,76 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en';
 
-export const sync: Translation<typeof en.sync> = {};
+export const sync: Translation<typeof en.sync> = {
+  title: '同期の状態',
+  syncNow: '今すぐ同期',
+  status: {
+    synced: '最新の状態',
+    syncing: '同期中…',
+    offline: 'オフライン',
+    error: '同期できません',
+    needsReview: '確認が必要',
+  },
+  explanation: {
+    synced: 'この端末の内容はすべてアカウントに保存されています。',
+    syncing: '最新の変更をやり取りしています。',
+    offline: 'このまま使えます。接続が戻ると自動で同期します。',
+    error: 'サーバーの混雑か、端末の空き容量不足の可能性があります。自動で再試行します。',
+    needsReview: 'この端末にしかない変更があります。それぞれどうするか選んでください。',
+  },
+  lastSync: '最終同期',
+  pendingWrites: '送信待ちの変更',
+  pendingUploads: '送信待ちの画像',
+  notSynced: '同期できなかった項目',
+  banner: {
+    offline: 'オフラインです。変更はあとで同期されます。',
+    error: '同期できません。再試行しています…',
+    problems_one: '{{count, number}} 件の変更を同期できませんでした',
+    problems_other: '{{count, number}} 件の変更を同期できませんでした',
+    review: '確認',
+  },
+  firstSync: {
+    title: 'データを取得しています',
+    message: '端末ごとに最初の 1 回だけです。その後はオフラインでも使えます。',
+    progress_one: '{{count, number}} 件を取得済み',
+    progress_other: '{{count, number}} 件を取得済み',
+    offline: '在庫と作品の取得には、最初に一度だけ接続が必要です。接続が戻ると自動で再開します。',
+  },
+  records: {
+    colour: 'カスタムカラー',
+    stockItem: '色の設定',
+    stockChange: '在庫の変更',
+    project: '作品',
+    projectNotes: 'メモ',
+    completion: '完成の記録',
+    timerRun: 'タイマー',
+    pattern: '図案',
+    patternProgress: '図案の進み具合',
+    placedRow: '並べたビーズ',
+    swap: '色の置き換え',
+    shoppingItem: '買い物リスト',
+    recognitionUsage: '今日の読み取り回数',
+    settings: '設定',
+  },
+  image: '画像',
+  causes: {
+    superseded: 'ほかの端末の新しい編集で、この内容は置き換えられました。',
+    invalidData: 'サーバーがこの変更を受け付けませんでした。編集し直すか、破棄してください。',
+    unknownType: 'サーバーがこの種類の変更にまだ対応していません。あとでお試しください。',
+    payloadTooLarge: 'サイズが大きすぎて同期できません。',
+    quotaExceeded: 'アカウントの画像容量がいっぱいです。削除した写真の分は 30 日後に空きます。',
+    unsupportedMediaType: 'この形式の画像は同期できません。',
+  },
+  restore: {
+    action: '復元',
+    title: 'この内容に戻しますか？',
+    message: 'すべての端末で、現在の内容がこれに置き換わります。',
+  },
+  discard: {
+    action: '破棄',
+    title: 'この変更を破棄しますか？',
+    message: 'この端末にしかないため、元に戻せません。',
+    uploadTitle: 'この画像の同期をやめますか？',
+    uploadMessage: 'この端末には残りますが、ほかの端末には届きません。',
+  },
+};

@@ -1,4 +1,76 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en';
 
-export const sync: Translation<typeof en.sync> = {};
+export const sync: Translation<typeof en.sync> = {
+  title: '同步状态',
+  syncNow: '立即同步',
+  status: {
+    synced: '已同步',
+    syncing: '同步中…',
+    offline: '离线',
+    error: '无法同步',
+    needsReview: '需要处理',
+  },
+  explanation: {
+    synced: '本机的所有内容都已保存到你的账号。',
+    syncing: '正在同步最新的更改。',
+    offline: '可以继续使用，联网后会自动同步。',
+    error: '可能是服务器繁忙或本机空间不足。Pegwise 会继续重试。',
+    needsReview: '有些更改只保存在本机，请逐项处理。',
+  },
+  lastSync: '上次同步',
+  pendingWrites: '待同步的更改',
+  pendingUploads: '待上传的图片',
+  notSynced: '未能同步',
+  banner: {
+    offline: '当前离线，更改稍后会同步。',
+    error: '暂时无法同步，正在重试…',
+    problems_one: '有 {{count, number}} 项更改未能同步',
+    problems_other: '有 {{count, number}} 项更改未能同步',
+    review: '查看',
+  },
+  firstSync: {
+    title: '正在获取你的数据',
+    message: '每台设备只需一次，之后离线也能使用。',
+    progress_one: '已获取 {{count, number}} 项',
+    progress_other: '已获取 {{count, number}} 项',
+    offline: '本机需要联网一次来获取库存和作品。联网后会自动继续。',
+  },
+  records: {
+    colour: '自定义颜色',
+    stockItem: '颜色设置',
+    stockChange: '库存变动',
+    project: '作品',
+    projectNotes: '笔记',
+    completion: '完成记录',
+    timerRun: '计时',
+    pattern: '图纸',
+    patternProgress: '图纸进度',
+    placedRow: '已拼的豆子',
+    swap: '替代色',
+    shoppingItem: '补货清单',
+    recognitionUsage: '今日识别次数',
+    settings: '设置',
+  },
+  image: '图片',
+  causes: {
+    superseded: '此版本已被另一台设备上较新的修改取代。',
+    invalidData: '服务器未接受此更改。请重新编辑，或放弃。',
+    unknownType: '服务器暂不支持此类更改，请稍后重试。',
+    payloadTooLarge: '内容过大，无法同步。',
+    quotaExceeded: '账号的图片空间已满。删除的照片会在 30 天后释放空间。',
+    unsupportedMediaType: '无法同步此格式的图片。',
+  },
+  restore: {
+    action: '恢复',
+    title: '要恢复此版本吗？',
+    message: '它将取代所有设备上的当前版本。',
+  },
+  discard: {
+    action: '放弃',
+    title: '要放弃此更改吗？',
+    message: '它只存在于本机，放弃后无法找回。',
+    uploadTitle: '不再同步此图片？',
+    uploadMessage: '图片会保留在本机，但不会出现在其他设备上。',
+  },
+};
