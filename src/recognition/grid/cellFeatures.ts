@@ -1,10 +1,11 @@
+import type { Point } from '@/core/homography';
 import { hasVerticalEdge } from './cellEdges';
 import { countCells, getPosition, type Lattice } from './lattice';
 import { measureContrast, transposeRaster, type Raster } from './raster';
 import type { Steps } from './steps';
 
 /** `misaligned` content, such as a title or a legend, takes no account of the cell's outline. */
-export type CellContent = 'blank' | 'centredMark' | 'roundBead' | 'misaligned';
+export type CellContent = 'blank' | 'outlined' | 'centredMark' | 'roundBead' | 'misaligned';
 
 export interface CellFeatures {
   /** 0xRRGGBB. */
@@ -15,17 +16,31 @@ export interface CellFeatures {
   hasTopEdge: boolean;
 }
 
+/** The centre and size of a cell, in pixels. */
+interface CellBox extends Point {
+  width: number;
+  height: number;
+}
+
 /** Diagonal offset from the centre, in cells, that is outside a code but inside a disc or ring. */
-const FILL_OFFSET = 0.26;
+const FILL_OFFSET = { x: 0.24, y: 0.3 };
 /** Diagonal offset from the centre, in cells, that is outside a disc but clear of the lines. */
-const CORNER_OFFSET = 0.42;
+const CORNER_OFFSET = { x: 0.42, y: 0.42 };
 const MARK_OFFSETS = [-0.2, -0.13, -0.07, 0, 0.07, 0.13, 0.2];
+const CROSSING_OFFSETS = [-0.3, -0.18, -0.06, 0.06, 0.18, 0.3];
+/** A wide code blurs into the sides of its cell by less than this share of its contrast. */
+const MAX_CROSSING_RATIO = 0.7;
+const REPEAT_OFFSETS = [-0.3, -0.1, 0.1, 0.3];
+/** As a share of the cell's ink. */
+const MAX_REPEAT_DIFFERENCE = 0.6;
 const MIN_FILL_CONTRAST = 12;
 const MIN_MARK_CONTRAST = 40;
 /** Above the contrast of most watermarks. */
-const MIN_MISALIGNED_CONTRAST = 70;
+const MIN_MISALIGNED_CONTRAST = 90;
 
-function readDiagonals({ readPixel }: Raster, x: number, y: number, dx: number, dy: number) {
+function readDiagonals({ readPixel }: Raster, { x, y, width, height }: CellBox, offset: Point) {
+  const dx = offset.x * width;
+  const dy = offset.y * height;
   return [
     readPixel(x - dx, y - dy),
     readPixel(x + dx, y - dy),
@@ -50,28 +65,91 @@ function selectFill(pixels: number[]): number {
     : pixels[2];
 }
 
-function classifyCell(
-  raster: Raster,
-  lattice: Lattice,
-  x: number,
-  y: number,
-  fillPixels: number[],
+function measureMarkContrast(
+  { readPixel }: Raster,
+  { x, y, width, height }: CellBox,
   fill: number,
-): CellContent {
-  const width = lattice.x.pitch;
-  const height = lattice.y.pitch;
-  const fillSpread = measureSpread(fillPixels, fill);
-  const minCornerContrast = MIN_FILL_CONTRAST + fillSpread;
-  const corners = readDiagonals(raster, x, y, CORNER_OFFSET * width, CORNER_OFFSET * height);
-  if (corners.every((pixel) => measureContrast(pixel, fill) >= minCornerContrast))
-    return 'roundBead';
-  if (fillSpread >= MIN_MISALIGNED_CONTRAST) return 'misaligned';
-  const hasMark = MARK_OFFSETS.some(
-    (offset) =>
-      measureContrast(raster.readPixel(x + offset * width, y + (offset * height) / 2), fill) >=
-      MIN_MARK_CONTRAST,
+): number {
+  const pixels = MARK_OFFSETS.map((offset) =>
+    readPixel(x + offset * width, y + (offset * height) / 2),
   );
-  return hasMark ? 'centredMark' : 'blank';
+  return measureSpread(pixels, fill);
+}
+
+/** Returns the largest variation along one side of the cell, which is high where text crosses it. */
+function measureCrossingContrast({ readPixel }: Raster, { x, y, width, height }: CellBox): number {
+  let contrast = 0;
+  for (let side = -0.5; side <= 0.5; side++) {
+    const vertical = CROSSING_OFFSETS.map((offset) =>
+      readPixel(x + side * width, y + offset * height),
+    );
+    const horizontal = CROSSING_OFFSETS.map((offset) =>
+      readPixel(x + offset * width, y + side * height),
+    );
+    contrast = Math.max(
+      contrast,
+      measureSpread(vertical, vertical[0]),
+      measureSpread(horizontal, horizontal[0]),
+    );
+  }
+  return contrast;
+}
+
+function isRoundBead(raster: Raster, box: CellBox, fill: number, fillSpread: number): boolean {
+  return readDiagonals(raster, box, CORNER_OFFSET).every(
+    (pixel) => measureContrast(pixel, fill) >= MIN_FILL_CONTRAST + fillSpread,
+  );
+}
+
+/** Tests whether the cell's ink recurs in the cell that is `cols` and `rows` away. */
+function repeatsAt(
+  { readPixel }: Raster,
+  { x, y, width, height }: CellBox,
+  fill: number,
+  cols: number,
+  rows: number,
+): boolean {
+  let ink = 0;
+  let difference = 0;
+  for (const offsetY of REPEAT_OFFSETS) {
+    for (const offsetX of REPEAT_OFFSETS) {
+      const pixel = readPixel(x + offsetX * width, y + offsetY * height);
+      ink += measureContrast(pixel, fill);
+      difference += measureContrast(
+        pixel,
+        readPixel(x + (offsetX + cols) * width, y + (offsetY + rows) * height),
+      );
+    }
+  }
+  return difference < MAX_REPEAT_DIFFERENCE * ink;
+}
+
+function classifyInk(raster: Raster, box: CellBox, fill: number, fillSpread: number): CellContent {
+  if (fillSpread < MIN_MISALIGNED_CONTRAST) {
+    const markContrast = measureMarkContrast(raster, box, fill);
+    if (markContrast < MIN_MARK_CONTRAST) return 'blank';
+    const crossingContrast = measureCrossingContrast(raster, box);
+    if (crossingContrast < MAX_CROSSING_RATIO * markContrast) return 'centredMark';
+    if (crossingContrast < MIN_MISALIGNED_CONTRAST) return 'blank';
+  }
+  // A large code fills its cell as other text does, but recurs in the next cell on both axes.
+  const isRepeated =
+    [-1, 1].some((step) => repeatsAt(raster, box, fill, step, 0)) &&
+    [-1, 1].some((step) => repeatsAt(raster, box, fill, 0, step));
+  return isRepeated ? 'centredMark' : 'misaligned';
+}
+
+function measureCell(raster: Raster, transposed: Raster, box: CellBox): CellFeatures {
+  const { x, y, width, height } = box;
+  const hasLeftEdge = hasVerticalEdge(raster, x - width / 2, y, width, height);
+  const hasTopEdge = hasVerticalEdge(transposed, y - height / 2, x, height, width);
+  const fillPixels = readDiagonals(raster, box, FILL_OFFSET);
+  const fill = selectFill(fillPixels);
+  const fillSpread = measureSpread(fillPixels, fill);
+  let content: CellContent = 'outlined';
+  if (isRoundBead(raster, box, fill, fillSpread)) content = 'roundBead';
+  else if (!hasLeftEdge || !hasTopEdge) content = classifyInk(raster, box, fill, fillSpread);
+  return { fill, content, hasLeftEdge, hasTopEdge };
 }
 
 /** Describes every cell of `lattice` within the raster, indexed by row and then by column. */
@@ -87,14 +165,7 @@ export function* measureCellFeatures(raster: Raster, lattice: Lattice): Steps<Ce
     cells.push([]);
     for (let col = 0; col < colCount; col++) {
       const x = getPosition(lattice.x, col + 0.5);
-      const fillPixels = readDiagonals(raster, x, y, FILL_OFFSET * width, FILL_OFFSET * height);
-      const fill = selectFill(fillPixels);
-      cells[row].push({
-        fill,
-        content: classifyCell(raster, lattice, x, y, fillPixels, fill),
-        hasLeftEdge: hasVerticalEdge(raster, x - width / 2, y, width, height),
-        hasTopEdge: hasVerticalEdge(transposed, y - height / 2, x, height, width),
-      });
+      cells[row].push(measureCell(raster, transposed, { x, y, width, height }));
     }
     yield;
   }

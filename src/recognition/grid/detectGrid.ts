@@ -2,6 +2,7 @@ import type { Task } from '../task';
 import type { Grid, RgbaImage } from '../types';
 import { measureCellFeatures } from './cellFeatures';
 import { measureEdgeProfiles, type EdgeProfiles } from './edgeProfile';
+import { extendToFrame } from './extendToFrame';
 import { findExtent } from './findExtent';
 import { fitLattice } from './fitLattice';
 import { createGrid } from './lattice';
@@ -15,7 +16,7 @@ function* detectChartGrid(raster: Raster, profiles: EdgeProfiles): Steps<Grid | 
   const roughLattice = yield* selectLattice(raster, profiles);
   if (!roughLattice) return null;
   const cells = yield* measureCellFeatures(raster, roughLattice);
-  const extent = yield* findExtent(cells);
+  const extent = extendToFrame(raster, roughLattice, cells, yield* findExtent(cells));
   const lattice = yield* fitLattice(raster, roughLattice, extent);
   return createGrid(lattice, yield* trimRulers(raster, lattice, extent));
 }
@@ -25,7 +26,7 @@ function* detectAnyGrid(raster: Raster): Steps<Grid | null> {
   return (
     detectBlockGrid(raster, profiles) ??
     (yield* detectChartGrid(raster, profiles)) ??
-    detectSpriteGrid(raster)
+    detectSpriteGrid(raster, profiles)
   );
 }
 

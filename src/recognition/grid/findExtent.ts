@@ -20,6 +20,8 @@ const CELL_COST = 0.01;
 const MISALIGNED_COST = 1;
 const MARK_SCORE = 0.4;
 const MAX_SAME_FILL_CONTRAST = 8;
+/** An edge or mark beside misaligned text is probably more of that text. */
+const DOUBTFUL_WEIGHT = 0.4;
 const FILL_BIN_COUNT = 64;
 /** A fill with fewer pairs of cells than this takes most of its line visibility from the mean. */
 const PRIOR_PAIR_COUNT = 3;
@@ -54,13 +56,16 @@ function* measureLineVisibility(cells: CellFeatures[][], { cols, rows }: Extent)
   );
 }
 
-function hasMisalignedNeighbour(cells: CellFeatures[][], row: number, col: number): boolean {
-  return (
-    cells[row][col - 1]?.content === 'misaligned' ||
-    cells[row][col + 1]?.content === 'misaligned' ||
-    cells[row - 1]?.[col].content === 'misaligned' ||
-    cells[row + 1]?.[col].content === 'misaligned'
-  );
+/** Tests the two neighbours within the strip that is judged by the named edge. */
+function hasMisalignedNeighbour(
+  cells: CellFeatures[][],
+  row: number,
+  col: number,
+  edgeName: EdgeName,
+): boolean {
+  const before = edgeName === 'hasLeftEdge' ? cells[row][col - 1] : cells[row - 1]?.[col];
+  const after = edgeName === 'hasLeftEdge' ? cells[row][col + 1] : cells[row + 1]?.[col];
+  return before?.content === 'misaligned' || after?.content === 'misaligned';
 }
 
 function createCellScorer(
@@ -71,16 +76,14 @@ function createCellScorer(
   return (row, col, edgeName) => {
     const cell = cells[row][col];
     const visibility = lineVisibility[getFillBin(cell.fill)];
-    const hasOutline = cell[edgeName] || cell.content === 'roundBead';
-    const score = (hasOutline ? 1 : 0) - MIN_LINE_SHARE * visibility - CELL_COST;
-    if (cell.content === 'misaligned' && !(cell.hasLeftEdge && cell.hasTopEdge)) {
-      return score - MISALIGNED_COST;
-    }
-    // A code stands in for a line that is not visible. Beside misaligned text it is more such text.
-    if (cell.content === 'centredMark' && !hasMisalignedNeighbour(cells, row, col)) {
-      return score + markScore * (1 - visibility);
-    }
-    return score;
+    const cost = CELL_COST + MIN_LINE_SHARE * visibility;
+    const outlineScore = cell[edgeName] || cell.content === 'roundBead' ? 1 : 0;
+    if (cell.content === 'misaligned') return outlineScore - cost - MISALIGNED_COST;
+    // A code stands in for a line that is not visible.
+    const score =
+      outlineScore + (cell.content === 'centredMark' ? markScore * (1 - visibility) : 0);
+    const isDoubtful = score > 0 && hasMisalignedNeighbour(cells, row, col, edgeName);
+    return (isDoubtful ? DOUBTFUL_WEIGHT : 1) * score - cost;
   };
 }
 

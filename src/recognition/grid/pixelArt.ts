@@ -1,32 +1,47 @@
-import { range } from 'es-toolkit';
+import { mean, range, sumBy } from 'es-toolkit';
 import { createRectangleCorners } from '@/core/homography';
-import { MAX_PATTERN_SIZE } from '@/core/limits';
 import type { Grid } from '../types';
 import { spreadIndices, type EdgeProfile, type EdgeProfiles } from './edgeProfile';
-import { isValidGridSize, MIN_GRID_SIZE } from './lattice';
+import { isValidGridSize } from './lattice';
 import type { Raster } from './raster';
 
 const MIN_BLOCK_SIZE = 2;
-/** An image of two halves does not show its cell size; each half is taken as this many cells. */
-const CELLS_PER_HALF = 5;
+/** In blocks. Wider gaps mean that the blocks only divide a coarser grid, or its margin or lines. */
+const MAX_MEAN_EDGE_GAP = 2;
+/** With so few edges on each axis, as in a flag or a frame, many cell sizes fit equally well. */
+const MAX_AMBIGUOUS_EDGE_COUNT = 2;
+const DEFAULT_COL_COUNT = 10;
+/** Share of the pixel boundaries at which a sprite changes colour somewhere. */
+const MIN_SPRITE_EDGE_SHARE = 0.25;
+/** An edge below this share of the strongest is compression noise. */
+const SPRITE_NOISE_SHARE = 0.1;
 const SPRITE_SAMPLE_COUNT = 4096;
-/** The size of an indexed palette. A photo has more colours. */
-const MAX_SPRITE_COLOUR_COUNT = 256;
+/** A photo has more colours, even in greyscale. */
+const MAX_SPRITE_COLOUR_COUNT = 128;
 
 function createFullFrameGrid({ width, height }: Raster, cols: number, rows: number): Grid | null {
   if (!isValidGridSize(cols, rows)) return null;
   return { cols, rows, corners: createRectangleCorners(0, 0, width, height) };
 }
 
-function listEdgePositions(profile: EdgeProfile): number[] {
-  return range(profile.length).filter((position) => profile[position] > 0);
+function listEdgePositions(profile: EdgeProfile, noiseLevel = 0): number[] {
+  return range(profile.length).filter((position) => profile[position] > noiseLevel);
 }
 
-/** Tests whether every position is a multiple of `pitch` that was rounded to a whole pixel. */
+function listGaps(positions: number[]): number[] {
+  return positions.slice(1).map((position, index) => position - positions[index]);
+}
+
+/** Tests whether the positions are multiples of `pitch`, all rounded to pixels in the same way. */
 function areMultiples(positions: number[], pitch: number): boolean {
-  return positions.every(
-    (position) => Math.abs(position - Math.round(position / pitch) * pitch) <= 0.501,
-  );
+  let minResidual = 0;
+  let maxResidual = 0;
+  return positions.every((position) => {
+    const residual = position - Math.round(position / pitch) * pitch;
+    minResidual = Math.min(minResidual, residual);
+    maxResidual = Math.max(maxResidual, residual);
+    return maxResidual - minResidual < 1;
+  });
 }
 
 /** Detects lossless, enlarged pixel art: the coarsest tiling of the frame by flat square blocks. */
@@ -35,24 +50,32 @@ export function detectBlockGrid(raster: Raster, profiles: EdgeProfiles): Grid | 
   const edgesX = listEdgePositions(profiles.x);
   const edgesY = listEdgePositions(profiles.y);
   if (edgesX.length + edgesY.length === 0) return null;
-  for (let cols = 1; cols <= Math.min(MAX_PATTERN_SIZE, width / MIN_BLOCK_SIZE); cols++) {
-    const pitch = width / cols;
-    const rows = Math.round(height / pitch);
-    if (Math.abs(rows * pitch - height) > 1) continue;
-    if (!areMultiples(edgesX, pitch) || !areMultiples(edgesY, height / rows)) continue;
-    const factor = Math.max(cols, rows) < MIN_GRID_SIZE ? CELLS_PER_HALF : 1;
-    return createFullFrameGrid(raster, cols * factor, rows * factor);
-  }
-  return null;
+  const countRows = (cols: number) => Math.round((height * cols) / width);
+  const tilesFrame = (cols: number) =>
+    Math.abs((countRows(cols) * width) / cols - height) <= 1 &&
+    areMultiples(edgesX, width / cols) &&
+    areMultiples(edgesY, height / countRows(cols));
+
+  const isAmbiguous = Math.max(edgesX.length, edgesY.length) <= MAX_AMBIGUOUS_EDGE_COUNT;
+  const meanGap = mean([...listGaps(edgesX), ...listGaps(edgesY)]);
+  const minPitch = Math.max(MIN_BLOCK_SIZE, (meanGap + 1) / MAX_MEAN_EDGE_GAP);
+  const colCounts = isAmbiguous ? [DEFAULT_COL_COUNT] : range(1, Math.floor(width / minPitch) + 1);
+  const cols = colCounts.find(tilesFrame);
+  return cols ? createFullFrameGrid(raster, cols, countRows(cols)) : null;
 }
 
 /** Detects pixel art at one pixel per cell. */
-export function detectSpriteGrid(raster: Raster): Grid | null {
+export function detectSpriteGrid(raster: Raster, profiles: EdgeProfiles): Grid | null {
   const { width, height, readPixel } = raster;
+  if (!isValidGridSize(width, height)) return null;
+  const edgeCount = sumBy(
+    [profiles.x, profiles.y],
+    (profile) => listEdgePositions(profile, SPRITE_NOISE_SHARE * Math.max(...profile)).length,
+  );
+  if (edgeCount < MIN_SPRITE_EDGE_SHARE * (width + height)) return null;
   const pixels = spreadIndices(width * height, SPRITE_SAMPLE_COUNT).map((index) =>
     readPixel(index % width, index / width),
   );
-  const colourCount = new Set(pixels).size;
-  if (colourCount < 2 || colourCount > MAX_SPRITE_COLOUR_COUNT) return null;
+  if (new Set(pixels).size > MAX_SPRITE_COLOUR_COUNT) return null;
   return createFullFrameGrid(raster, width, height);
 }

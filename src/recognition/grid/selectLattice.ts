@@ -1,17 +1,19 @@
-import { maxBy } from 'es-toolkit';
 import type { EdgeProfiles } from './edgeProfile';
-import { transposeLattice, type Lattice } from './lattice';
-import { measureFillSeparation, measureSelfSimilarity } from './latticeEvidence';
+import { transposeLattice, type Lattice, type LatticeAxis } from './lattice';
+import {
+  measureFillSeparation,
+  measureFlatCellChanges,
+  measureSelfSimilarity,
+} from './latticeEvidence';
 import { findPitchCandidates, isOblongCell, type PitchCandidate } from './pitchCandidates';
 import { transposeRaster, type Raster } from './raster';
 import { findSymmetryAxes, selectOrigin } from './selectOrigin';
 import type { Steps } from './steps';
 
-interface ScoredLattice {
+interface LatticeCandidate {
+  /** Each origin is either a cell boundary or a cell centre. */
   lattice: Lattice;
-  periodicity: number;
-  similarity: number;
-  score: number;
+  prior: number;
 }
 
 const SAMPLE_COUNT = 3000;
@@ -21,44 +23,83 @@ const BASE_STRENGTH = 0.3;
 const OBLONG_WEIGHT = 0.3;
 const MIN_PERIODICITY = 0.15;
 /** A lattice is real if it separates fills or if its cells resemble each other. */
-const MIN_ALIGNMENT = 0.12;
-const MIN_SIMILARITY = 1.12;
+const MIN_ALIGNMENT = 0.16;
+const MIN_SIMILARITY = 1.2;
 
-function* scoreCandidate(
-  raster: Raster,
+function createCandidate(
   profiles: EdgeProfiles,
   { pitchX, pitchY, periodicity }: PitchCandidate,
-): Steps<ScoredLattice> {
-  const transposed = transposeRaster(raster);
-  const lattice = {
-    x: { origin: findSymmetryAxes(profiles.x, pitchX)[0], pitch: pitchX },
-    y: { origin: findSymmetryAxes(profiles.y, pitchY)[0], pitch: pitchY },
-  };
-  const similarity = Math.sqrt(
-    measureSelfSimilarity(raster, pitchX) * measureSelfSimilarity(transposed, pitchY),
-  );
-  yield;
-  const cols = measureFillSeparation(raster, lattice, SAMPLE_COUNT);
-  const rows = measureFillSeparation(transposed, transposeLattice(lattice), SAMPLE_COUNT);
-  yield;
-  const strength = Math.sqrt((BASE_STRENGTH + cols.strength) * (BASE_STRENGTH + rows.strength));
-  const weight = isOblongCell([pitchX, pitchY]) ? OBLONG_WEIGHT : 1;
+): LatticeCandidate {
   return {
-    lattice,
-    periodicity,
-    similarity,
-    score: weight * periodicity ** 2 * similarity ** 4 * strength,
+    lattice: {
+      x: { origin: findSymmetryAxes(profiles.x, pitchX)[0], pitch: pitchX },
+      y: { origin: findSymmetryAxes(profiles.y, pitchY)[0], pitch: pitchY },
+    },
+    prior: (isOblongCell([pitchX, pitchY]) ? OBLONG_WEIGHT : 1) * periodicity ** 3,
   };
+}
+
+function measureSimilarity(raster: Raster, { x, y }: Lattice): number {
+  return Math.sqrt(
+    measureSelfSimilarity(raster, x.pitch) *
+      measureSelfSimilarity(transposeRaster(raster), y.pitch),
+  );
+}
+
+/** Scores cells that hold only a fill. `scoreCells` would take a checkerboard of them for texture. */
+function scoreFlatCells(raster: Raster, lattice: Lattice): number {
+  const listAxes = ({ origin, pitch }: LatticeAxis) => [
+    { origin, pitch },
+    { origin: origin + pitch / 2, pitch },
+  ];
+  const changeShares = listAxes(lattice.x).flatMap((x) =>
+    listAxes(lattice.y).map((y) => measureFlatCellChanges(raster, { x, y })),
+  );
+  return Math.sqrt(Math.max(...changeShares));
+}
+
+/** The exponents were fitted to real and generated charts; the result is insensitive to them. */
+function scoreCells(raster: Raster, lattice: Lattice): number {
+  const cols = measureFillSeparation(raster, lattice, SAMPLE_COUNT);
+  const rows = measureFillSeparation(
+    transposeRaster(raster),
+    transposeLattice(lattice),
+    SAMPLE_COUNT,
+  );
+  const strength = Math.sqrt((BASE_STRENGTH + cols.strength) * (BASE_STRENGTH + rows.strength));
+  return measureSimilarity(raster, lattice) ** 4 * strength;
+}
+
+function* findBestCandidate(
+  raster: Raster,
+  candidates: LatticeCandidate[],
+  scoreLattice: typeof scoreCells,
+): Steps<LatticeCandidate | null> {
+  let bestCandidate = null;
+  let bestScore = 0;
+  for (const candidate of candidates) {
+    const score = candidate.prior * scoreLattice(raster, candidate.lattice);
+    if (score > bestScore) {
+      bestCandidate = candidate;
+      bestScore = score;
+    }
+    yield;
+  }
+  return bestCandidate;
 }
 
 /** Returns the periodic lattice that best explains the raster, or null if none does. */
 export function* selectLattice(raster: Raster, profiles: EdgeProfiles): Steps<Lattice | null> {
-  const scoredLattices = [];
-  for (const candidate of yield* findPitchCandidates(profiles)) {
-    if (candidate.periodicity < MIN_PERIODICITY) continue;
-    scoredLattices.push(yield* scoreCandidate(raster, profiles, candidate));
+  const candidates = [];
+  for (const pitches of yield* findPitchCandidates(profiles)) {
+    if (pitches.periodicity >= MIN_PERIODICITY) candidates.push(createCandidate(profiles, pitches));
+    yield;
   }
-  const best = maxBy(scoredLattices, ({ score }) => score);
+  const maxPrior = Math.max(...candidates.map(({ prior }) => prior));
+  const likelyCandidates = candidates.filter(({ prior }) => prior >= maxPrior / 3);
+  const best =
+    (yield* findBestCandidate(raster, likelyCandidates, scoreFlatCells)) ??
+    (yield* findBestCandidate(raster, candidates, scoreCells));
   if (!best) return null;
   // Each origin is measured along the cells of the other axis, so the first is measured again.
   const roughCols = yield* selectOrigin(raster, best.lattice, profiles.x);
@@ -69,6 +110,7 @@ export function* selectLattice(raster: Raster, profiles: EdgeProfiles): Steps<La
   );
   const cols = yield* selectOrigin(raster, { x: roughCols.axis, y: rows.axis }, profiles.x);
   const alignment = (cols.alignment + rows.alignment) / 2;
-  if (alignment < MIN_ALIGNMENT && best.similarity < MIN_SIMILARITY) return null;
+  if (alignment < MIN_ALIGNMENT && measureSimilarity(raster, best.lattice) < MIN_SIMILARITY)
+    return null;
   return { x: cols.axis, y: rows.axis };
 }

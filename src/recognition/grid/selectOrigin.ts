@@ -22,19 +22,23 @@ const BIN_COUNT = 48;
 const SEPARATION_SAMPLE_COUNT = 5000;
 const EDGE_SAMPLE_COUNT = 800;
 /** Weights of the other evidence for an origin, relative to its alignment. */
-const EDGE_WEIGHT = 0.4;
-const SYMMETRY_WEIGHT = 0.1;
+const EDGE_WEIGHT = 0.3;
+const SYMMETRY_WEIGHT = 0.15;
 
-/** Sums the profile over all whole periods of `pitch`. */
+/** Sums the periods of the profile. A single edge, such as that of app chrome, is left out. */
 function foldProfile(profile: EdgeProfile, pitch: number): Float64Array {
   const integral = integrateValues(profile);
-  const folded = new Float64Array(BIN_COUNT);
-  const sampleCount = Math.floor((profile.length - 2) / pitch) * BIN_COUNT;
+  const samples = new Float64Array(Math.floor((profile.length - 2) / pitch) * BIN_COUNT);
   let previous = 0;
-  for (let index = 0; index < sampleCount; index++) {
+  for (let index = 0; index < samples.length; index++) {
     const current = interpolateValue(integral, ((index + 1) * pitch) / BIN_COUNT);
-    folded[index % BIN_COUNT] += current - previous;
+    samples[index] = current - previous;
     previous = current;
+  }
+  const folded = new Float64Array(BIN_COUNT);
+  for (let index = 0; index < samples.length; index++) {
+    const limit = (samples[index - BIN_COUNT] ?? 0) + (samples[index + BIN_COUNT] ?? 0);
+    folded[index % BIN_COUNT] += samples[index] < limit ? samples[index] : limit;
   }
   return folded;
 }

@@ -1,0 +1,70 @@
+import { mean, median, range } from 'es-toolkit';
+import { getPosition, type Lattice } from './lattice';
+import { computeLuma, type Raster } from './raster';
+
+/** A small greyscale bitmap of the inside of a cell. */
+export interface CellPatch {
+  lumas: number[];
+  fillLuma: number;
+  /** Luma difference from the fill at each sample point. */
+  ink: number[];
+  meanInk: number;
+  hasText: boolean;
+}
+
+/** Sample positions along each axis of a cell, clear of its lines. */
+const PATCH_OFFSETS = range(10).map((index) => 0.2 + (0.6 * index) / 9);
+const FILL_OFFSETS = [0.17, 0.83];
+const MIN_TEXT_CONTRAST = 30;
+
+function interpolateLuma({ readPixel }: Raster, x: number, y: number): number {
+  const left = Math.floor(x - 0.5);
+  const top = Math.floor(y - 0.5);
+  const weightX = x - 0.5 - left;
+  const weightY = y - 0.5 - top;
+  const readRow = (row: number) =>
+    computeLuma(readPixel(left, row)) * (1 - weightX) +
+    computeLuma(readPixel(left + 1, row)) * weightX;
+  return readRow(top) * (1 - weightY) + readRow(top + 1) * weightY;
+}
+
+export function readPatch(raster: Raster, { x, y }: Lattice, col: number, row: number): CellPatch {
+  const readLumas = (rowOffsets: number[]) =>
+    rowOffsets.flatMap((rowOffset) =>
+      PATCH_OFFSETS.map((offset) =>
+        interpolateLuma(raster, getPosition(x, col + offset), getPosition(y, row + rowOffset)),
+      ),
+    );
+  const fillLuma = median(readLumas(FILL_OFFSETS));
+  const lumas = readLumas(PATCH_OFFSETS);
+  const ink = lumas.map((luma) => Math.abs(luma - fillLuma));
+  return {
+    lumas,
+    fillLuma,
+    ink,
+    meanInk: mean(ink),
+    hasText: Math.max(...ink) >= MIN_TEXT_CONTRAST,
+  };
+}
+
+function computeMeanDifference(first: number[], second: number[]): number {
+  return mean(first.map((value, index) => Math.abs(value - second[index])));
+}
+
+/** Returns 0 for identical ink and 1 for ink that does not overlap. */
+export function measureInkDifference(first: CellPatch, second: CellPatch): number {
+  return computeMeanDifference(first.ink, second.ink) / (first.meanInk + second.meanInk || 1);
+}
+
+/** Returns the mean luma difference between two cells, fills included. */
+export function measureLumaDifference(first: CellPatch, second: CellPatch): number {
+  return computeMeanDifference(first.lumas, second.lumas);
+}
+
+export function computeMedianFill(patches: CellPatch[]): number {
+  return median(patches.map(({ fillLuma }) => fillLuma));
+}
+
+export function computeMedianInk(patches: CellPatch[]): number {
+  return median(patches.map(({ meanInk }) => meanInk));
+}
