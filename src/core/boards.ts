@@ -60,3 +60,8 @@ export function computeBoards(grid: CellGrid, layout: BoardLayout): Board[] {
 export function countBoardCells(grid: CellGrid, board: CellRect): Usage {
   return countCells(cropGrid(grid, board));
 }
+
+/** Returns the offset that centres `cellCount` cells on the fewest boards that hold them. */
+export function getCentredOffset(cellCount: number, boardSize: number): number {
+  return Math.floor((Math.ceil(cellCount / boardSize) * boardSize - cellCount) / 2);
+}

@@ -12,6 +12,35 @@ export interface CellRect extends CellPosition {
   rows: number;
 }
 
+export type GridSize = Pick<CellGrid, 'cols' | 'rows'>;
+
+export function getGridRect({ cols, rows }: GridSize): CellRect {
+  return { col: 0, row: 0, cols, rows };
+}
+
+export function getCellPosition({ cols }: GridSize, cellIndex: number): CellPosition {
+  return { col: cellIndex % cols, row: Math.floor(cellIndex / cols) };
+}
+
+export function getCellIndex({ cols }: GridSize, { col, row }: CellPosition): number {
+  return row * cols + col;
+}
+
+export function containsCell(rect: CellRect, { col, row }: CellPosition): boolean {
+  const containsCol = col >= rect.col && col < rect.col + rect.cols;
+  return containsCol && row >= rect.row && row < rect.row + rect.rows;
+}
+
+/** Returns the rectangle that has `first` and `second` in opposite corners. */
+export function createCellRect(first: CellPosition, second: CellPosition): CellRect {
+  return {
+    col: Math.min(first.col, second.col),
+    row: Math.min(first.row, second.row),
+    cols: Math.abs(first.col - second.col) + 1,
+    rows: Math.abs(first.row - second.row) + 1,
+  };
+}
+
 /** Returns the part of the row-major `values` that lies in `rect`. */
 export function cropCells(values: ArrayLike<number>, gridCols: number, rect: CellRect): number[] {
   const cells = new Array<number>(rect.cols * rect.rows);

@@ -2,6 +2,8 @@ import { EMPTY_CELL, type CellGrid } from './pattern';
 
 // SVG path data in cell units, one string for each palette entry.
 
+/** Slightly over one cell, which hides the anti-aliasing seams between rows. */
+export const RUN_STROKE_WIDTH = 1.1;
 /** Stroke width of the paths of `buildRingPaths`. */
 export const RING_STROKE_WIDTH = 0.34;
 const RING_RADIUS = 0.33;

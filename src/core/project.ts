@@ -24,6 +24,16 @@ export interface Project extends ProjectData {
   timerStartedAt: string | null;
 }
 
+export interface PatternProject extends Project {
+  patternId: string;
+  pattern: PatternData;
+  swappedGrid: CellGrid;
+}
+
+export function hasPattern(project: Project): project is PatternProject {
+  return project.pattern !== null;
+}
+
 export function getProjectStatus(paused: boolean, isCompleted: boolean): ProjectStatus {
   if (isCompleted) return 'completed';
   return paused ? 'paused' : 'inProgress';

@@ -10,6 +10,7 @@ import {
   buildRunPaths,
   downsampleGrid,
   RING_STROKE_WIDTH,
+  RUN_STROKE_WIDTH,
 } from '@/core/previewPaths';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useThemeColors } from '@/theme/useTheme';
@@ -18,8 +19,6 @@ import { createThemedStyles, useThemeColors } from '@/theme/useTheme';
 const MAX_RESOLUTIONS = { thumbnail: 64, large: 150 };
 /** Above this side length, a bead's hole is too small to see. */
 const MAX_RING_PATTERN_SIZE = 60;
-/** Slightly over one cell, which hides the anti-aliasing seams between rows. */
-const RUN_STROKE_WIDTH = 1.1;
 
 interface PatternShapesProps {
   grid: CellGrid;
