@@ -63,7 +63,8 @@ export function useZoomGesture({
   const decayingAxisCount = useSharedValue(0);
   // Both describe the latest touch sequence, from its first pointer down.
   const isMultiTouch = useSharedValue(false);
-  const hasStoppedMomentum = useSharedValue(false);
+  /** It dragged the content or stopped its momentum. */
+  const hasPanned = useSharedValue(false);
   const transform = useDerivedValue(() => ({
     x: offsetX.get(),
     y: offsetY.get(),
@@ -113,9 +114,10 @@ export function useZoomGesture({
     enableTrackpadTwoFingerGesture: true,
     onTouchesDown: (event) => {
       isMultiTouch.set(event.numberOfTouches > 1);
-      hasStoppedMomentum.set(decayingAxisCount.get() > 0);
-      if (hasStoppedMomentum.get()) setTransform(readTransform());
+      hasPanned.set(decayingAxisCount.get() > 0);
+      if (hasPanned.get()) setTransform(readTransform());
     },
+    onActivate: () => hasPanned.set(true),
     onUpdate: (event) => {
       if (requiresTwoPointers && !isMultiTouch.get()) return;
       const x = offsetX.get() + event.changeX;
@@ -138,13 +140,14 @@ export function useZoomGesture({
     },
   });
 
+  // Not `enabled: false`: in a browser, one disabled gesture gives its view's drags to the page.
   const doubleTap = useTapGesture({
-    enabled: isDoubleTapEnabled,
     numberOfTaps: 2,
     maxDelay: DOUBLE_TAP_DELAY_MS,
     maxDistance: DOUBLE_TAP_MAX_DISTANCE,
     onActivate: (event) => {
-      if (!isMultiTouch.get()) toggleZoom({ x: event.x, y: event.y });
+      if (!isDoubleTapEnabled || isMultiTouch.get() || hasPanned.get()) return;
+      toggleZoom({ x: event.x, y: event.y });
     },
   });
 
@@ -159,11 +162,12 @@ export function useZoomGesture({
 
   return {
     gesture: useSimultaneousGestures(pan, pinch, doubleTap),
-    doubleTap,
+    /** What a single tap must wait for. */
+    doubleTap: isDoubleTapEnabled ? doubleTap : undefined,
     transform,
     scale,
     isMultiTouch,
-    hasStoppedMomentum,
+    hasPanned,
     animateTransform,
     toggleZoom,
   };

@@ -1,0 +1,42 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
+import Highlighter from 'lucide-react-native/icons/highlighter';
+import Image from 'lucide-react-native/icons/image';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Replace from 'lucide-react-native/icons/replace';
+import { useTranslation } from 'react-i18next';
+
+import type { ToolState } from '@/hooks/viewer/useToolState';
+import { playHaptic } from '@/services/device/haptics';
+
+import { HStack } from '../components/Stack';
+import { TabButton } from '../components/TabButton';
+
+const TOOLS = [
+  ['boards', Grid2x2],
+  ['original', Image],
+  ['highlight', Highlighter],
+  ['mark', CheckCheck],
+  ['edit', Pencil],
+  ['replace', Replace],
+] as const;
+
+export function Toolbar({ tools }: { tools: ToolState }) {
+  const { t } = useTranslation();
+  return (
+    <HStack role="tablist">
+      {TOOLS.map(([tool, icon]) => (
+        <TabButton
+          key={tool}
+          label={t(`viewer.tools.${tool}`)}
+          icon={icon}
+          isSelected={tool === tools.tool}
+          onPress={() => {
+            playHaptic('selection');
+            tools.selectTool(tool);
+          }}
+        />
+      ))}
+    </HStack>
+  );
+}

@@ -1,0 +1,243 @@
+import type { Page } from '@playwright/test';
+
+import type { Point } from '@/core/homography';
+import { createBlankCellGrid } from '@/core/pattern';
+import { selectProjects } from '@/db/selectors/projects';
+
+import { drawGrid } from '../../dev/sampleData/drawing';
+import { createTestGrid, createTestUsage, getColourId } from '../factories';
+import { expect, test } from './fixtures';
+import {
+  createTouchscreen,
+  getElementCentre,
+  openViewer,
+  translatePoint,
+  waitForCurrentCell,
+} from './viewerPage';
+
+/** In points, after "Go to current cell". */
+const CELL_SIZE = 31;
+const SIX_COLOURS = createTestGrid(['A1 A2 A3', 'A4 A5 A6']);
+const STRIPES = drawGrid(40, 40, (col) => (col % 8 < 5 ? 'A1' : 'B2'));
+const CENTRE_CELL = { currentCell: 20 * 40 + 20 };
+
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last().click();
+const selectTool = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+const getDistance = (first: Point, second: Point) =>
+  Math.hypot(first.x - second.x, first.y - second.y);
+
+async function goToCurrentCell(page: Page) {
+  await pressButton(page, 'Go to current cell');
+  const centre = await getElementCentre(page, 'pattern-canvas');
+  await expect
+    .poll(async () => getDistance(await waitForCurrentCell(page), centre))
+    .toBeLessThan(2);
+  return centre;
+}
+
+async function pickColour(page: Page, code: string) {
+  await page.getByRole('dialog').locator('input').fill(code);
+  await page.getByRole('dialog').getByText(code, { exact: true }).click();
+}
+
+test('replacing a colour moves its planned usage', { tag: '@acceptance' }, async ({ page }) => {
+  const { pullProject } = await openViewer(
+    page,
+    drawGrid(10, 5, (_, row) => (row < 4 ? 'B2' : 'B3')),
+  );
+
+  await selectTool(page, 'Replace');
+  await pressButton(page, 'B2, 40 beads');
+  await pressButton(page, 'Choose the new colour');
+  await pickColour(page, 'B3');
+
+  await expect(page.getByRole('button', { name: 'B3, 50 beads' })).toBeVisible();
+  await expect
+    .poll(async () => (await pullProject()).plannedUsage)
+    .toEqual(createTestUsage({ B3: 50 }));
+});
+
+test('a sixth highlight is refused', { tag: '@acceptance' }, async ({ page }) => {
+  await openViewer(page, SIX_COLOURS);
+
+  for (const name of ['A1', 'A2', 'A3', 'A4', 'A5', 'A6'])
+    await page.getByRole('checkbox', { name }).click();
+
+  await expect(page.getByText('Up to 5 colours')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'A6' })).not.toBeChecked();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(5);
+  await expect(page.getByTestId('highlight-outlines')).toHaveAttribute('d', /^(M[^M]+){5}$/);
+});
+
+test('a third highlight shows a free user the paywall', async ({ page }) => {
+  await openViewer(
+    page,
+    SIX_COLOURS,
+    { highlights: [getColourId('A1'), getColourId('A2')] },
+    'free',
+  );
+
+  await page.getByRole('checkbox', { name: 'A3' }).click();
+
+  await expect(page).toHaveURL(/paywall/);
+});
+
+test(
+  'going to the current cell centres the view on it',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    await openViewer(page, STRIPES, { currentCell: 9 * 40 + 26 });
+    const touchscreen = await createTouchscreen(page);
+    const centre = await goToCurrentCell(page);
+    await touchscreen.pressPointers([translatePoint(centre, 3 * CELL_SIZE, 2 * CELL_SIZE)]);
+    await expect(page.getByText('Row 12, column 30 · B2 × 3 in a row')).toBeVisible();
+    await touchscreen.releasePointers();
+    await touchscreen.dragPointers([centre], [translatePoint(centre, 150, 200)]);
+    expect(getDistance(await waitForCurrentCell(page), centre)).toBeGreaterThan(200);
+
+    await goToCurrentCell(page);
+
+    await expect(page.getByText('Row 12, column 30')).toBeVisible();
+  },
+);
+
+for (const tool of ['Mark', 'Edit']) {
+  test(`a pan or pinch changes no cell in the ${tool} tool`, async ({ page }) => {
+    await openViewer(page, STRIPES, CENTRE_CELL);
+    const touchscreen = await createTouchscreen(page);
+    const undoButton = page.getByRole('button', { name: 'Undo' });
+    await selectTool(page, tool);
+    if (tool === 'Edit') await page.getByRole('radio', { name: 'Erase' }).click();
+    const centre = await goToCurrentCell(page);
+    const [left, right] = [translatePoint(centre, -60), translatePoint(centre, 60)];
+
+    const getCellWidth = async () =>
+      (await page.getByTestId('current-cell').boundingBox())?.width ?? 0;
+    const initialCellWidth = await getCellWidth();
+
+    await touchscreen.dragPointers([centre], [right]);
+    await touchscreen.pinchAround(centre, 60, 200);
+    await touchscreen.pressPointers([left, right]);
+    await touchscreen.releasePointers();
+    await page.getByRole('checkbox', { name: 'Drag' }).click();
+    await touchscreen.dragPointers([left, centre], [centre, right]);
+    // A pinch whose first pointer moves before the second one lands.
+    await touchscreen.pressPointers([centre]);
+    await touchscreen.movePointers([centre], [left]);
+    await touchscreen.dragPointers([left, right], [centre, right]);
+
+    expect(await waitForCurrentCell(page)).not.toEqual(centre);
+    expect(await getCellWidth()).not.toBeCloseTo(initialCellWidth);
+    await expect(undoButton).toBeDisabled();
+    await goToCurrentCell(page);
+    await page.touchscreen.tap(centre.x, centre.y);
+    await expect(undoButton).toBeEnabled();
+  });
+}
+
+test('a pinch and a double tap zoom about their focal point', async ({ page }) => {
+  await openViewer(page, STRIPES, { currentCell: 10 * 40 + 14 });
+  const minimap = page.getByRole('img', { name: 'Map of the pattern' });
+  const focalPoint = await waitForCurrentCell(page);
+
+  await (await createTouchscreen(page)).pinchAround(focalPoint, 60, 200);
+  await expect(minimap).toBeVisible();
+  expect(getDistance(await waitForCurrentCell(page), focalPoint)).toBeLessThan(CELL_SIZE / 2);
+
+  await page.mouse.dblclick(focalPoint.x, focalPoint.y);
+  await expect(minimap).toBeHidden();
+  await page.mouse.dblclick(focalPoint.x, focalPoint.y);
+  await expect(minimap).toBeVisible();
+  expect(getDistance(await waitForCurrentCell(page), focalPoint)).toBeLessThan(CELL_SIZE / 2);
+});
+
+test('the viewer reopens where it was left', async ({ page }) => {
+  await openViewer(page, STRIPES, { currentCell: 3 * 40 + 35 });
+  const centre = await goToCurrentCell(page);
+
+  await page.reload();
+
+  expect(getDistance(await waitForCurrentCell(page), centre)).toBeLessThan(2);
+});
+
+test('a blank pattern is drawn by dragging and filling, with undo and redo', async ({ page }) => {
+  const { pullProject } = await openViewer(page, createBlankCellGrid(40, 40), CENTRE_CELL);
+  const centre = await goToCurrentCell(page);
+
+  await (
+    await createTouchscreen(page)
+  ).dragPointers([centre], [translatePoint(centre, 4 * CELL_SIZE)]);
+  await pickColour(page, 'H7');
+  await page.getByRole('radio', { name: 'Fill' }).click();
+  await pressButton(page, 'H7, Brush');
+  await pickColour(page, 'B3');
+  await page.touchscreen.tap(centre.x, centre.y - CELL_SIZE);
+  const fillChip = page.getByRole('button', { name: 'B3, 1,595 beads' });
+  await expect(fillChip).toBeVisible();
+  await pressButton(page, 'Undo');
+  await expect(fillChip).toBeHidden();
+  await pressButton(page, 'Redo');
+
+  await expect
+    .poll(async () => (await pullProject()).plannedUsage)
+    .toEqual(createTestUsage({ H7: 5, B3: 1595 }));
+});
+
+for (const [device, viewport] of Object.entries({
+  phone: { width: 390, height: 844 },
+  tablet: { width: 820, height: 1180 },
+})) {
+  test(`a two-board pattern is worked through on a ${device}`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+    const { pullProject } = await openViewer(
+      page,
+      drawGrid(40, 2, (col) => (col < 22 ? 'A1' : 'B2')),
+    );
+    await pressButton(page, 'Start timer');
+    await selectTool(page, 'Boards');
+    await page.getByRole('radio', { name: '29' }).click();
+    await pressButton(page, 'Next board');
+    await expect(page.getByRole('checkbox', { name: 'B2, 14 left' })).toBeVisible();
+
+    await selectTool(page, 'Mark');
+    await page.getByRole('radio', { name: 'Row' }).click();
+    await page.getByRole('checkbox', { name: 'B2 × 7' }).click();
+    await pressButton(page, 'Row 1 done');
+    await pressButton(page, 'Row 2 done');
+    await expect(page.getByText('Board 1 of 2 · 100% placed')).toBeVisible();
+    await pressButton(page, 'Next board');
+    await pressButton(page, 'Row 1 done');
+    await expect(page.getByText('Row 2, column 30 · B2 × 11 in a row')).toBeVisible();
+    await expect(page.getByText('Row 2, column 1 on board 2')).toBeVisible();
+    await page.getByRole('radio', { name: 'Colour' }).click();
+    await pressButton(page, 'B2, 11 left');
+
+    await expect.poll(pullProject).toMatchObject({
+      placedUsage: createTestUsage({ A1: 44, B2: 36 }),
+      timerStartedAt: expect.any(String),
+    });
+  });
+}
+
+test('a rectangle of the mirrored view is copied to a new project', async ({ page }) => {
+  const { database, syncDatabase } = await openViewer(page, STRIPES, CENTRE_CELL);
+  await pressButton(page, 'More options');
+  await pressButton(page, /Mirror the view/);
+  await pressButton(page, 'More options');
+  await pressButton(page, /Copy a part/);
+  const centre = await goToCurrentCell(page);
+
+  await (
+    await createTouchscreen(page)
+  ).dragPointers([centre], [translatePoint(centre, -2 * CELL_SIZE, CELL_SIZE)]);
+  await pressButton(page, 'Copy to a new project');
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(() => syncDatabase().then(() => selectProjects(database.getTables())[0]))
+    .toMatchObject({
+      title: 'Test project (part)',
+      plannedUsage: createTestUsage({ A1: 2, B2: 4 }),
+    });
+});
