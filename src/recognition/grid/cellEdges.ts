@@ -1,4 +1,4 @@
-import { computeLuma, type Raster } from './raster';
+import { computePixelLuma, type Raster } from './raster';
 
 /** Offsets along a side from its middle, in cells, that are clear of codes and crossing lines. */
 const EDGE_INNER_OFFSET = 0.26;
@@ -12,8 +12,8 @@ const MAX_LINE_CONTRAST_RATIO = 3;
 
 /** Returns the mean luma near the lower end of a side, or its upper end if `height` is negative. */
 function readEndLuma({ readPixel }: Raster, x: number, y: number, height: number): number {
-  const inner = computeLuma(readPixel(x, y + EDGE_INNER_OFFSET * height));
-  return (inner + computeLuma(readPixel(x, y + EDGE_OUTER_OFFSET * height))) / 2;
+  const inner = computePixelLuma(readPixel(x, y + EDGE_INNER_OFFSET * height));
+  return (inner + computePixelLuma(readPixel(x, y + EDGE_OUTER_OFFSET * height))) / 2;
 }
 
 function isConsistentContrast(upper: number, lower: number): boolean {

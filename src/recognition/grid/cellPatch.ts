@@ -1,6 +1,6 @@
 import { mean, median, range } from 'es-toolkit';
 import { getPosition, type Lattice } from './lattice';
-import { computeLuma, type Raster } from './raster';
+import { computePixelLuma, type Raster } from './raster';
 
 /** A small greyscale bitmap of the inside of a cell. */
 export interface CellPatch {
@@ -14,7 +14,7 @@ export interface CellPatch {
 
 /** Sample positions along each axis of a cell, clear of its lines. */
 const PATCH_OFFSETS = range(10).map((index) => 0.2 + (0.6 * index) / 9);
-const FILL_OFFSETS = [0.17, 0.83];
+const MARGIN_OFFSETS = [0.17, 0.83];
 const MIN_TEXT_CONTRAST = 30;
 
 function interpolateLuma({ readPixel }: Raster, x: number, y: number): number {
@@ -23,20 +23,25 @@ function interpolateLuma({ readPixel }: Raster, x: number, y: number): number {
   const weightX = x - 0.5 - left;
   const weightY = y - 0.5 - top;
   const readRow = (row: number) =>
-    computeLuma(readPixel(left, row)) * (1 - weightX) +
-    computeLuma(readPixel(left + 1, row)) * weightX;
+    computePixelLuma(readPixel(left, row)) * (1 - weightX) +
+    computePixelLuma(readPixel(left + 1, row)) * weightX;
   return readRow(top) * (1 - weightY) + readRow(top + 1) * weightY;
 }
 
 export function readPatch(raster: Raster, { x, y }: Lattice, col: number, row: number): CellPatch {
-  const readLumas = (rowOffsets: number[]) =>
+  const readLumas = (colOffsets: number[], rowOffsets: number[]) =>
     rowOffsets.flatMap((rowOffset) =>
-      PATCH_OFFSETS.map((offset) =>
+      colOffsets.map((offset) =>
         interpolateLuma(raster, getPosition(x, col + offset), getPosition(y, row + rowOffset)),
       ),
     );
-  const fillLuma = median(readLumas(FILL_OFFSETS));
-  const lumas = readLumas(PATCH_OFFSETS);
+  const lumas = readLumas(PATCH_OFFSETS, PATCH_OFFSETS);
+  // Wide text reaches two of the margins and draws them towards the mean, so the other two count.
+  const rowMargin = median(readLumas(PATCH_OFFSETS, MARGIN_OFFSETS));
+  const colMargin = median(readLumas(MARGIN_OFFSETS, PATCH_OFFSETS));
+  const meanLuma = mean(lumas);
+  const fillLuma =
+    Math.abs(rowMargin - meanLuma) >= Math.abs(colMargin - meanLuma) ? rowMargin : colMargin;
   const ink = lumas.map((luma) => Math.abs(luma - fillLuma));
   return {
     lumas,

@@ -4,7 +4,7 @@ import type { Grid, RgbaImage } from '../types';
 import { snapGrid } from './snapGrid';
 import { reportProgress } from './steps';
 
-/** Counts the cells within approximate `corners`. Returns null if they hold no lattice. */
+/** Counts the cells within approximate, convex `corners`. Returns null if they hold no lattice. */
 export function* detectGridSize(
   image: RgbaImage,
   corners: Corners,

@@ -40,8 +40,8 @@ export function extendToFrame(
   for (const [row, rowCells] of cells.entries()) {
     for (let col = 0; col < colCount; col++) {
       const { content, hasLeftEdge, hasTopEdge } = rowCells[col];
-      if (content === 'blank') continue;
-      if (!includesIndex(rows, row) || !includesIndex(cols, col)) return extent;
+      const isInside = includesIndex(rows, row) && includesIndex(cols, col);
+      if (!isInside && content !== 'blank' && content !== 'outlined') return extent;
       if (hasLeftEdge && hasTopEdge) outlinedCount++;
     }
   }

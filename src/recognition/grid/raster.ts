@@ -1,4 +1,5 @@
 import { computeHomography, projectPoint, type Corners, type Point } from '@/core/homography';
+import { computeLuma } from '../sampling/luma';
 import type { RgbaImage } from '../types';
 
 /** Read-only opaque pixels. A view reads its image on demand and copies nothing. */
@@ -70,6 +71,6 @@ export function measureContrast(first: number, second: number): number {
   return larger > blue ? larger : blue;
 }
 
-export function computeLuma(pixel: number): number {
-  return (77 * (pixel >> 16) + 150 * ((pixel >> 8) & 255) + 29 * (pixel & 255)) >> 8;
+export function computePixelLuma(pixel: number): number {
+  return computeLuma(pixel >> 16, (pixel >> 8) & 255, pixel & 255);
 }

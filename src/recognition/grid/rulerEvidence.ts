@@ -7,7 +7,7 @@ import {
   type CellPatch,
 } from './cellPatch';
 
-export type RulerEvidence = 'strong' | 'weak' | 'none';
+export type RulerEvidence = 'strong' | 'moderate' | 'weak' | 'none';
 
 const MAX_FILL_DEVIATION = 8;
 /** Share of its ink by which a small label darkens the fill around it. */
@@ -19,10 +19,8 @@ const MIN_LABEL_COUNT = 2;
 /** More than the dot that marks an empty cell. */
 const MIN_LABEL_INK = 4;
 const MAX_INNER_DIFFERENCE_RATIO = 1.3;
-/** The ink difference between neighbours that shows numbers, given what else suggests a ruler. */
-const MIN_DIFFERENCE_WITH_DIGIT_STEP = 0.1;
-const MIN_DIFFERENCE_WITH_CORNER = 0.12;
-const MIN_DIFFERENCE_ALONE = 0.25;
+/** Ink difference between neighbours. Compression alone takes a repeated code up to about 0.15. */
+const MIN_DIFFERENCES = { weak: 0.09, moderate: 0.13, strong: 0.25 };
 /** As a share of a label's ink. */
 const MIN_CORNER_DEVIATION = 0.5;
 const ONE_DIGIT_LABEL_COUNT = 9;
@@ -79,10 +77,11 @@ function hasBlankCorner(patches: CellPatch[]): boolean {
 function assessConsecutiveNumbers(patches: CellPatch[]): RulerEvidence {
   const labels = patches.slice(1, -1);
   const difference = compareNeighbours(labels, measureInkDifference);
+  if (difference < MIN_DIFFERENCES.weak) return 'none';
   const hasDigitStep = hasSecondDigitStep(labels) || hasSecondDigitStep([...labels].reverse());
-  if (difference >= (hasDigitStep ? MIN_DIFFERENCE_WITH_DIGIT_STEP : MIN_DIFFERENCE_ALONE))
-    return 'strong';
-  return hasBlankCorner(patches) && difference >= MIN_DIFFERENCE_WITH_CORNER ? 'weak' : 'none';
+  if (hasDigitStep || difference >= MIN_DIFFERENCES.strong) return 'strong';
+  if (!hasBlankCorner(patches)) return 'none';
+  return difference >= MIN_DIFFERENCES.moderate ? 'moderate' : 'weak';
 }
 
 function hasLabelsAt(patches: CellPatch[], interval: number, phase: number): boolean {
@@ -111,5 +110,5 @@ export function assessRuler(patches: CellPatch[], innerPatches: CellPatch[]): Ru
   const hasSparseLabels = SPARSE_LABEL_INTERVALS.some((interval) =>
     range(interval).some((phase) => hasLabelsAt(patches, interval, phase)),
   );
-  return hasSparseLabels ? 'weak' : 'none';
+  return hasSparseLabels ? 'moderate' : 'none';
 }

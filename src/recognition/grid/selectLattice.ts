@@ -58,7 +58,7 @@ function scoreFlatCells(raster: Raster, lattice: Lattice): number {
   return Math.sqrt(Math.max(...changeShares));
 }
 
-/** The exponents were fitted to real and generated charts; the result is insensitive to them. */
+/** Scores cells of any content. Its exponents and the prior's were fitted to labelled charts. */
 function scoreCells(raster: Raster, lattice: Lattice): number {
   const cols = measureFillSeparation(raster, lattice, SAMPLE_COUNT);
   const rows = measureFillSeparation(

@@ -89,8 +89,8 @@ export function* selectOrigin(
       { x: { origin, pitch }, y },
       SEPARATION_SAMPLE_COUNT,
     );
-    yield;
     for (const shift of [0, 0.5]) {
+      yield;
       const axis = normaliseOrigin({ origin: origin + shift * pitch, pitch });
       const alignment = shift === 0 ? separation.alignment : -separation.alignment;
       matches.push({

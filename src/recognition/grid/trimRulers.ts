@@ -20,7 +20,8 @@ interface OuterStrip {
 const STRIP_END_LENGTH = 20;
 /** A multiple of every interval at which rulers print numbers. */
 const LABEL_PERIOD = 10;
-const MAX_RULER_FILL_DIFFERENCE = 25;
+const MAX_RULER_FILL_DIFFERENCE = 30;
+const EVIDENCE_SCORES: Record<RulerEvidence, number> = { none: 0, weak: 1, moderate: 2, strong: 3 };
 
 /** Skips whole label periods in the middle of a long row, so that the labels keep their phase. */
 function readRow(raster: Raster, lattice: Lattice, cols: CellRange, row: number): CellPatch[] {
@@ -58,10 +59,12 @@ function* assessOuterRows(
 
 /** A watermark or a row of beads can pass for one ruler, but rulers come alike on both axes. */
 function isRuler({ evidence, fillLuma }: OuterStrip, crossStrips: OuterStrip[]): boolean {
-  if (evidence !== 'weak') return evidence === 'strong';
-  return crossStrips.some(
-    (strip) =>
-      strip.evidence !== 'none' && Math.abs(strip.fillLuma - fillLuma) <= MAX_RULER_FILL_DIFFERENCE,
+  const crossScores = crossStrips
+    .filter((strip) => Math.abs(strip.fillLuma - fillLuma) <= MAX_RULER_FILL_DIFFERENCE)
+    .map((strip) => EVIDENCE_SCORES[strip.evidence]);
+  return (
+    evidence !== 'none' &&
+    EVIDENCE_SCORES[evidence] + Math.max(0, ...crossScores) >= EVIDENCE_SCORES.strong
   );
 }
 

@@ -1,6 +1,8 @@
 import { PLAIN_CHART_OPTIONS, type ChartOptions } from '@test/charts/chartOptions';
 import { measureCornerError } from '@test/charts/cornerError';
 import { generateChart } from '@test/charts/generateChart';
+import { createImage } from '@test/charts/images';
+import { createRandom } from '@test/charts/random';
 import { runTaskSync } from '../../task';
 import { detectGrid } from '../detectGrid';
 
@@ -29,7 +31,25 @@ const CHARTS: Record<string, Partial<ChartOptions>> = {
   'two colours with lines': { ...TWO_COLOUR_CHART, lines: LINES },
   'two colours without lines': TWO_COLOUR_CHART,
   'rulers that look like cells': { rulers: CELL_RULERS },
+  'rulers numbered every five cells': { rulers: { ...CELL_RULERS, labelInterval: 5 } },
+  'a frame of beads that is no ruler': { frameWidth: 1 },
   'a title and a legend': { title: true, legend: LEGEND },
+  'a legend beside the cells': { legend: { ...LEGEND, position: 'beside' } },
+  'bold lines': {
+    boldLines: { ...LINES, color: '#000000', width: 3, interval: 5, offset: 0, dashed: false },
+  },
+  'a checkerboard finer than its cells': { emptyStyle: 'fineCheckerboard' },
+  'rings and no lines': { beadShape: 'ring', lines: null, fullCoverage: true },
+  'a compressed fractional pitch': { scale: 0.63, jpegQuality: 70 },
+  'five pixels a cell': { cols: 50, rows: 40, scale: 0.26, fullCoverage: true, showCodes: false },
+  'a watermark and app chrome': { watermark: 'tiledText', screenshot: true },
+  'three pixels a cell': { ...PLAIN_CHART_OPTIONS, pitch: 3 },
+  'one pixel a cell': { ...PLAIN_CHART_OPTIONS, pitch: 1 },
+  'compressed pixel art on a plain background': {
+    ...PLAIN_CHART_OPTIONS,
+    frameWidth: 3,
+    jpegQuality: 85,
+  },
 };
 
 test.each(Object.entries(CHARTS))('finds the exact grid of a chart with %s', async (_, options) => {
@@ -39,4 +59,50 @@ test.each(Object.entries(CHARTS))('finds the exact grid of a chart with %s', asy
 
   expect(grid).toMatchObject({ cols: labels.grid.cols, rows: labels.grid.rows });
   expect(measureCornerError(grid!.corners, labels.grid.corners)).toBeLessThan(1);
+});
+
+function createRuledCheckerboard(cols: number, rows: number, pitch: number) {
+  return createImage(cols * pitch, rows * pitch, (x, y) => {
+    if (x % pitch === 0 || y % pitch === 0) return 0x000000;
+    return (Math.floor(x / pitch) + Math.floor(y / pitch)) % 2 ? 0xe03030 : 0xf0e060;
+  });
+}
+
+test('counts every square of a checkerboard pattern', () => {
+  expect(runTaskSync(detectGrid(createRuledCheckerboard(10, 10, 20)))).toMatchObject({
+    cols: 10,
+    rows: 10,
+  });
+});
+
+test('accepts 300 columns and refuses 301', () => {
+  expect(runTaskSync(detectGrid(createRuledCheckerboard(300, 6, 8)))?.cols).toBe(300);
+  expect(runTaskSync(detectGrid(createRuledCheckerboard(301, 6, 8)))).toBeNull();
+});
+
+test('defaults to ten columns when two plain halves show no cell size', () => {
+  const image = createImage(200, 200, (x) => (x < 100 ? 0xff0000 : 0x0000ff));
+
+  expect(runTaskSync(detectGrid(image))).toMatchObject({ cols: 10, rows: 10 });
+});
+
+const random = createRandom(1);
+
+test.each([
+  ['a blank image', createImage(200, 200, () => 0xffffff)],
+  ['a single pixel', createImage(1, 1, () => 0)],
+  ['a gradient', createImage(250, 250, (x, y) => (x << 16) | y)],
+  ['noise', createImage(320, 240, () => random.nextInt(0, 0xffffff))],
+])('finds no grid in %s', (_, image) => {
+  expect(runTaskSync(detectGrid(image))).toBeNull();
+});
+
+test('reports increasing progress below 1', () => {
+  const fractions = [...detectGrid(createRuledCheckerboard(10, 10, 20))].map(
+    ({ fraction }) => fraction,
+  );
+
+  expect(fractions.length).toBeGreaterThan(20);
+  expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
+  expect(fractions.at(-1)).toBeLessThan(1);
 });
