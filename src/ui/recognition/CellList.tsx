@@ -1,0 +1,71 @@
+import { chunk } from 'es-toolkit';
+import { useMemo } from 'react';
+
+import type { ReviewDraft } from '@/hooks/useRecognitionDraft';
+import { hasMixedConfidence, type RecognitionRow } from '@/recognition/review';
+import { playHaptic } from '@/services/device/haptics';
+import { GUTTER } from '@/theme/tokens';
+
+import { ListBody } from '../components/ScreenBody';
+import { HStack } from '../components/Stack';
+import { Viewport } from '../zoom/Viewport';
+import { CellTile } from './CellTile';
+
+const MIN_TILE_WIDTH = 64;
+
+export interface CellSelectionProps {
+  draft: ReviewDraft;
+  row: RecognitionRow;
+  /** Cell indices. */
+  selection: ReadonlySet<number>;
+  onChange: (selection: ReadonlySet<number>) => void;
+}
+
+function CellLines({
+  draft,
+  row,
+  selection,
+  onChange,
+  width,
+}: CellSelectionProps & { width: number }) {
+  const columnCount = Math.max(1, Math.floor(width / MIN_TILE_WIDTH));
+  // The list keeps a layout for each item, and a row can have 90,000 cells, so an item is a line.
+  const lines = useMemo(() => chunk(row.cellIndices, columnCount), [row, columnCount]);
+
+  function toggleCell(cellIndex: number) {
+    const nextSelection = new Set(selection);
+    if (!nextSelection.delete(cellIndex)) nextSelection.add(cellIndex);
+    playHaptic('selection');
+    onChange(nextSelection);
+  }
+
+  return (
+    <ListBody
+      data={lines}
+      extraData={selection}
+      renderItem={({ item: cellIndices, index: lineIndex }) => (
+        <HStack>
+          {cellIndices.map((cellIndex, columnIndex) => (
+            <CellTile
+              key={columnIndex}
+              draft={draft}
+              cellIndex={cellIndex}
+              width={width / columnCount}
+              isFlagged={
+                lineIndex * columnCount + columnIndex < row.flaggedCellCount &&
+                hasMixedConfidence(row)
+              }
+              isSelected={selection.has(cellIndex)}
+              onPress={() => toggleCell(cellIndex)}
+            />
+          ))}
+        </HStack>
+      )}
+    />
+  );
+}
+
+/** The cells of a row as crops of the original image, for selecting some of them. */
+export function CellList(props: CellSelectionProps) {
+  return <Viewport>{({ width }) => <CellLines {...props} width={width - 2 * GUTTER} />}</Viewport>;
+}
