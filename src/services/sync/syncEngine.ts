@@ -26,7 +26,7 @@ export interface SyncState {
 
 export interface SyncEngine {
   store: StoreApi<SyncState>;
-  /** Syncs records, uploads and the Entitlement without waiting for a backoff. */
+  /** Syncs records, images and the Entitlement without waiting for a backoff. */
   syncNow(): void;
   stop(): void;
 }
@@ -66,6 +66,7 @@ export function startSyncEngine(dependencies: SyncDependencies): SyncEngine {
   }
 
   const recordJob = createRetryingJob(async () => {
+    const previousRecordCount = store.getState().pulledRecordCount;
     store.setState({ isSyncing: true });
     try {
       await synchronise(database, client, countPulledRecords);
@@ -80,16 +81,16 @@ export function startSyncEngine(dependencies: SyncDependencies): SyncEngine {
     store.setState({ isSyncing: false, failure: null, failureCount: 0 });
     // The socket gives up after a refused token, and this sync has just proved the current one.
     if (!isStopped) socket.connect();
-    downloadJob.schedule(0);
+    if (store.getState().pulledRecordCount > previousRecordCount) downloadJob.runNow();
   });
   const uploadJob = createRetryingJob(media.uploadPending);
   const downloadJob = createRetryingJob(() =>
     media.downloadMissing(selectMediaKeys(database.getTables())),
   );
   const entitlementJob = createRetryingJob(() => refreshEntitlement(database, billing));
-  const polledJobs = [entitlementJob, recordJob, uploadJob];
+  const jobs = [entitlementJob, recordJob, uploadJob, downloadJob];
 
-  const syncNow = () => polledJobs.forEach((job) => job.runNow());
+  const syncNow = () => jobs.forEach((job) => job.runNow());
   const pollInterval = setInterval(syncNow, POLL_INTERVAL_MS);
   const unsubscribeFromWrites = database.store.subscribe(({ pendingWriteCount }) => {
     if (pendingWriteCount > 0) recordJob.schedule(PUSH_DELAY_MS);
@@ -101,7 +102,7 @@ export function startSyncEngine(dependencies: SyncDependencies): SyncEngine {
     clearInterval(pollInterval);
     unsubscribeFromWrites();
     unsubscribeFromUploads();
-    for (const job of [...polledJobs, downloadJob]) job.stop();
+    jobs.forEach((job) => job.stop());
     socket.disconnect();
   }
 
