@@ -19,13 +19,22 @@ export default function PaywallScreen() {
   const { currentTier, limitName, selectedOffer, offersNotice, purchaseNotice } = paywall;
   const notice = purchaseNotice ?? offersNotice;
   const canReloadOffers = notice === offersNotice && notice !== 'unavailable';
+  const canPurchase = selectedOffer !== undefined && notice !== 'pending';
 
+  const restoreButton = (
+    <Button
+      label={t('paywall.restore')}
+      variant={canPurchase ? 'plain' : 'secondary'}
+      isLoading={paywall.activeRequest === 'restore'}
+      onPress={paywall.restorePurchases}
+    />
+  );
   const footer = (
     <>
       {notice && (
         <PaywallNotice notice={notice} onRetry={canReloadOffers ? paywall.loadOffers : undefined} />
       )}
-      {selectedOffer && notice !== 'pending' && (
+      {canPurchase ? (
         <Button
           label={t(`paywall.purchase.${selectedOffer.period}`, {
             tier: t(`paywall.tiers.${selectedOffer.tier}`),
@@ -34,14 +43,9 @@ export default function PaywallScreen() {
           isLoading={paywall.activeRequest === 'purchase'}
           onPress={() => paywall.purchaseOffer(selectedOffer)}
         />
+      ) : (
+        restoreButton
       )}
-      <Button
-        label={t('paywall.restore')}
-        variant="plain"
-        isCompact
-        isLoading={paywall.activeRequest === 'restore'}
-        onPress={paywall.restorePurchases}
-      />
     </>
   );
 
@@ -72,6 +76,7 @@ export default function PaywallScreen() {
             </Text>
           </>
         )}
+        {canPurchase && restoreButton}
       </ScrollBody>
     </Screen>
   );

@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import {
   getCurrentTier,
   isUpgrade,
   isWithinLimit,
+  TIERS,
   type BillingPeriod,
   type PaidTier,
   type Tier,
@@ -12,6 +14,9 @@ import {
 import { useOffers, usePurchase } from './useBilling';
 import { useDatabase, useDatabaseState } from './useDatabase';
 import { useBlockedActionStore, useTier, type BlockedAction } from './useEntitlement';
+
+/** iOS drops a share sheet or picker that is presented while the paywall is still sliding away. */
+const DISMISSAL_DURATION_MS = Platform.OS === 'ios' ? 600 : 0;
 
 function allowsAction(tier: Tier, { limitName, amount }: BlockedAction): boolean {
   return isWithinLimit(tier, limitName, amount);
@@ -25,7 +30,9 @@ function useBlockedAction(): BlockedAction | null {
     useBlockedActionStore.setState({ blockedAction: null });
     return () => {
       const tier = getCurrentTier(database.store.getState().entitlement, database.getNow());
-      if (blockedAction && allowsAction(tier, blockedAction)) blockedAction.run();
+      if (blockedAction && allowsAction(tier, blockedAction)) {
+        setTimeout(blockedAction.run, DISMISSAL_DURATION_MS);
+      }
     };
   }, [blockedAction, database]);
   return blockedAction;
@@ -36,6 +43,7 @@ export function usePaywall(onFinished: () => void) {
   const { getNow } = useDatabase();
   const entitlement = useDatabaseState((state) => state.entitlement);
   const currentTier = useTier();
+  const [initialTier] = useState(currentTier);
   const blockedAction = useBlockedAction();
   const isVipEnough = blockedAction ? allowsAction('vip', blockedAction) : currentTier === 'free';
   const [selectedTier, selectTier] = useState<PaidTier>(isVipEnough ? 'vip' : 'svip');
@@ -45,7 +53,8 @@ export function usePaywall(onFinished: () => void) {
   const purchaseState = usePurchase(() => setWasActivated(true));
 
   // Watching the tier also covers a pending purchase that is approved while the paywall is open.
-  const isFinished = blockedAction ? allowsAction(currentTier, blockedAction) : wasActivated;
+  const wasUpgraded = wasActivated || TIERS.indexOf(currentTier) > TIERS.indexOf(initialTier);
+  const isFinished = blockedAction ? allowsAction(currentTier, blockedAction) : wasUpgraded;
   useEffect(() => {
     if (isFinished) onFinished();
   }, [isFinished, onFinished]);

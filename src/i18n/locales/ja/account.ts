@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type * as en from '../en';
 
 export const account: Translation<typeof en.account> = {
-  tagline: 'ビーズの在庫も、図案も、作品も、これひとつで。',
+  tagline: '在庫も図案も作品も、これひとつで。',
   emailLabel: 'メールアドレス',
   emailHint: '確認コードをお送りします。初めての方はアカウントが作成されます。',
   sendCode: 'コードを送信',
