@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { createTestAccount, openSignedIn } from '../e2e/fixtures';
+import { createNotesConflict } from '../e2e/notesConflict';
 import { API_URL } from '../e2e/servers';
 import { defineScreen, defineState } from './defineScene';
 
@@ -76,10 +77,9 @@ defineState('account-sync-up-to-date', async (page, t) => {
   await page.getByRole('button', { name: t('sync.title') }).click();
 });
 
-defineScreen('account-sync', async (page, t) => {
-  await openRejectedChange(page, t);
-  await page.getByRole('button', { name: t('sync.title') }).click();
-});
+defineScreen('account-sync', (page, t) =>
+  createNotesConflict(page, t, 'Use the darker orange for the ears, and iron the back twice.'),
+);
 
 defineScreen('account-about', async (page, t) => {
   await openSettings(page, t);

@@ -1,0 +1,92 @@
+import type { Page } from '@playwright/test';
+
+import { i18n } from '@/i18n';
+
+import { addTestStock, getColourId } from '../factories';
+import { createTestAccount, expect, openSignedIn, test } from './fixtures';
+import { createNotesConflict } from './notesConflict';
+import { API_URL } from './servers';
+
+const COLOUR_PATH = `/colour/${getColourId('A1')}`;
+
+const createStockedAccount = () =>
+  createTestAccount('free', (database) => addTestStock(database, { A1: 100 }));
+const getCountButton = (page: Page) => page.getByRole('button', { name: /^Count:/ });
+const blockApi = (page: Page) => page.route(`${API_URL}/**`, (route) => route.abort());
+
+async function typeCount(page: Page, count: string) {
+  await getCountButton(page).click();
+  await page.getByRole('textbox', { name: 'Count' }).fill(count);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(getCountButton(page)).toContainText(count);
+}
+
+test(
+  'an offline edit reaches a second device within a minute of reconnecting',
+  { tag: '@acceptance' },
+  async ({ page, secondPage }) => {
+    const account = await createStockedAccount();
+    for (const device of [page, secondPage]) {
+      await openSignedIn(device, account, COLOUR_PATH);
+      await expect(getCountButton(device)).toContainText('100');
+    }
+    await page.context().setOffline(true);
+    await typeCount(page, '350');
+    await expect(getCountButton(secondPage)).toContainText('100');
+
+    await page.context().setOffline(false);
+
+    await expect(getCountButton(secondPage)).toContainText('350', { timeout: 60_000 });
+  },
+);
+
+test('a cached session opens its data while the API is unreachable', async ({ page }) => {
+  await openSignedIn(page, await createStockedAccount(), COLOUR_PATH);
+  await expect(getCountButton(page)).toContainText('100');
+  await blockApi(page);
+  const failedPush = page.waitForRequest(`${API_URL}/sync/push`);
+  await typeCount(page, '350');
+  await failedPush;
+
+  await page.reload();
+
+  await expect(getCountButton(page)).toContainText('350');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('Offline. Your changes will sync later.')).toBeVisible();
+});
+
+test('a new device shows no stock until its first pull succeeds', async ({ page }) => {
+  await blockApi(page);
+  await openSignedIn(page, await createStockedAccount(), COLOUR_PATH);
+  await expect(page.getByRole('heading', { name: 'Offline' })).toBeVisible();
+  await expect(getCountButton(page)).toBeHidden();
+
+  await page.unrouteAll();
+
+  await expect(getCountButton(page)).toContainText('100', { timeout: 60_000 });
+});
+
+test('a rejected change is announced and can be sent again', async ({ page }) => {
+  const account = await createStockedAccount();
+  await openSignedIn(page, account, COLOUR_PATH);
+  await page.route(`${API_URL}/sync/push`, (route) => route.fulfill({ status: 422 }), { times: 1 });
+  await typeCount(page, '350');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('button', { name: 'Review' }).click();
+  await expect(page.getByText('Stock change · A1')).toBeVisible();
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByText('Up to date')).toBeVisible();
+  await account.syncDatabase();
+  expect(account.database.getTables().stockChange.size).toBe(2);
+});
+
+test('notes that lost to another device can be restored', async ({ page }) => {
+  const { pullNotes } = await createNotesConflict(page, i18n.t, 'For Mum');
+
+  await page.getByRole('button', { name: 'Restore' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Restore' }).click();
+
+  await expect.poll(pullNotes).toBe('For Mum');
+});
