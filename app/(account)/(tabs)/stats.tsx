@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +9,6 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useTables } from '@/hooks/useDatabase';
 import { useTier } from '@/hooks/useEntitlement';
 import { useFormatters } from '@/hooks/useFormatters';
-import { usePreference } from '@/hooks/usePreference';
 import { GUTTER, spacing } from '@/theme/tokens';
 import { TabHeader } from '@/ui/components/Header';
 import { LockedState } from '@/ui/components/LockedState';
@@ -24,7 +24,7 @@ const REFRESH_INTERVAL_MS = 60_000;
 export default function StatsScreen() {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const [period, setPeriod] = usePreference<StatsPeriod>('statsPeriod', 30);
+  const [period, setPeriod] = useState<StatsPeriod>(30);
   const isUnlocked = isWithinLimit(useTier(), 'statsDays', period);
   const now = useCurrentTime(REFRESH_INTERVAL_MS);
   const stats = useTables((tables) => selectStats(tables, period, now));

@@ -14,7 +14,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useProjectLimitGuard } from '@/hooks/useEntitlement';
 import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
-import { Chip, ChipRow } from '@/ui/components/Chip';
+import { Chip } from '@/ui/components/Chip';
 import { createIntegerSchema, createRequiredTextSchema } from '@/ui/components/fieldSchemas';
 import { FormField } from '@/ui/components/FormField';
 import { Header } from '@/ui/components/Header';
@@ -84,7 +84,7 @@ export default function NewBlankProjectScreen() {
                 </VStack>
               ))}
             </HStack>
-            <ChipRow>
+            <HStack gap="md" wrap>
               {STANDARD_BOARD_SIZES.map((size) => (
                 <Chip
                   key={size}
@@ -93,7 +93,7 @@ export default function NewBlankProjectScreen() {
                   onPress={() => setSquareSize(size)}
                 />
               ))}
-            </ChipRow>
+            </HStack>
             <Text variant="secondary">{t('projects.blank.hint', { max: MAX_PATTERN_SIZE })}</Text>
           </Card>
         </Section>

@@ -28,7 +28,11 @@ export const CompletionRow = memo(function CompletionRow(props: CompletionRowPro
   return (
     <ColourRow
       colour={colour}
-      codeSuffix={<Text variant="caption">{t('projects.complete.planned', { plannedCount })}</Text>}
+      codeSuffix={
+        <Text variant="caption">
+          {colour.brand} · {t('projects.complete.planned', { plannedCount })}
+        </Text>
+      }
       subtitle={
         <>
           <Text variant="secondary">

@@ -35,7 +35,7 @@ export function CountdownRing({ durationSeconds, startedAtMs, onPress }: Countdo
   const hasEnded = remainingSeconds === 0;
   return (
     <Touchable
-      aria-label={t(startedAtMs === null ? 'iron.startCountdown' : 'iron.restartCountdown')}
+      accessibilityHint={t(startedAtMs === null ? 'iron.startCountdown' : 'iron.restartCountdown')}
       style={styles.ring}
       onPress={onPress}
     >

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { memo } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
@@ -68,19 +68,36 @@ export const PatternShapes = memo(function PatternShapes({
   );
 });
 
+interface PreviewFrameProps extends Pick<CellGrid, 'cols' | 'rows'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Centres SVG `children`, drawn in cell units, in a box that `style` sizes. */
+export function PreviewFrame({
+  cols,
+  rows,
+  style,
+  children,
+}: PropsWithChildren<PreviewFrameProps>) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${cols} ${rows}`}>
+        {children}
+      </Svg>
+    </View>
+  );
+}
+
 /** The whole pattern, centred in a box that `style` sizes. */
 export function PatternPreview({
   style,
   ...shapeProps
-}: PatternShapesProps & { style?: StyleProp<ViewStyle> }) {
-  const styles = useStyles();
-  const { cols, rows } = shapeProps.grid;
+}: PatternShapesProps & Pick<PreviewFrameProps, 'style'>) {
   return (
-    <View aria-hidden style={[styles.frame, style]}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${cols} ${rows}`}>
-        <PatternShapes {...shapeProps} />
-      </Svg>
-    </View>
+    <PreviewFrame cols={shapeProps.grid.cols} rows={shapeProps.grid.rows} style={style}>
+      <PatternShapes {...shapeProps} />
+    </PreviewFrame>
   );
 }
 

@@ -23,7 +23,9 @@ export function PhotoThumbnail({ photoKey, label, onPress }: PhotoThumbnailProps
   const { uri, isUnavailable } = useMediaUri(photoKey);
   return (
     <Touchable aria-label={label} style={styles.thumbnail} onPress={onPress}>
-      {uri !== null && <Image source={uri} alt={label} style={StyleSheet.absoluteFill} />}
+      {uri !== null && (
+        <Image source={uri} accessibilityLabel={label} style={StyleSheet.absoluteFill} />
+      )}
       {isUnavailable && <Icon icon={CloudOff} color="textSecondary" />}
     </Touchable>
   );

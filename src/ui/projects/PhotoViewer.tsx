@@ -31,7 +31,8 @@ export function PhotoViewer({ photoKey, label }: { photoKey: string; label: stri
       <ZoomableView contentWidth={aspectRatio ?? 1} contentHeight={1}>
         <Image
           source={uri}
-          alt={label}
+          accessible
+          accessibilityLabel={label}
           contentFit="contain"
           allowDownscaling={false}
           style={[StyleSheet.absoluteFill, aspectRatio === null && styles.hidden]}

@@ -67,7 +67,7 @@ function ProjectProgress({ project }: { project: Project }) {
   const percentage = getPlacedPercentage(project);
   const placedText = t('projects.placedPercentage', { percentage });
   const dateText = completion
-    ? t('projects.completedOn', { date: formatDate(completion.completedAt) })
+    ? formatDate(completion.completedAt)
     : t('projects.createdOn', { date: formatDate(createdAt) });
   const hasProgressBar = pattern !== null && completion === null;
   return (
@@ -108,7 +108,7 @@ export const ProjectCard = memo(function ProjectCard({ project, showsStatus }: P
           <ProjectProgress project={project} />
           <HStack gap="xs" wrap>
             {showsStatus && <ProjectStatusBadge status={project.status} />}
-            <CoverageBadge project={project} />
+            <CoverageBadge project={project} showsPlanState={!showsStatus} />
           </HStack>
         </VStack>
       </Card>

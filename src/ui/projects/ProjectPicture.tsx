@@ -1,18 +1,43 @@
-import { useMemo } from 'react';
+import { memo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { G, Path } from 'react-native-svg';
 
-import type { CellGrid } from '@/core/pattern';
-import type { Usage } from '@/core/usage';
+import { createBlankCellGrid, type CellGrid } from '@/core/pattern';
+import { buildRingPaths, RING_STROKE_WIDTH } from '@/core/previewPaths';
+import { countBeads, type Usage } from '@/core/usage';
 import { createUsageGrid } from '@/core/usageGrid';
 import { useColourLookup } from '@/hooks/useColours';
+import { useThemeColors } from '@/theme/useTheme';
 
-import { PatternPreview } from '../patterns/PatternPreview';
+import { PatternPreview, PreviewFrame } from '../patterns/PatternPreview';
 
-const USAGE_GRID_SIZES = { thumbnail: 6, large: 10 };
+const USAGE_GRID_SIZES = { thumbnail: { cols: 5, rows: 5 }, large: { cols: 12, rows: 8 } };
+/** In cells. The edge keeps these large beads visible on a surface of their own colour. */
+const EDGE_WIDTH = 0.035;
+
+const UsageBeads = memo(function UsageBeads(props: { usage: Usage; cols: number; rows: number }) {
+  const getColour = useColourLookup();
+  const { beadEdge } = useThemeColors();
+  const grid = createUsageGrid(props.usage, props.cols, props.rows);
+  const paths = buildRingPaths(grid);
+  return (
+    <G fill="none">
+      <Path d={paths.join('')} stroke={beadEdge} strokeWidth={RING_STROKE_WIDTH} />
+      {grid.palette.map((colourId, index) => (
+        <Path
+          key={colourId}
+          d={paths[index]}
+          stroke={getColour(colourId).hex}
+          strokeWidth={RING_STROKE_WIDTH - 2 * EDGE_WIDTH}
+        />
+      ))}
+    </G>
+  );
+});
 
 interface ProjectPictureProps {
   grid: CellGrid | null;
-  /** Drawn as a square of beads when `grid` is null. */
+  /** Drawn as a block of beads when `grid` is null. */
   usage: Usage;
   variant?: keyof typeof USAGE_GRID_SIZES;
   style: StyleProp<ViewStyle>;
@@ -20,16 +45,16 @@ interface ProjectPictureProps {
 
 export function ProjectPicture({ grid, usage, variant = 'thumbnail', style }: ProjectPictureProps) {
   const getColour = useColourLookup();
-  const drawnGrid = useMemo(
-    () => grid ?? createUsageGrid(usage, USAGE_GRID_SIZES[variant]),
-    [grid, usage, variant],
-  );
+  const size = USAGE_GRID_SIZES[variant];
+  if (grid || countBeads(usage) === 0) {
+    const drawnGrid = grid ?? createBlankCellGrid(size.cols, size.rows);
+    return (
+      <PatternPreview grid={drawnGrid} getColour={getColour} variant={variant} style={style} />
+    );
+  }
   return (
-    <PatternPreview
-      grid={drawnGrid}
-      getColour={getColour}
-      variant={grid ? variant : 'large'}
-      style={style}
-    />
+    <PreviewFrame {...size} style={style}>
+      <UsageBeads usage={usage} {...size} />
+    </PreviewFrame>
   );
 }

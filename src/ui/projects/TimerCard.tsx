@@ -45,7 +45,7 @@ export function TimerCard({ project }: { project: Project }) {
     <Card style={styles.card}>
       <HStack gap="sm" justify="space-between" wrap>
         <Touchable
-          aria-label={t('projects.timer.correctLabel', { time: timerText })}
+          accessibilityHint={t('projects.timer.correct')}
           onPress={() => setIsCorrecting(true)}
         >
           <Text variant="caption" color={isRunning ? 'success' : undefined}>

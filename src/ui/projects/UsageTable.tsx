@@ -10,37 +10,34 @@ import { spacing } from '@/theme/tokens';
 
 import { Bead } from '../colours/Bead';
 import { CardSegment } from '../components/Card';
-import { ListRow } from '../components/ListRow';
+import { ListRow, type ListRowProps } from '../components/ListRow';
 import { SectionHeader } from '../components/Section';
 import { HStack } from '../components/Stack';
 import { Text } from '../components/Text';
 
 // The parts of the planned and actual table. Project detail's virtualised list arranges them.
 
-/** `actualCount` is null until the project is completed. */
-function useCountColumns(name: string, plannedCount: number, actualCount: number | null) {
+interface CountsRowProps extends ListRowProps {
+  plannedCount: number;
+  /** Null until the project is completed. */
+  actualCount: number | null;
+}
+
+function CountsRow({ plannedCount, actualCount, ...rowProps }: CountsRowProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const plannedText = formatNumber(plannedCount);
-  const actualText = actualCount === null ? null : formatNumber(actualCount);
-  const labelParts = [
-    name,
-    `${t('projects.usage.planned')} ${plannedText}`,
-    actualText && `${t('projects.usage.actual')} ${actualText}`,
-  ];
-  return {
-    label: labelParts.filter(Boolean).join(', '),
-    columns: (
-      <HStack>
-        <Text variant="bodyStrong" style={styles.column}>
-          {plannedText}
-        </Text>
-        <Text variant={actualText ? 'bodyStrong' : 'secondary'} style={styles.column}>
-          {actualText ?? '–'}
-        </Text>
-      </HStack>
-    ),
-  };
+  const columns = (
+    <HStack>
+      <Text variant="bodyStrong" style={styles.column}>
+        {formatNumber(plannedCount)}
+      </Text>
+      <Text variant={actualCount === null ? 'secondary' : 'bodyStrong'} style={styles.column}>
+        {actualCount === null ? '–' : formatNumber(actualCount)}
+      </Text>
+    </HStack>
+  );
+  const columnNames = `${t('projects.usage.planned')}, ${t('projects.usage.actual')}`;
+  return <ListRow accessible accessibilityHint={columnNames} trailing={columns} {...rowProps} />;
 }
 
 export function UsageHeader() {
@@ -71,22 +68,17 @@ interface UsageRowProps {
 export function UsageRow({ project, colourId, isFirst }: UsageRowProps) {
   const colour = useColourLookup()(colourId);
   const { plannedUsage, completion } = project;
-  const { label, columns } = useCountColumns(
-    colour.code,
-    plannedUsage[colourId] ?? 0,
-    completion && (completion.actualUsage[colourId] ?? 0),
-  );
   return (
     <CardSegment isFirst={isFirst} isLast={false}>
-      <ListRow
-        aria-label={label}
+      <CountsRow
         leading={<Bead colour={colour} size={28} />}
         title={
           <Text variant="bodyStrong">
             {colour.code} <Text variant="caption">{colour.brand}</Text>
           </Text>
         }
-        trailing={columns}
+        plannedCount={plannedUsage[colourId] ?? 0}
+        actualCount={completion && (completion.actualUsage[colourId] ?? 0)}
         onPress={() => router.push(`/colour/${colourId}`)}
       />
     </CardSegment>
@@ -96,21 +88,13 @@ export function UsageRow({ project, colourId, isFirst }: UsageRowProps) {
 export function UsageTotalRow({ project, isFirst }: Omit<UsageRowProps, 'colourId'>) {
   const { t } = useTranslation();
   const { plannedUsage, completion } = project;
-  const title = t('projects.usage.total');
-  const { label, columns } = useCountColumns(
-    title,
-    countBeads(plannedUsage),
-    completion && countBeads(completion.actualUsage),
-  );
   return (
     <CardSegment isFirst={isFirst} isLast>
-      <ListRow
-        accessible
-        role="group"
-        aria-label={label}
-        title={<Text variant="bodyStrong">{title}</Text>}
+      <CountsRow
+        title={<Text variant="bodyStrong">{t('projects.usage.total')}</Text>}
         subtitle={completion?.deductsStock === false && t('projects.usage.notDeducted')}
-        trailing={columns}
+        plannedCount={countBeads(plannedUsage)}
+        actualCount={completion && countBeads(completion.actualUsage)}
       />
     </CardSegment>
   );

@@ -34,7 +34,7 @@ function ProjectDetail({ project }: { project: Project }) {
       {isPending ? <PatternPendingState /> : <ProjectOverview project={project} />}
       <TimerCard project={project} />
       <ProjectActions project={project} />
-      <ProjectPlanSection project={project} />
+      {!isPending && <ProjectPlanSection project={project} />}
       <UsageHeader />
     </VStack>
   );

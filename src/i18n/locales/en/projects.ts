@@ -66,7 +66,7 @@ export const projects = {
       'The free plan holds {{limit}} unfinished projects, and you have {{activeCount}}. Completed ones do not count.',
   },
   blank: {
-    titlePlaceholder: 'Such as Cat keyring',
+    titlePlaceholder: 'e.g. Cat keyring',
     size: 'Size',
     cols: 'Columns',
     rows: 'Rows',
@@ -103,7 +103,6 @@ export const projects = {
     stop: 'Stop',
     otherStopped: 'Stopped the timer of “{{title}}”',
     correct: 'Correct the time',
-    correctLabel: 'Time spent {{time}}. Correct the time',
     correctHint:
       'Left the timer on, or forgot to start it? Enter the total for this project. Saving stops its timer.',
     hours: 'Hours',

@@ -105,7 +105,6 @@ export const projects: Translation<typeof en.projects> = {
     stop: '停止',
     otherStopped: '「{{title}}」のタイマーを止めました',
     correct: '時間を修正',
-    correctLabel: '制作時間 {{time}}。時間を修正',
     correctHint:
       'タイマーの止め忘れや押し忘れは、この作品の合計時間を入力して直せます。保存するとタイマーは止まります。',
     hours: '時間',

@@ -105,7 +105,6 @@ export const projects: Translation<typeof en.projects> = {
     stop: '정지',
     otherStopped: '‘{{title}}’의 타이머를 멈췄어요',
     correct: '시간 수정',
-    correctLabel: '작업 시간 {{time}}. 시간 수정',
     correctHint:
       '타이머를 켜 두었거나 켜는 걸 잊었나요? 이 작품의 총 시간을 입력하세요. 저장하면 타이머가 멈춰요.',
     hours: '시간',

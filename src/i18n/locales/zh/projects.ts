@@ -102,7 +102,6 @@ export const projects: Translation<typeof en.projects> = {
     stop: '停止',
     otherStopped: '已停止“{{title}}”的计时',
     correct: '修正用时',
-    correctLabel: '用时 {{time}}。修正用时',
     correctHint: '忘了关计时，或忘了开？请输入这个作品的总用时。保存后计时会停止。',
     hours: '小时',
     minutes: '分钟',
