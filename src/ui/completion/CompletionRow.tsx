@@ -7,7 +7,8 @@ import type { DeductionPreview } from '@/core/completion';
 import { useColourLookup } from '@/hooks/useColours';
 import { useLayout } from '@/hooks/useLayout';
 
-import { ColourRow } from '../colours/ColourRow';
+import { Bead } from '../colours/Bead';
+import { ListRow } from '../components/ListRow';
 import { Text } from '../components/Text';
 import { TextField } from '../components/TextField';
 import type { CompletionFormControl } from './useCompletionForm';
@@ -26,11 +27,11 @@ export const CompletionRow = memo(function CompletionRow(props: CompletionRowPro
   const { field, fieldState } = useController({ control, name: `counts.${colourId}` });
   const { value, onChange, onBlur } = field;
   return (
-    <ColourRow
-      colour={colour}
-      codeSuffix={
-        <Text variant="caption">
-          {colour.brand} · {t('projects.complete.planned', { plannedCount })}
+    <ListRow
+      leading={<Bead colour={colour} size={32} />}
+      title={
+        <Text variant="heading">
+          {colour.code} <Text variant="caption">{colour.brand}</Text>
         </Text>
       }
       subtitle={
@@ -38,6 +39,9 @@ export const CompletionRow = memo(function CompletionRow(props: CompletionRowPro
           <Text variant="secondary">
             {t('projects.complete.stockChange', { countBefore, countAfter })}
           </Text>
+          {value !== String(plannedCount) && (
+            <Text variant="caption">{t('projects.complete.planned', { plannedCount })}</Text>
+          )}
           {deficit > 0 && (
             <Text variant="captionStrong" color="warning">
               {t('projects.complete.deficit', { deficit })}
@@ -69,7 +73,7 @@ export const CompletionRow = memo(function CompletionRow(props: CompletionRowPro
 });
 
 const styles = StyleSheet.create({
-  field: { width: 88 },
+  field: { width: 84 },
   wideField: { width: 120 },
   input: { textAlign: 'right' },
 });

@@ -56,7 +56,7 @@ export function ProjectActions({ project }: { project: Project }) {
       {project.patternId !== null && (
         <ActionTile
           icon={Route}
-          label={t('iron.title')}
+          label={t('projects.detail.iron')}
           disabled={isPending}
           onPress={() => openScreen('iron')}
         />

@@ -4,6 +4,7 @@ import List from 'lucide-react-native/icons/list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { getCellPosition } from '@/core/cellRect';
 import { isActiveProject, type Project } from '@/core/project';
 import { selectPatternProgress } from '@/db/selectors/patterns';
 import { useTables } from '@/hooks/useDatabase';
@@ -65,7 +66,9 @@ export function OpenDesignButton({ project }: { project: Project }) {
   function getLabel(): string {
     if (!pattern) return t('projects.detail.editColourList');
     if (currentCell === null || !isActiveProject(project)) return t('projects.detail.openPattern');
-    return t('projects.detail.continueAtRow', { row: Math.floor(currentCell / pattern.cols) + 1 });
+    return t('projects.detail.continueAtRow', {
+      row: getCellPosition(pattern, currentCell).row + 1,
+    });
   }
 
   return (

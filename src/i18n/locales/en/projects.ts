@@ -77,6 +77,7 @@ export const projects = {
     openPattern: 'Open pattern',
     continueAtRow: 'Continue at row {{row}}',
     editColourList: 'Edit colour list',
+    iron: 'Iron guide',
     pause: 'Pause',
     paused: 'Moved to Paused',
     resume: 'Resume',

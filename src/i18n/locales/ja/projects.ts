@@ -79,6 +79,7 @@ export const projects: Translation<typeof en.projects> = {
     openPattern: '図案を開く',
     continueAtRow: '{{row}}行目から続ける',
     editColourList: '色リストを編集',
+    iron: 'アイロン',
     pause: '休止',
     paused: '「休止中」に移動しました',
     resume: '再開',

@@ -80,6 +80,7 @@ export const projects: Translation<typeof en.projects> = {
     openPattern: '도안 열기',
     continueAtRow: '{{row}}행부터 계속하기',
     editColourList: '색상 목록 편집',
+    iron: '다림질',
     pause: '보류',
     paused: '‘보류 중’으로 옮겼어요',
     resume: '재개',

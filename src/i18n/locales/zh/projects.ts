@@ -77,6 +77,7 @@ export const projects: Translation<typeof en.projects> = {
     openPattern: '打开图纸',
     continueAtRow: '从第 {{row}} 行继续',
     editColourList: '编辑用色清单',
+    iron: '熨烫指引',
     pause: '暂停',
     paused: '已移到“已暂停”',
     resume: '继续',
