@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -18,7 +18,10 @@ import {
 import { describeAccountError } from '@/services/auth/errorMessages';
 import { playHaptic } from '@/services/device/haptics';
 
+import { useCurrentTime } from './useCurrentTime';
+
 const RESEND_DELAY_SECONDS = 30;
+const COUNTDOWN_INTERVAL_MS = 1000;
 
 function useCodeRequest(): (email: string) => Promise<void> {
   const { publicClient } = useServices().sessionManager;
@@ -98,14 +101,9 @@ export function useCodeResend(email: string, onResent: () => void) {
   const { t } = useTranslation();
   const requestCode = useCodeRequest();
   const [sendTime, setSendTime] = useState(Date.now);
-  const [currentTime, setCurrentTime] = useState(sendTime);
-  const [isResending, setIsResending] = useState(false);
-
   // Reads the clock instead of counting ticks, which stop while the user is in their mail app.
-  useEffect(() => {
-    const interval = setInterval(() => setCurrentTime(Date.now()), 1000);
-    return () => clearInterval(interval);
-  }, []);
+  const currentTime = useCurrentTime(COUNTDOWN_INTERVAL_MS).getTime();
+  const [isResending, setIsResending] = useState(false);
 
   async function resendCode() {
     setIsResending(true);

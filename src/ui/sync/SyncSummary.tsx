@@ -3,16 +3,14 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useDatabaseState } from '@/hooks/useDatabase';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSyncStatus, type SyncStatus } from '@/hooks/useSyncStatus';
-import { radius, spacing } from '@/theme/tokens';
-import { useThemeColors } from '@/theme/useTheme';
 
 import { Card, RowGroup } from '../components/Card';
-import { Icon, type IconComponent } from '../components/Icon';
+import type { IconComponent } from '../components/Icon';
+import { IconTile } from '../components/IconTile';
 import { ListRow } from '../components/ListRow';
 import { SectionHeader } from '../components/Section';
 import { HStack, VStack } from '../components/Stack';
@@ -33,16 +31,15 @@ export function SyncSummary() {
   const { status, pendingWriteCount, pendingUploadCount, problems } = useSyncStatus();
   const lastSyncedAt = useDatabaseState((state) => state.lastSyncedAt);
   const { icon, tone } = SYNC_STATUS_STYLES[status];
-  const backgroundColor = useThemeColors()[TONE_COLORS[tone].surface];
   return (
     <VStack gap="md">
       <Card>
         <HStack gap="md">
-          <View style={[styles.icon, { backgroundColor }]}>
-            <Icon icon={icon} size={28} color={TONE_COLORS[tone].text} />
-          </View>
+          <IconTile icon={icon} />
           <VStack fill aria-live="polite">
-            <Text variant="heading">{t(`sync.status.${status}`)}</Text>
+            <Text variant="heading" color={TONE_COLORS[tone].text}>
+              {t(`sync.status.${status}`)}
+            </Text>
             <Text variant="secondary">{t(`sync.explanation.${status}`)}</Text>
           </VStack>
         </HStack>
@@ -61,5 +58,3 @@ export function SyncSummary() {
     </VStack>
   );
 }
-
-const styles = StyleSheet.create({ icon: { padding: spacing.md, borderRadius: radius.card } });
