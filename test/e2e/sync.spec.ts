@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { i18n } from '@/i18n';
 
-import { addTestStock, getColourId } from '../factories';
+import { addTestStock, createTestProject, getColourId } from '../factories';
 import { createTestAccount, expect, openSignedIn, test } from './fixtures';
 import { createNotesConflict } from './notesConflict';
+import { addPhoto, createTestPhoto } from './photos';
 import { API_URL } from './servers';
 
 const COLOUR_PATH = `/colour/${getColourId('A1')}`;
@@ -89,4 +90,23 @@ test('notes that lost to another device can be restored', async ({ page }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Restore' }).click();
 
   await expect.poll(pullNotes).toBe('For Mum');
+});
+
+test('a refused photo is kept, and uploads when it is sent again', async ({ page }) => {
+  const account = await createTestAccount('free', createTestProject);
+  const [projectId] = account.database.getTables().project.keys();
+  await openSignedIn(page, account, `/project/${projectId}`);
+  const refusal = { status: 413, json: { code: 'quotaExceeded' } };
+  await page.route(`${API_URL}/media`, (route) => route.fulfill(refusal), { times: 1 });
+  await addPhoto(page, i18n.t, await createTestPhoto('orange'));
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('button', { name: 'Review' }).click();
+  await expect(page.getByText('Your account has no room for more images')).toBeVisible();
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByText('Up to date')).toBeVisible();
+  await account.syncDatabase();
+  const photoKey = account.database.getTables().project.get(projectId)?.photoKeys[0];
+  expect((await account.client.get(`/media/${photoKey}`)).status).toBe(200);
 });
