@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { useMemo } from 'react';
+import { useCallback, useMemo, type Dispatch, type SetStateAction } from 'react';
 
 import type { ReviewDraft } from '@/hooks/useRecognitionDraft';
 import { hasMixedConfidence, type RecognitionRow } from '@/recognition/review';
@@ -18,7 +18,7 @@ export interface CellSelectionProps {
   row: RecognitionRow;
   /** Cell indices. */
   selection: ReadonlySet<number>;
-  onChange: (selection: ReadonlySet<number>) => void;
+  onChange: Dispatch<SetStateAction<ReadonlySet<number>>>;
 }
 
 function CellLines({
@@ -32,12 +32,17 @@ function CellLines({
   // The list keeps a layout for each item, and a row can have 90,000 cells, so an item is a line.
   const lines = useMemo(() => chunk(row.cellIndices, columnCount), [row, columnCount]);
 
-  function toggleCell(cellIndex: number) {
-    const nextSelection = new Set(selection);
-    if (!nextSelection.delete(cellIndex)) nextSelection.add(cellIndex);
-    playHaptic('selection');
-    onChange(nextSelection);
-  }
+  const toggleCell = useCallback(
+    (cellIndex: number) => {
+      playHaptic('selection');
+      onChange((current) => {
+        const next = new Set(current);
+        if (!next.delete(cellIndex)) next.add(cellIndex);
+        return next;
+      });
+    },
+    [onChange],
+  );
 
   return (
     <ListBody
@@ -48,7 +53,8 @@ function CellLines({
           {cellIndices.map((cellIndex, columnIndex) => (
             <CellTile
               key={columnIndex}
-              draft={draft}
+              pixels={draft.chart.pixels}
+              grid={draft.review.grid}
               cellIndex={cellIndex}
               width={width / columnCount}
               isFlagged={
@@ -56,7 +62,7 @@ function CellLines({
                 hasMixedConfidence(row)
               }
               isSelected={selection.has(cellIndex)}
-              onPress={() => toggleCell(cellIndex)}
+              onToggle={toggleCell}
             />
           ))}
         </HStack>

@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ReviewDraft } from '@/hooks/useRecognitionDraft';
 import { getCellCoordinates } from '@/recognition/gridGeometry';
+import type { Grid, RgbaImage } from '@/recognition/types';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
@@ -16,25 +17,26 @@ import { CellCrop } from './CellCrop';
 const TILE_PADDING = 6;
 
 interface CellTileProps {
-  draft: ReviewDraft;
+  pixels: RgbaImage;
+  grid: Grid;
   cellIndex: number;
   width: number;
   isFlagged: boolean;
   isSelected: boolean;
-  onPress: () => void;
+  onToggle: (cellIndex: number) => void;
 }
 
-export function CellTile({
-  draft,
+export const CellTile = memo(function CellTile({
+  pixels,
+  grid,
   cellIndex,
   width,
   isFlagged,
   isSelected,
-  onPress,
+  onToggle,
 }: CellTileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { grid } = draft.review;
   const coordinates = getCellCoordinates(grid, cellIndex);
   return (
     <Touchable
@@ -45,15 +47,10 @@ export function CellTile({
         coordinates,
       )}
       style={[styles.tile, { width }]}
-      onPress={onPress}
+      onPress={() => onToggle(cellIndex)}
     >
       {isSelected && <View style={styles.selection} />}
-      <CellCrop
-        pixels={draft.chart.pixels}
-        grid={grid}
-        cellIndex={cellIndex}
-        size={width - 2 * TILE_PADDING}
-      />
+      <CellCrop pixels={pixels} grid={grid} cellIndex={cellIndex} size={width - 2 * TILE_PADDING} />
       <Text
         variant="caption"
         color={isSelected ? 'textInverse' : undefined}
@@ -73,7 +70,7 @@ export function CellTile({
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   tile: { alignItems: 'center', paddingTop: TILE_PADDING, paddingBottom: spacing.xs },
