@@ -13,12 +13,13 @@ export function setItemChecked(database: Database, colourId: string, isChecked: 
   database.write([buildCheckboxWrite(colourId, isChecked)]);
 }
 
-/** Adds `boughtCounts` to the stock and clears the checkboxes of those colours. */
+/** Adds `boughtCounts` to the stock and clears every checkbox, also of colours no longer listed. */
 export function recordPurchase(database: Database, boughtCounts: Usage): Undo {
-  const checkboxes = database.getTables().shoppingItem;
-  const checkedIds = Object.keys(boughtCounts).filter((id) => checkboxes.get(id)?.bought);
+  const checkedItems = [...database.getTables().shoppingItem.values()].filter(
+    (item) => item.bought,
+  );
   return writeWithUndo(database, [
     ...buildCountChanges(database, boughtCounts, 'add', 'purchase'),
-    ...checkedIds.map((colourId) => buildCheckboxWrite(colourId, false)),
+    ...checkedItems.map(({ colourId }) => buildCheckboxWrite(colourId, false)),
   ]);
 }

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { changeStockCounts } from '@/actions/stock';
 import type { CountMode } from '@/core/stock';
-import { groupBySeries } from '@/core/stockView';
 import type { Usage } from '@/core/usage';
-import { selectBrands, selectStockEntries } from '@/db/selectors/stockEntries';
+import { selectBrands } from '@/db/selectors/stockEntries';
 import { useColourLookup } from '@/hooks/useColours';
 import { useColourSelection } from '@/hooks/useColourSelection';
 import { useDatabase, useTables } from '@/hooks/useDatabase';
@@ -24,14 +23,12 @@ export default function AddFromCatalogueScreen() {
   const database = useDatabase();
   const getColour = useColourLookup();
   const [defaultBrand] = useTables(selectBrands);
-  const { brand = defaultBrand, series } = useLocalSearchParams<{
+  const { brand = defaultBrand, colourIds = '' } = useLocalSearchParams<{
     brand?: string;
-    series?: string;
+    colourIds?: string;
   }>();
   const selection = useColourSelection(() =>
-    groupBySeries(selectStockEntries(database.getTables()))
-      .filter((group) => group.brand === brand && group.prefix === series)
-      .flatMap((group) => group.entries.map(({ colourId }) => colourId)),
+    colourIds.split(',').filter((id) => !getColour(id).hidden),
   );
   const [isEnteringAmount, setIsEnteringAmount] = useState(false);
   const releaseGuard = useDiscardGuard(selection.isChanged);
@@ -46,7 +43,6 @@ export default function AddFromCatalogueScreen() {
 
   return (
     <Screen
-      width="grid"
       header={<Header isModal title={t('stock.menu.catalogue')} />}
       footer={
         <Button

@@ -1,7 +1,11 @@
 import { memoize } from 'es-toolkit';
 
-import { findBuiltInColour, findCatalogues } from '../catalogue';
+import { CATALOGUES, findBuiltInColour } from '../catalogue';
 import { normaliseBrand, normaliseCode, type Colour } from '../colour';
+
+const MANUFACTURER_KEYS = new Set(
+  CATALOGUES.map(({ manufacturer }) => normaliseBrand(manufacturer)),
+);
 
 /** Finds colours by the brands, codes and names that people write. */
 export interface ColourIndex {
@@ -48,7 +52,8 @@ export function createColourIndex(colours: readonly Colour[]): ColourIndex {
   colours.forEach(addColour);
   return {
     addColour,
-    isBrand: (text) => brandSamples.has(getBrandKey(text)) || findCatalogues(text).length > 0,
+    isBrand: (text) =>
+      brandSamples.has(getBrandKey(text)) || MANUFACTURER_KEYS.has(getBrandKey(text)),
     findBrandSample: (brand) => brandSamples.get(getBrandKey(brand)),
     findByCode: (brand, code) =>
       findBuiltInColour(brand, code) ?? customColours.get(getCodeKey(brand, code)),

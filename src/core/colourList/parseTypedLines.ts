@@ -162,8 +162,8 @@ export function parseTypedLines(
   }
 
   const rows = lines.flatMap((line, lineIndex) => {
+    if (isBlankLine(line)) return [];
     const text = normaliseLine(line);
-    if (isBlankLine(text)) return [];
     const results = parseLine(text, context);
     if (isProblem(results[0]) && (isTotalLabel(text) || applyHeading(splitWords(text)))) return [];
     return results.map((result) => ({ lineNumber: lineIndex + 1, text: line, ...result }));

@@ -35,6 +35,10 @@ test.each(['a01', 'Ａ１', ' A1 ', 'a0'])('the search for "%s" lists A1 first',
   expect(searchCodes(query)[0]).toBe('A1');
 });
 
+test('a colour whose name is the whole query comes first', () => {
+  expect(searchCodes('white')[0]).toBe('80-19001');
+});
+
 test.each([
   ['en', 'toothpaste', '80-19058'],
   ['en', 'gray', 'H4'],

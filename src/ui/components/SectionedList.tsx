@@ -1,9 +1,16 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { chunk, range } from 'es-toolkit';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
+import { useThemeColors } from '@/theme/useTheme';
 
 import { CardSegment } from './Card';
 import { ListBody } from './ScreenBody';
@@ -27,6 +34,13 @@ export interface SectionRow {
   key: string;
   type: string;
   render(): ReactElement;
+}
+
+function Cell({ hasDivider, children }: PropsWithChildren<{ hasDivider: boolean }>) {
+  const borderColor = useThemeColors().border;
+  return (
+    <View style={[styles.cell, hasDivider && { borderLeftWidth: 1, borderColor }]}>{children}</View>
+  );
 }
 
 /** Returns the rows of one titled card, or none if it has no items. */
@@ -60,9 +74,9 @@ export function createSectionRows<Item>(section: SectionDefinition<Item>): Secti
         style={[styles.line, isGrid && gridStyles, isLast && styles.lastLine]}
       >
         {range(columnCount).map((columnIndex) => (
-          <View key={columnIndex} style={styles.cell}>
+          <Cell key={columnIndex} hasDivider={!isGrid && columnIndex > 0}>
             {columnIndex < line.length && renderItem(line[columnIndex])}
-          </View>
+          </Cell>
         ))}
       </CardSegment>
     );

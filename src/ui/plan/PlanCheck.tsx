@@ -9,6 +9,7 @@ import type { PlanRow } from '@/core/plan';
 import { isActiveProject, type Project } from '@/core/project';
 import { countBeads } from '@/core/usage';
 import { selectPlanRows } from '@/db/selectors/plan';
+import { useColourLookup } from '@/hooks/useColours';
 import { useDatabase, useTables } from '@/hooks/useDatabase';
 
 import { Banner } from '../components/Banner';
@@ -80,7 +81,11 @@ export function PlanCheck({ project }: { project: Project }) {
   const database = useDatabase();
   const rows = useTables((tables) => selectPlanRows(tables, project));
   const [coveredRows, shortRows] = partition(rows, (row) => row.status === 'ok');
-  const renderItem = (row: PlanRow) => <PlanRowView project={project} row={row} />;
+  const getColour = useColourLookup();
+  const brandCount = new Set(rows.map(({ colourId }) => getColour(colourId).brand)).size;
+  const renderItem = (row: PlanRow) => (
+    <PlanRowView project={project} row={row} showsBrand={brandCount > 1} />
+  );
 
   function addShortages() {
     if (!project.inPlan) updateProject(database, project.id, { inPlan: true });

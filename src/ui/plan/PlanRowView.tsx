@@ -19,7 +19,13 @@ import { openColour } from '../stock/openColour';
 const STATUS_TONES = { ok: 'success', short: 'warning', missing: 'error' } as const;
 const BEAD_SIZE = 44;
 
-export function PlanRowView({ project, row }: { project: Project; row: PlanRow }) {
+interface PlanRowViewProps {
+  project: Project;
+  row: PlanRow;
+  showsBrand: boolean;
+}
+
+export function PlanRowView({ project, row, showsBrand }: PlanRowViewProps) {
   const { t } = useTranslation();
   const { colourId, status, shortfall } = row;
   const colour = useColourLookup()(colourId);
@@ -29,7 +35,7 @@ export function PlanRowView({ project, row }: { project: Project; row: PlanRow }
         leading={<Bead colour={colour} size={BEAD_SIZE} />}
         title={
           <HStack gap="sm" justify="space-between">
-            <ColourTitle colour={colour} />
+            <ColourTitle colour={colour} showsBrand={showsBrand} />
             <View>
               <Badge
                 tone={STATUS_TONES[status]}

@@ -35,7 +35,7 @@ export function ShoppingRow({ colour, neededCount, bagSize, bought, projects }: 
       title={<ColourTitle colour={colour} />}
       subtitle={
         <Text variant="secondary" numberOfLines={2}>
-          {projectTitles || t('shopping.beadsLeft', { stock })}
+          {projectTitles || `${colour.brand} · ${t('shopping.beadsLeft', { stock })}`}
         </Text>
       }
       trailing={

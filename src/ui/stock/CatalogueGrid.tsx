@@ -10,7 +10,7 @@ import type { ColourSelection } from '@/hooks/useColourSelection';
 import { useTables } from '@/hooks/useDatabase';
 import { useStockSearch } from '@/hooks/useStockView';
 import { playHaptic } from '@/services/device/haptics';
-import { spacing } from '@/theme/tokens';
+import { FORM_MAX_WIDTH, spacing } from '@/theme/tokens';
 
 import { Chip } from '../components/Chip';
 import { EmptyState } from '../components/EmptyState';
@@ -20,7 +20,7 @@ import { SectionAction } from '../components/SectionAction';
 import { createSectionRows, SectionedList } from '../components/SectionedList';
 import { HStack, VStack } from '../components/Stack';
 import { BrandChips } from './BrandChips';
-import { getSeriesTitle, Swatch, useSwatchColumnCount } from './SwatchGrid';
+import { getSeriesTitle, Swatch, useSwatchColumnCount } from './Swatch';
 
 interface KitChipsProps {
   brand: string;
@@ -70,7 +70,7 @@ export function CatalogueGrid({
   const { selectedIds, toggleColour, replaceSelection } = selection;
   const [brand, setBrand] = useState(initialBrand);
   const [query, setQuery] = useState('');
-  const columnCount = useSwatchColumnCount();
+  const columnCount = useSwatchColumnCount(FORM_MAX_WIDTH);
   const colours = useTables(selectVisibleColours);
   const entries = useStockSearch(query).filter(({ colour }) => colour.brand === brand);
   const getBrandIds = (name: string) =>

@@ -6,11 +6,12 @@ import { useColourNamer } from '@/hooks/useColours';
 import { Text } from '../components/Text';
 
 /** The code and the name in one text, for rows whose subtitle says something else. */
-export function ColourTitle({ colour }: { colour: Colour }) {
+export function ColourTitle({ colour, showsBrand }: { colour: Colour; showsBrand?: boolean }) {
   const name = useColourNamer()(colour);
   return (
     <Text variant="heading" style={styles.title}>
-      {colour.code} <Text variant="secondary">{name}</Text>
+      {colour.code}{' '}
+      <Text variant="secondary">{showsBrand ? `${colour.brand} · ${name}` : name}</Text>
     </Text>
   );
 }

@@ -86,7 +86,7 @@ export function PhotoSampleSheet({
       >
         <Image
           source={{ uri }}
-          alt={t('stock.sample.photo')}
+          accessibilityLabel=""
           contentFit="fill"
           style={StyleSheet.absoluteFill}
         />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { groupBySeries, type Series, type StockEntry } from '@/core/stockView';
 import { useLayout } from '@/hooks/useLayout';
 import type { StockView } from '@/hooks/useStockView';
+import { GRID_MAX_WIDTH } from '@/theme/tokens';
 
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
@@ -13,7 +14,7 @@ import { SectionAction } from '../components/SectionAction';
 import { createSectionRows, SectionedList } from '../components/SectionedList';
 import { openColour } from './openColour';
 import { StockRow } from './StockRow';
-import { getSeriesTitle, Swatch, useSwatchColumnCount } from './SwatchGrid';
+import { getSeriesTitle, Swatch, useSwatchColumnCount } from './Swatch';
 
 function NoMatchState({ view }: { view: StockView }) {
   const { t } = useTranslation();
@@ -47,7 +48,7 @@ export function StockList({ view }: { view: StockView }) {
   const { t } = useTranslation();
   const { entries, catalogueEntries, isGrid, isSearching, order, filter } = view;
   const { isWide } = useLayout();
-  const swatchColumnCount = useSwatchColumnCount();
+  const swatchColumnCount = useSwatchColumnCount(GRID_MAX_WIDTH);
 
   // Search results may span brands that share a code, which only a row tells apart.
   const showsSwatches = isGrid && !isSearching;
@@ -66,7 +67,10 @@ export function StockList({ view }: { view: StockView }) {
 
   function createSeriesRows(series: Series) {
     const title = getSeriesTitle(t, series, filter.brands.length > 1);
-    const params = { brand: series.brand, series: series.prefix };
+    const params = {
+      brand: series.brand,
+      colourIds: series.entries.map(({ colourId }) => colourId).join(),
+    };
     const trailing = (
       <SectionAction
         label={t('stock.series.select')}

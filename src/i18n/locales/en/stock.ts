@@ -102,7 +102,7 @@ export const stock = {
     addAmount: 'Add beads, bags or grams',
     addFavourite: 'Add to favourites',
     removeFavourite: 'Remove from favourites',
-    threshold: 'Low at',
+    threshold: 'Low-stock threshold',
     thresholdDefault: '{{threshold, number}} (default)',
     thresholdHint: 'Leave this empty to use your default of {{threshold, number}}.',
     reservedBy: 'Reserved by',
@@ -157,7 +157,7 @@ export const stock = {
     failed: 'That photo could not be read. Try another one.',
   },
   bags: {
-    title: 'Bags and grams',
+    title: 'Bag sizes',
     intro:
       'Pegwise uses these to turn bags and grams into beads. The starting figures are estimates, so check them against your own bags.',
     bagSize: 'Beads in a bag',

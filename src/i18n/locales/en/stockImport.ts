@@ -1,6 +1,6 @@
 export const stockImport = {
   title: 'Import stock',
-  defaultBrand: 'Brand, where a line names none',
+  defaultBrand: 'Brand for lines without one',
   chooseFile: 'Choose CSV file',
   removeFile: 'Remove file',
   paste: 'Paste',

@@ -159,7 +159,7 @@ export const stock: Translation<typeof en.stock> = {
     failed: '写真を読み込めませんでした。別の写真をお試しください。',
   },
   bags: {
-    title: '袋とグラム',
+    title: '1 袋の数量',
     intro:
       '袋数やグラムを個数に換算するときに使います。初期値は目安なので、お手持ちの袋に合わせてください。',
     bagSize: '1袋の個数',

@@ -159,7 +159,7 @@ export const stock: Translation<typeof en.stock> = {
     failed: '사진을 읽을 수 없어요. 다른 사진을 사용해 주세요.',
   },
   bags: {
-    title: '봉지와 그램',
+    title: '봉지 크기',
     intro:
       '봉지와 그램을 개수로 바꿀 때 쓰는 값이에요. 처음 값은 추정치이니 실제 봉지에 맞게 바꿔 주세요.',
     bagSize: '한 봉지의 개수',

@@ -159,7 +159,7 @@ export const stock: Translation<typeof en.stock> = {
     failed: '无法读取这张照片，请换一张。',
   },
   bags: {
-    title: '每包数量与克重',
+    title: '每包数量',
     intro: 'Pegwise 用这些数值把包数和克数换算成颗数。初始值只是估计，请按你的实际包装调整。',
     bagSize: '每包颗数',
     beadsPerGram: '每克颗数',

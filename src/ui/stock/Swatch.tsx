@@ -9,7 +9,7 @@ import type { Colour } from '@/core/colour';
 import type { Series } from '@/core/stockView';
 import { useColourNamer } from '@/hooks/useColours';
 import { useFormatters } from '@/hooks/useFormatters';
-import { GRID_MAX_WIDTH, GUTTER, radius, spacing } from '@/theme/tokens';
+import { GUTTER, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { Bead } from '../colours/Bead';
@@ -22,9 +22,10 @@ const NAMED_MARD_SERIES = ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H', 'M'] as const
 /** A longer code is a product number, and people know such a colour by its name. */
 const MAX_SWATCH_CODE_LENGTH = 6;
 
-export function useSwatchColumnCount(): number {
+/** `maxWidth` is that of the screen's content. */
+export function useSwatchColumnCount(maxWidth: number): number {
   const { width, fontScale } = useWindowDimensions();
-  const gridWidth = Math.min(width, GRID_MAX_WIDTH) - 2 * GUTTER;
+  const gridWidth = Math.min(width, maxWidth) - 2 * GUTTER;
   return Math.max(2, Math.floor(gridWidth / (MIN_SWATCH_WIDTH * Math.max(1, fontScale))));
 }
 
@@ -64,12 +65,15 @@ export const Swatch = memo(function Swatch({
   const name = useColourNamer()(colour);
   const styles = useStyles();
   const showsName = colour.code.length > MAX_SWATCH_CODE_LENGTH && colour.name !== '';
-  const labelParts = [colour.code, name, t('common.beadCount', { count }), isLow && t('stock.low')];
+  const [title, description] = showsName ? [name, colour.code] : [colour.code, name];
+  const countText = count > 0 || isLow ? formatNumber(count) : '–';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={[title, countText, isLow && t('stock.low'), description]
+        .filter(Boolean)
+        .join(', ')}
       style={[styles.swatch, isSelected && styles.selected]}
       onPress={() => onPress(colour.id)}
     >
@@ -80,14 +84,14 @@ export const Swatch = memo(function Swatch({
         numberOfLines={2}
         style={styles.label}
       >
-        {showsName ? name : colour.code}
+        {title}
       </Text>
       <Text
         variant={isLow ? 'captionStrong' : 'caption'}
         color={isLow ? 'warning' : undefined}
         style={isLow && styles.lowCount}
       >
-        {count > 0 || isLow ? formatNumber(count) : '–'}
+        {countText}
       </Text>
       {isSelected && (
         <View style={styles.checkMark}>
