@@ -1,0 +1,113 @@
+import type { Page } from '@playwright/test';
+
+import { addTestStock, createTestProject, createTestUsage } from '../factories';
+import { createTestAccount, expect, openSignedIn, test } from './fixtures';
+
+type CountsByCode = Record<string, number>;
+
+async function openPlanCheck(
+  page: Page,
+  stockCounts: CountsByCode,
+  neededCounts: CountsByCode,
+  inPlan = true,
+) {
+  let projectId = '';
+  const account = await createTestAccount('free', (database) => {
+    addTestStock(database, stockCounts);
+    projectId = createTestProject(database, { manualUsage: createTestUsage(neededCounts), inPlan });
+  });
+  await openSignedIn(page, account, `/project/${projectId}`);
+  await page.getByRole('button', { name: 'Plan check' }).click();
+}
+
+test(
+  'a colour with too few beads is short and on the shopping list',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    await openPlanCheck(page, { A1: 100 }, { A1: 150 });
+    await expect(page.getByTestId('plan-row')).toHaveText(
+      /^A1 .*Short by 50Need 150 · Stock 100 · Reserved 150/,
+    );
+
+    await page.getByRole('button', { name: 'Add shortages to list' }).click();
+
+    await expect(
+      page.getByRole('checkbox', { name: 'A1 Cream Test project 50 1 bag' }),
+    ).toBeVisible();
+  },
+);
+
+test(
+  'marking the shortfall bought restocks it and empties the list',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    await openPlanCheck(page, { A1: 100 }, { A1: 150 });
+    await page.getByRole('button', { name: 'Add shortages to list' }).click();
+
+    await page.getByRole('checkbox', { name: /^A1 / }).click();
+    await page.getByRole('button', { name: 'Mark bought · 1' }).click();
+    await expect(page.getByRole('textbox', { name: 'MARD A1' })).toHaveValue('50');
+    await page.getByRole('button', { name: 'Add 50 beads to stock' }).click();
+
+    await expect(page.getByText('Nothing missing.')).toBeVisible();
+    await page.getByRole('tab', { name: 'Stock' }).click();
+    await expect(page.getByTestId('stock-row')).toHaveText([/^A1MARD.*150$/]);
+  },
+);
+
+test(
+  'similar colours are the stocked ones by ascending ΔE',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    await openPlanCheck(page, { F5: 900, C8: 500, C26: 20, C3: 300 }, { C5: 40 });
+
+    await page.getByRole('button', { name: 'Find similar' }).click();
+
+    const rows = page.getByTestId('similar-row');
+    await expect(rows).toHaveText([/^C26 .*too few/, /^C3 .*300 available/, /^C8 /, /^F5 /]);
+    const distances = (await rows.allTextContents()).map((text) =>
+      Number(/ΔE (\d+\.\d)/.exec(text)?.[1]),
+    );
+    expect(distances[0]).toBeGreaterThan(0);
+    expect(distances).toEqual([...distances].sort((first, second) => first - second));
+  },
+);
+
+test('using a similar colour covers the project until the swap is removed', async ({ page }) => {
+  await openPlanCheck(page, { C3: 300 }, { C5: 40 });
+
+  await page.getByRole('button', { name: 'Find similar' }).click();
+  await page.getByRole('button', { name: 'Use C3' }).click();
+  await expect(page.getByText('You have every colour')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Go back to C5' }).click();
+  await expect(page.getByTestId('plan-row')).toHaveText([/^C5 .*Missing/]);
+});
+
+test('a purchase rounds up to bags, and buying too few leaves the rest', async ({ page }) => {
+  await openPlanCheck(page, {}, { A1: 150, B2: 1200 }, false);
+  await page.getByRole('button', { name: 'Add shortages to list' }).click();
+
+  await page.getByRole('button', { name: 'Mark bought' }).click();
+  await page.getByRole('button', { name: 'Round up to whole bags' }).click();
+  await expect(page.getByRole('textbox', { name: 'MARD B2' })).toHaveValue('2000');
+  await page.getByRole('textbox', { name: 'MARD B2' }).fill('900');
+  await page.getByRole('button', { name: 'Add 1,900 beads to stock' }).click();
+
+  await expect(page.getByRole('checkbox', { name: /^B2 .* 300 1 bag/ })).toBeVisible();
+  await expect(page.getByTestId('shopping-row')).toHaveCount(1);
+});
+
+test('a typed colour list becomes a project once every line can be read', async ({ page }) => {
+  await openSignedIn(page, await createTestAccount(), '/project/new-list');
+  const listField = page.getByRole('textbox', { name: 'Colours and counts' });
+
+  await page.getByRole('textbox', { name: 'Project name' }).fill('Party favours');
+  await listField.pressSequentially('a1 120\nK77 30');
+  await page.getByRole('button', { name: 'Create project' }).click();
+  await expect(page.getByText('Correct or remove the lines')).toBeVisible();
+
+  await listField.fill('a1 120\nB7 30');
+  await page.getByRole('button', { name: 'Create project' }).click();
+  await expect(page.getByRole('button', { name: 'Plan check 2 colours short' })).toBeVisible();
+});

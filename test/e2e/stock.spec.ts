@@ -1,0 +1,224 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+
+import { addCustomColour } from '@/actions/customColours';
+import { changeStockCounts } from '@/actions/stock';
+import { derivePlacedRowId } from '@/core/recordIds';
+
+import { addTestStock, createTestGrid, createTestProject, getColourId } from '../factories';
+import { createTestAccount, expect, openSignedIn, test } from './fixtures';
+
+const CUSTOM_COLOUR = {
+  brand: 'Corner Shop',
+  code: 'K1',
+  name: 'Moss',
+  hex: '#55AA77',
+  surfaceFinish: 'solid',
+  beadSizeMm: 5,
+  hidden: false,
+} as const;
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+async function typeCount(page: Page, text: string) {
+  await getButton(page, /^Count:/).click();
+  await page.getByRole('textbox', { name: 'Count' }).fill(text);
+  await getButton(page, 'Save').click();
+}
+
+async function chooseFile(
+  page: Page,
+  buttonName: RegExp,
+  file: { name: string; mimeType: string; buffer: Buffer },
+) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, buttonName).click();
+  await (await fileChooser).setFiles(file);
+}
+
+test(
+  'setting a count in an empty stock lists it and logs a manual change',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    const account = await createTestAccount();
+    await openSignedIn(page, account);
+    await expect(page.getByText('Set counts for your colours')).toBeVisible();
+
+    await page.getByRole('textbox', { name: 'Code or name' }).fill('a01');
+    await getButton(page, /^A1 MARD/).click();
+    await typeCount(page, '500');
+    await expect(page.getByTestId('history-row')).toHaveText(/Manual change.*\+500/);
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Clear').click();
+
+    await expect(page.getByTestId('stock-row')).toHaveText([/^A1MARD.*500$/]);
+    await expect
+      .poll(async () => {
+        await account.syncDatabase();
+        return [...account.database.getTables().stockChange.values()];
+      })
+      .toMatchObject([{ colourId: getColourId('A1'), delta: 500, reason: 'manual' }]);
+  },
+);
+
+test(
+  'a 221-colour kit is in stock within five taps, and one undo removes it',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    await openSignedIn(page, await createTestAccount());
+
+    await getButton(page, 'Start from catalogue').click();
+    await page.getByRole('checkbox', { name: '221', exact: true }).click();
+    await getButton(page, 'Continue with 221 colours').click();
+    await getButton(page, 'Add to stock').click();
+    await expect(page.getByText('221 colours · 221,000 beads')).toBeVisible();
+
+    await getButton(page, 'Undo').click();
+    await expect(page.getByText('Set counts for your colours')).toBeVisible();
+  },
+);
+
+test('restocks the swatches of a series by weight', async ({ page }) => {
+  const account = await createTestAccount('free', (database) =>
+    addTestStock(database, { A2: 10, A10: 20, B1: 30 }),
+  );
+  await openSignedIn(page, account);
+
+  await getButton(page, 'Show as swatches').click();
+  await getButton(page, /^Select A /).click();
+  await getButton(page, 'Continue with 2 colours').click();
+  await page.getByRole('radio', { name: 'Grams' }).click();
+  await page.getByRole('textbox', { name: 'Amount of each colour' }).fill('2.5');
+  await getButton(page, 'Add to stock').click();
+
+  await expect(getButton(page, /^[AB]\d+, /)).toHaveText([
+    /^A2\s*260$/,
+    /^A10\s*270$/,
+    /^B1\s*30$/,
+  ]);
+});
+
+test('holding plus writes one change when it ends', async ({ page }) => {
+  await openSignedIn(page, await createTestAccount(), `/colour/${getColourId('A1')}`);
+
+  await getButton(page, 'Increase Count').hover();
+  await page.mouse.down();
+  await expect(getButton(page, /^Count: [\d,]{2,}/)).toBeVisible();
+  await expect(page.getByTestId('history-row')).toHaveCount(0);
+  await page.mouse.up();
+
+  await expect(page.getByTestId('history-row')).toHaveText([/\+[\d,]{2,}/]);
+});
+
+test('a typed count offers to add the beads that are placed', async ({ page }) => {
+  const account = await createTestAccount('free', (database) => {
+    addTestStock(database, { A1: 100 });
+    createTestProject(database, { pattern: createTestGrid(['A1 A1 A1']) });
+    const [patternId] = database.getTables().pattern.keys();
+    const data = { patternId, row: 0, placedCols: [0, 1] };
+    database.write([{ type: 'placedRow', id: derivePlacedRowId(patternId, 0), data }]);
+  });
+  await openSignedIn(page, account, `/colour/${getColourId('A1')}`);
+
+  await typeCount(page, '80');
+  await getButton(page, 'Add them: 82').click();
+
+  await expect(getButton(page, 'Count: 82')).toBeVisible();
+  await expect(page.getByTestId('history-row')).toHaveCount(2);
+});
+
+test('a search offers other brands only when the own brand has no match', async ({ page }) => {
+  const account = await createTestAccount('free', (database) =>
+    changeStockCounts(database, { [getColourId('19001', 'Perler')]: 900 }, 'add'),
+  );
+  await openSignedIn(page, account);
+
+  await page.getByRole('textbox', { name: 'Code or name' }).fill('purple');
+  await expect(getButton(page, /Perler · Purple/)).toBeVisible();
+  await expect(page.getByText('MARD')).toHaveCount(0);
+
+  await page.getByRole('textbox', { name: 'Code or name' }).fill('zg3');
+  await expect(getButton(page, /^ZG3 MARD/)).toBeVisible();
+});
+
+test('adds a colour sampled from a photo, after rejecting a duplicate code', async ({ page }) => {
+  const buffer = await sharp({
+    create: { width: 200, height: 200, channels: 3, background: '#CC2200' },
+  })
+    .extend({ left: 100, background: '#2266AA' })
+    .png()
+    .toBuffer();
+  await openSignedIn(page, await createTestAccount(), '/colour/new');
+
+  await getButton(page, 'Pick from a photo').click();
+  await chooseFile(page, /file/i, { name: 'beads.png', mimeType: 'image/png', buffer });
+  await page.getByLabel('Photo to pick a colour from').click({ position: { x: 30, y: 60 } });
+  await getButton(page, 'Use this colour').click();
+  await page.getByRole('textbox', { name: 'Brand' }).fill('mard');
+  await page.getByRole('textbox', { name: 'Code', exact: true }).fill('a01');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('MARD A1 already exists')).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'Code', exact: true }).fill('K1');
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'MARD K1', exact: true })).toBeVisible();
+  await expect(page.getByText('#2266AA')).toBeVisible();
+});
+
+test('edits and deletes an unused custom colour', async ({ page }) => {
+  await openSignedIn(
+    page,
+    await createTestAccount('free', (database) => addCustomColour(database, CUSTOM_COLOUR, 40)),
+  );
+
+  await getButton(page, /^K1/).click();
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Edit colour').click();
+  await page.getByRole('textbox', { name: 'Code', exact: true }).fill('K2');
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Corner Shop K2' })).toBeVisible();
+  await expect(getButton(page, 'Count: 40')).toBeVisible();
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Delete colour').click();
+  await expect(page.getByText('Set counts for your colours')).toBeVisible();
+});
+
+test('the refusal to delete a colour names the projects that use it', async ({ page }) => {
+  const account = await createTestAccount('free', (database) => {
+    const colourId = addCustomColour(database, CUSTOM_COLOUR, 40);
+    createTestProject(database, { title: 'Fern coaster', manualUsage: { [colourId]: 5 } });
+  });
+  await openSignedIn(page, account);
+
+  await getButton(page, /^K1/).click();
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Delete colour').click();
+
+  await expect(page.getByText(/cannot be deleted/)).toContainText('Fern coaster');
+});
+
+test('imports a CSV file after a preview, and exports the result', async ({ page }) => {
+  const buffer = Buffer.from('Code;Count;Hex\nc03;2.400;\nC4;some;\nK1;5 g;#55AA77');
+  await openSignedIn(
+    page,
+    await createTestAccount('free', (database) => addTestStock(database, { C3: 10 })),
+    '/stock/import',
+  );
+
+  await chooseFile(page, /^Choose CSV/, { name: 'drawer.csv', mimeType: 'text/csv', buffer });
+  await expect(page.getByTestId('list-problem')).toHaveText(/Line 3.*“some” is not an amount/);
+  await page.getByRole('radio', { name: 'Set the count' }).click();
+  await getButton(page, 'Import 2 colours').click();
+  await expect(page.getByText('2 colours · 2,900 beads')).toBeVisible();
+
+  await getButton(page, 'Add beads').click();
+  const download = page.waitForEvent('download');
+  await getButton(page, /^Export stock/).click();
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    'MARD,C3,,2400,#A0E2FB,solid,2.6\r\nMARD,K1,,500,#55AA77,solid,2.6',
+  );
+});
