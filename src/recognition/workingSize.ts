@@ -1,6 +1,7 @@
 /**
  * Decoding on Hermes takes about 0.5 s a megapixel. This limit leaves phone and tablet screenshots
- * unscaled, and gives a chart of 104 × 104 cells about 20 pixels a cell, at which codes are legible.
+ * unscaled, and gives a chart of 104 × 104 cells about 20 pixels a cell, at which codes are
+ * legible.
  */
 const MAX_WORKING_PIXELS = 5_000_000;
 

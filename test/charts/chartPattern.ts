@@ -47,7 +47,9 @@ function pickPalette(options: ChartOptions, random: Random): ChartColour[] {
   });
 }
 
-/** Returns Voronoi regions with isolated beads, inside a lobed outline unless `fullCoverage` is set. */
+/**
+ * Returns Voronoi regions with isolated beads, inside a lobed outline unless `fullCoverage` is set.
+ */
 export function createChartPattern(options: ChartOptions, random: Random): ChartPattern {
   const { cols, rows, fullCoverage, frameWidth = 0 } = options;
   const palette = pickPalette(options, random);

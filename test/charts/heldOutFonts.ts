@@ -1,6 +1,8 @@
 import { resolve } from 'node:path';
 
-/** Font files for generated test charts. The code reader must never be trained on these families. */
+/**
+ * Font files for generated test charts. The code reader must never be trained on these families.
+ */
 export const HELD_OUT_FONT_PATHS = [
   'atkinson-hyperlegible-next/400Regular/AtkinsonHyperlegibleNext_400Regular.ttf',
   'atkinson-hyperlegible-next/700Bold/AtkinsonHyperlegibleNext_700Bold.ttf',

@@ -76,7 +76,9 @@ function measureMarkContrast(
   return measureSpread(pixels, fill);
 }
 
-/** Returns the largest variation along one side of the cell, which is high where text crosses it. */
+/**
+ * Returns the largest variation along one side of the cell, which is high where text crosses it.
+ */
 function measureCrossingContrast({ readPixel }: Raster, { x, y, width, height }: CellBox): number {
   let contrast = 0;
   for (let side = -0.5; side <= 0.5; side++) {

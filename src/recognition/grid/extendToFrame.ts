@@ -23,8 +23,9 @@ function includesIndex({ start, end }: CellRange, index: number): boolean {
 }
 
 /**
- * A plain background has no edges, so `extent` leaves it out. It is part of the pattern if the lattice
- * tiles the image exactly and nothing is drawn on it, unless it is the margin of a ruled chart.
+ * A plain background has no edges, so `extent` leaves it out. It is part of the pattern if the
+ * lattice tiles the image exactly and nothing is drawn on it, unless it is the margin of a ruled
+ * chart.
  */
 export function extendToFrame(
   raster: Raster,

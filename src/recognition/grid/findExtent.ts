@@ -6,7 +6,9 @@ import type { Steps } from './steps';
 
 type EdgeName = 'hasLeftEdge' | 'hasTopEdge';
 
-/** Returns the evidence that a cell is in the grid, judged by the named edge. Negative is against. */
+/**
+ * Returns the evidence that a cell is in the grid, judged by the named edge. Negative is against.
+ */
 type CellScorer = (row: number, col: number, edgeName: EdgeName) => number;
 
 interface ScoredRange extends CellRange {
@@ -33,8 +35,8 @@ function getFillBin(fill: number): number {
 }
 
 /**
- * Returns, by fill bin, the share of neighbouring inner cells of that fill with a line between them.
- * It is low in a gridless chart, and for a fill that has the colour of the lines.
+ * Returns, by fill bin, the share of neighbouring inner cells of that fill with a line between
+ * them. It is low in a gridless chart, and for a fill that has the colour of the lines.
  */
 function* measureLineVisibility(cells: CellFeatures[][], { cols, rows }: Extent): Steps<number[]> {
   const pairCounts = new Array<number>(FILL_BIN_COUNT).fill(0);
@@ -109,7 +111,10 @@ function* findBestRange(
   return bestRange;
 }
 
-/** A row is judged by its vertical edges: a legend's horizontal edge can lie on the lattice by chance. */
+/**
+ * A row is judged by its vertical edges: a legend's horizontal edge can lie on the lattice by
+ * chance.
+ */
 function findRows(cells: CellFeatures[][], cols: CellRange, scoreCell: CellScorer) {
   return findBestRange(cells.length, cols, (row, col) => scoreCell(row, col, 'hasLeftEdge'));
 }

@@ -9,7 +9,9 @@ export interface FillSeparation {
    * negative when the origin is a cell centre.
    */
   alignment: number;
-  /** The mean colour change that the boundaries explain, weighted by `alignment`. Never negative. */
+  /**
+   * The mean colour change that the boundaries explain, weighted by `alignment`. Never negative.
+   */
   strength: number;
 }
 
@@ -124,7 +126,9 @@ export function measureFillSeparation(
   return { alignment: (Math.sign(difference) * excess) / total, strength: excess ** 2 / total };
 }
 
-/** Returns the share of cells that differ from a neighbour, or 0 unless every cell has one colour. */
+/**
+ * Returns the share of cells that differ from a neighbour, or 0 unless every cell has one colour.
+ */
 export function measureFlatCellChanges(raster: Raster, { x, y }: Lattice): number {
   const colCount = countCells(x, raster.width);
   const cellIndices = spreadIndices(colCount * countCells(y, raster.height), FLATNESS_SAMPLE_COUNT);

@@ -6,7 +6,9 @@ import { isValidGridSize } from './lattice';
 import type { Raster } from './raster';
 
 const MIN_BLOCK_SIZE = 2;
-/** In blocks. Wider gaps mean that the blocks only divide a coarser grid, or its margin or lines. */
+/**
+ * In blocks. Wider gaps mean that the blocks only divide a coarser grid, or its margin or lines.
+ */
 const MAX_MEAN_EDGE_GAP = 2;
 /** With so few edges on each axis, as in a flag or a frame, many cell sizes fit equally well. */
 const MAX_AMBIGUOUS_EDGE_COUNT = 2;

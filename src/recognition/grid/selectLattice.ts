@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit';
 import type { EdgeProfiles } from './edgeProfile';
 import { transposeLattice, type Lattice, type LatticeAxis } from './lattice';
 import {
@@ -22,6 +23,9 @@ const BASE_STRENGTH = 0.3;
 /** Nearly all charts have square cells. */
 const OBLONG_WEIGHT = 0.3;
 const MIN_PERIODICITY = 0.15;
+/** Candidates below these shares of the highest prior are not scored. */
+const MIN_COARSE_PRIOR_RATIO = 1 / 10;
+const MIN_FLAT_PRIOR_RATIO = 1 / 3;
 /** A lattice is real if it separates fills or if its cells resemble each other. */
 const MIN_ALIGNMENT = 0.16;
 const MIN_SIMILARITY = 1.2;
@@ -46,7 +50,9 @@ function measureSimilarity(raster: Raster, { x, y }: Lattice): number {
   );
 }
 
-/** Scores cells that hold only a fill. `scoreCells` would take a checkerboard of them for texture. */
+/**
+ * Scores cells that hold only a fill. `scoreCells` would take a checkerboard of them for texture.
+ */
 function scoreFlatCells(raster: Raster, lattice: Lattice): number {
   const listAxes = ({ origin, pitch }: LatticeAxis) => [
     { origin, pitch },
@@ -68,6 +74,18 @@ function scoreCells(raster: Raster, lattice: Lattice): number {
   );
   const strength = Math.sqrt((BASE_STRENGTH + cols.strength) * (BASE_STRENGTH + rows.strength));
   return measureSimilarity(raster, lattice) ** 4 * strength;
+}
+
+/** Finer candidates all stay, because the likeliest may be the period of the bold lines. */
+function pruneCoarseCandidates(
+  candidates: LatticeCandidate[],
+  likeliest: LatticeCandidate,
+): LatticeCandidate[] {
+  return candidates.filter(
+    ({ lattice, prior }) =>
+      lattice.x.pitch < likeliest.lattice.x.pitch ||
+      prior >= MIN_COARSE_PRIOR_RATIO * likeliest.prior,
+  );
 }
 
 function* findBestCandidate(
@@ -95,11 +113,13 @@ export function* selectLattice(raster: Raster, profiles: EdgeProfiles): Steps<La
     if (pitches.periodicity >= MIN_PERIODICITY) candidates.push(createCandidate(profiles, pitches));
     yield;
   }
-  const maxPrior = Math.max(...candidates.map(({ prior }) => prior));
-  const likelyCandidates = candidates.filter(({ prior }) => prior >= maxPrior / 3);
+  const likeliest = maxBy(candidates, ({ prior }) => prior);
+  if (!likeliest) return null;
+  const minFlatPrior = MIN_FLAT_PRIOR_RATIO * likeliest.prior;
+  const flatCandidates = candidates.filter(({ prior }) => prior >= minFlatPrior);
   const best =
-    (yield* findBestCandidate(raster, likelyCandidates, scoreFlatCells)) ??
-    (yield* findBestCandidate(raster, candidates, scoreCells));
+    (yield* findBestCandidate(raster, flatCandidates, scoreFlatCells)) ??
+    (yield* findBestCandidate(raster, pruneCoarseCandidates(candidates, likeliest), scoreCells));
   if (!best) return null;
   // Each origin is measured along the cells of the other axis, so the first is measured again.
   const roughCols = yield* selectOrigin(raster, best.lattice, profiles.x);

@@ -79,7 +79,9 @@ function trimRange(
   };
 }
 
-/** Removes each outer row and column that has one fill and carries numbers at a regular interval. */
+/**
+ * Removes each outer row and column that has one fill and carries numbers at a regular interval.
+ */
 export function* trimRulers(
   raster: Raster,
   lattice: Lattice,
