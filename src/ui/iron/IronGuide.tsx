@@ -17,9 +17,6 @@ import { IronScreen } from './IronScreen';
 import { RouteMap, type RouteProps } from './RouteMap';
 import { OverviewCard, ZoneCard } from './ZoneCard';
 
-const ADVICE_MAP_HEIGHT_FRACTION = 0.3;
-const ZONE_MAP_HEIGHT_FRACTION = 0.46;
-
 type StepProps = RouteProps & ReturnType<typeof useIronProgress>;
 
 function IntroStep({ grid, route, zoneIndex, goToZone }: StepProps) {
@@ -34,12 +31,7 @@ function IntroStep({ grid, route, zoneIndex, goToZone }: StepProps) {
       })}
       footer={<Button label={t('iron.start')} onPress={() => goToZone(0)} />}
     >
-      <RouteMap
-        grid={grid}
-        route={route}
-        currentIndex={zoneIndex}
-        heightFraction={ADVICE_MAP_HEIGHT_FRACTION}
-      />
+      <RouteMap grid={grid} route={route} currentIndex={zoneIndex} />
       <IronAdvice stage="before" />
     </IronScreen>
   );
@@ -87,12 +79,7 @@ function ZoneStep({ grid, route, zoneIndex, countdownStartedAtMs, goToZone }: St
       }
       footer={footer}
     >
-      <RouteMap
-        grid={grid}
-        route={route}
-        currentIndex={zoneIndex}
-        heightFraction={ZONE_MAP_HEIGHT_FRACTION}
-      />
+      <RouteMap grid={grid} route={route} currentIndex={zoneIndex} variant="large" />
       <ZoneCard
         route={route}
         zoneIndex={zoneIndex}
@@ -116,12 +103,7 @@ function FinishedStep({ grid, route, zoneIndex, goToZone }: StepProps) {
   );
   return (
     <IronScreen subtitle={t('iron.finished')} footer={footer}>
-      <RouteMap
-        grid={grid}
-        route={route}
-        currentIndex={zoneIndex}
-        heightFraction={ADVICE_MAP_HEIGHT_FRACTION}
-      />
+      <RouteMap grid={grid} route={route} currentIndex={zoneIndex} />
       <IronAdvice stage="after" />
     </IronScreen>
   );

@@ -10,6 +10,8 @@ import { PatternMap, ZoneHighlight } from './PatternMap';
 import { RouteLines } from './RouteLines';
 
 const MIN_SIZE = 200;
+/** The part of the window's height that the map may take. */
+const HEIGHT_FRACTIONS = { small: 0.3, large: 0.46 };
 
 export interface RouteProps {
   grid: CellGrid;
@@ -19,17 +21,16 @@ export interface RouteProps {
 interface RouteMapProps extends RouteProps {
   /** -1 before the first zone, and the zone count after the last. */
   currentIndex: number;
-  /** The part of the window's height that the map may take. */
-  heightFraction: number;
+  variant?: keyof typeof HEIGHT_FRACTIONS;
 }
 
 /** The route over the pattern. A large pattern shows only the surroundings of the current zone. */
 export const RouteMap = memo(function RouteMap(props: RouteMapProps) {
-  const { grid, route, currentIndex, heightFraction } = props;
+  const { grid, route, currentIndex, variant = 'small' } = props;
   const styles = useStyles();
   const window = useWindowDimensions();
   const maxWidth = Math.min(window.width, FORM_MAX_WIDTH) - 2 * (GUTTER + spacing.sm);
-  const size = Math.max(MIN_SIZE, Math.min(maxWidth, window.height * heightFraction));
+  const size = Math.max(MIN_SIZE, Math.min(maxWidth, window.height * HEIGHT_FRACTIONS[variant]));
   const hasCurrentZone = currentIndex >= 0 && currentIndex < route.zones.length;
   const rect = hasCurrentZone ? getVisibleRect(route, currentIndex) : route.bounds;
   return (

@@ -47,7 +47,7 @@ function ProjectIronGuide({ project }: { project: Project }) {
         limitName="ironGuide"
         title={t('iron.locked.title')}
         message={t('iron.locked.message')}
-        illustration={<RouteMap grid={grid} route={route} currentIndex={0} heightFraction={0.3} />}
+        illustration={<RouteMap grid={grid} route={route} currentIndex={0} />}
       />
     </IronScreen>
   );
