@@ -1,6 +1,5 @@
 import { weakMapMemoize } from 'reselect';
 
-import type { StockChangeData } from '@/core/records';
 import {
   computeLedger,
   deriveDeductions,
@@ -14,9 +13,9 @@ import { createUsage } from '@/core/usage';
 import type { Tables } from '../tables';
 import { createSelector, createStableGrouper, EMPTY_GROUP } from './memoize';
 import { selectSettings } from './settings';
+import { createStockChangeGrouper } from './stockChangeGrouper';
 
-const stockChangeCache = new WeakMap<StockChangeData, StockChange>();
-const groupStoredChanges = createStableGrouper((change: StockChange) => change.colourId);
+const groupStoredChanges = createStockChangeGrouper();
 const groupDeductions = createStableGrouper((change: StockChange) => change.colourId);
 const getDeductions = weakMapMemoize(deriveDeductions);
 const getLedger = weakMapMemoize(
@@ -24,18 +23,10 @@ const getLedger = weakMapMemoize(
     computeLedger([...storedChanges, ...deductions]),
 );
 
-const selectStoredChanges = createSelector([(tables: Tables) => tables.stockChange], (table) => {
-  const changes: StockChange[] = [];
-  table.forEach((data, id) => {
-    let change = stockChangeCache.get(data);
-    if (!change) {
-      change = { ...data, id };
-      stockChangeCache.set(data, change);
-    }
-    changes.push(change);
-  });
-  return groupStoredChanges(changes);
-});
+const selectStoredChanges = createSelector(
+  [(tables: Tables) => tables.stockChange],
+  groupStoredChanges,
+);
 
 const selectDeductions = createSelector([(tables: Tables) => tables.completion], (completions) =>
   groupDeductions([...completions.values()].flatMap((completion) => getDeductions(completion))),
