@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Switch } from 'react-native';
 
 import { playHaptic } from '@/services/device/haptics';
@@ -7,7 +8,7 @@ import { ListRow } from './ListRow';
 
 interface SwitchRowProps {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   value: boolean;
   onChange: (value: boolean) => void;
 }

@@ -14,6 +14,12 @@ interface CoverageBadgeProps {
   showsPlanState?: boolean;
 }
 
+export function ShortColoursBadge({ count }: { count: number }) {
+  const { t } = useTranslation();
+  if (count === 0) return <Badge tone="success" label={t('plan.coverage.covered')} />;
+  return <Badge tone="warning" label={t('plan.coverage.short', { count })} />;
+}
+
 /** Says whether stock covers the project. Renders nothing for a completed or empty one. */
 export function CoverageBadge({ project, showsPlanState = true }: CoverageBadgeProps) {
   const { t } = useTranslation();
@@ -24,11 +30,7 @@ export function CoverageBadge({ project, showsPlanState = true }: CoverageBadgeP
   if (shortColourCount === null) return null;
   return (
     <HStack gap="xs" wrap style={styles.badges}>
-      {shortColourCount === 0 ? (
-        <Badge tone="success" label={t('plan.coverage.covered')} />
-      ) : (
-        <Badge tone="warning" label={t('plan.coverage.short', { count: shortColourCount })} />
-      )}
+      <ShortColoursBadge count={shortColourCount} />
       {showsPlanState && !project.inPlan && <Badge label={t('plan.coverage.outOfPlan')} />}
     </HStack>
   );

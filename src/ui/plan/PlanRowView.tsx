@@ -3,6 +3,7 @@ import Blend from 'lucide-react-native/icons/blend';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Colour } from '@/core/colour';
 import type { PlanRow } from '@/core/plan';
 import { isActiveProject, type Project } from '@/core/project';
 import { useColourLookup } from '@/hooks/useColours';
@@ -19,6 +20,40 @@ import { openColour } from '../stock/openColour';
 const STATUS_TONES = { ok: 'success', short: 'warning', missing: 'error' } as const;
 const BEAD_SIZE = 44;
 
+interface PlanAmountsRowProps {
+  row: PlanRow;
+  colour: Colour;
+  showsBrand: boolean;
+  onPress?: () => void;
+}
+
+export function PlanAmountsRow({ row, colour, showsBrand, onPress }: PlanAmountsRowProps) {
+  const { t } = useTranslation();
+  const { status, shortfall } = row;
+  return (
+    <ListRow
+      leading={<Bead colour={colour} size={BEAD_SIZE} />}
+      title={
+        <HStack gap="sm" justify="space-between">
+          <ColourTitle colour={colour} showsBrand={showsBrand} />
+          <View>
+            <Badge
+              tone={STATUS_TONES[status]}
+              label={t(`plan.check.status.${status}`, { shortfall })}
+            />
+          </View>
+        </HStack>
+      }
+      subtitle={t('plan.check.amounts', {
+        needed: row.neededCount,
+        stock: row.stockCount,
+        reserved: row.reservedCount,
+      })}
+      onPress={onPress}
+    />
+  );
+}
+
 interface PlanRowViewProps {
   project: Project;
   row: PlanRow;
@@ -27,28 +62,14 @@ interface PlanRowViewProps {
 
 export function PlanRowView({ project, row, showsBrand }: PlanRowViewProps) {
   const { t } = useTranslation();
-  const { colourId, status, shortfall } = row;
+  const { colourId, status } = row;
   const colour = useColourLookup()(colourId);
   return (
     <View testID="plan-row">
-      <ListRow
-        leading={<Bead colour={colour} size={BEAD_SIZE} />}
-        title={
-          <HStack gap="sm" justify="space-between">
-            <ColourTitle colour={colour} showsBrand={showsBrand} />
-            <View>
-              <Badge
-                tone={STATUS_TONES[status]}
-                label={t(`plan.check.status.${status}`, { shortfall })}
-              />
-            </View>
-          </HStack>
-        }
-        subtitle={t('plan.check.amounts', {
-          needed: row.neededCount,
-          stock: row.stockCount,
-          reserved: row.reservedCount,
-        })}
+      <PlanAmountsRow
+        row={row}
+        colour={colour}
+        showsBrand={showsBrand}
         onPress={() => openColour(colourId)}
       />
       {status !== 'ok' && isActiveProject(project) && (

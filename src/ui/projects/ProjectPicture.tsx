@@ -2,6 +2,7 @@ import { memo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { G, Path } from 'react-native-svg';
 
+import type { Colour } from '@/core/colour';
 import { createBlankCellGrid, type CellGrid } from '@/core/pattern';
 import { buildRingPaths, RING_STROKE_WIDTH } from '@/core/previewPaths';
 import { countBeads, type Usage } from '@/core/usage';
@@ -15,10 +16,16 @@ const USAGE_GRID_SIZES = { thumbnail: { cols: 5, rows: 5 }, large: { cols: 12, r
 /** In cells. The edge keeps these large beads visible on a surface of their own colour. */
 const EDGE_WIDTH = 0.035;
 
-const UsageBeads = memo(function UsageBeads(props: { usage: Usage; cols: number; rows: number }) {
-  const getColour = useColourLookup();
+interface UsageBeadsProps {
+  usage: Usage;
+  cols: number;
+  rows: number;
+  getColour: (colourId: string) => Colour;
+}
+
+const UsageBeads = memo(function UsageBeads({ usage, cols, rows, getColour }: UsageBeadsProps) {
   const { beadEdge } = useThemeColors();
-  const grid = createUsageGrid(props.usage, props.cols, props.rows);
+  const grid = createUsageGrid(usage, cols, rows);
   const paths = buildRingPaths(grid);
   return (
     <G fill="none">
@@ -40,11 +47,14 @@ interface ProjectPictureProps {
   /** Drawn as a block of beads when `grid` is null. */
   usage: Usage;
   variant?: keyof typeof USAGE_GRID_SIZES;
+  /** Defaults to the account's colours. */
+  getColour?: (colourId: string) => Colour;
   style: StyleProp<ViewStyle>;
 }
 
-export function ProjectPicture({ grid, usage, variant = 'thumbnail', style }: ProjectPictureProps) {
-  const getColour = useColourLookup();
+export function ProjectPicture(props: ProjectPictureProps) {
+  const getOwnColour = useColourLookup();
+  const { grid, usage, variant = 'thumbnail', getColour = getOwnColour, style } = props;
   const size = USAGE_GRID_SIZES[variant];
   if (grid || countBeads(usage) === 0) {
     const drawnGrid = grid ?? createBlankCellGrid(size.cols, size.rows);
@@ -54,7 +64,7 @@ export function ProjectPicture({ grid, usage, variant = 'thumbnail', style }: Pr
   }
   return (
     <PreviewFrame {...size} style={style}>
-      <UsageBeads usage={usage} {...size} />
+      <UsageBeads usage={usage} getColour={getColour} {...size} />
     </PreviewFrame>
   );
 }
