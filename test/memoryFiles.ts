@@ -2,11 +2,13 @@ import type { FileService } from '@/services/device/types';
 
 /** Files in `contents`, where a file's URI is its path. */
 export function createMemoryFiles(contents = new Map<string, Uint8Array>()): FileService {
-  async function readBytes(uri: string) {
+  function getContent(uri: string) {
     const bytes = contents.get(uri);
     if (!bytes) throw new Error(`no file exists at ${uri}`);
-    return new Uint8Array(bytes);
+    return bytes;
   }
+
+  const readBytes = async (uri: string) => new Uint8Array(getContent(uri));
 
   async function write(path: string, bytes: Uint8Array) {
     contents.set(path, bytes);
@@ -20,8 +22,9 @@ export function createMemoryFiles(contents = new Map<string, Uint8Array>()): Fil
     async removeDirectory(path) {
       for (const uri of contents.keys()) if (uri.startsWith(`${path}/`)) contents.delete(uri);
     },
-    getSize: async (uri) => (await readBytes(uri)).length,
-    readRange: async (uri, offset, length) => (await readBytes(uri)).slice(offset, offset + length),
+    getSize: async (uri) => getContent(uri).length,
+    readRange: async (uri, offset, length) =>
+      new Uint8Array(getContent(uri).subarray(offset, offset + length)),
     async createTemporaryFile(fileName) {
       const chunks: Uint8Array[] = [];
       return {

@@ -13,7 +13,8 @@ export const deviceSharing: SharingService = {
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
 
   async sharePdf({ html, fileName, pageSize }) {
-    const { uri } = await printToFileAsync({ html, ...pageSize });
+    // Without textZoom, Android scales printed text by the system font size.
+    const { uri } = await printToFileAsync({ html, ...pageSize, textZoom: 100 });
     const namedFile = new File(Paths.cache, fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf' });
