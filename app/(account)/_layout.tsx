@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { selectSettings } from '@/db/selectors/settings';
 import { useAppLanguage } from '@/hooks/useAppLanguage';
 import { useDatabaseState, useTables } from '@/hooks/useDatabase';
+import { useIncomingFile } from '@/hooks/useIncomingFile';
 import { useOpenAccount } from '@/hooks/useOpenAccount';
 import { AccountContext } from '@/providers/accountContext';
 import { useSessionState } from '@/providers/ServicesProvider';
@@ -30,6 +31,7 @@ function AccountStack() {
   const backgroundColor = useThemeColors().background;
   const hasSynced = useDatabaseState((state) => state.lastSyncedAt !== null);
   useAppLanguage(useTables(selectSettings).language);
+  useIncomingFile(hasSynced);
   if (!hasSynced) return <FirstSyncScreen />;
   return (
     <Stack

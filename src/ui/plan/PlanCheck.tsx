@@ -1,4 +1,4 @@
-import { partition, sortBy, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
@@ -19,10 +19,11 @@ import { EmptyState } from '../components/EmptyState';
 import { Header } from '../components/Header';
 import { ProgressBar } from '../components/ProgressBar';
 import { Screen } from '../components/Screen';
-import { createSectionRows, SectionedList } from '../components/SectionedList';
+import { SectionedList } from '../components/SectionedList';
 import { VStack } from '../components/Stack';
 import { Text } from '../components/Text';
 import { PlanRowView } from './PlanRowView';
+import { createPlanSections } from './planSections';
 import { SwapList } from './SwapList';
 
 function PlanSummary({ project, shortRows }: { project: Project; shortRows: PlanRow[] }) {
@@ -80,12 +81,10 @@ export function PlanCheck({ project }: { project: Project }) {
   const { t } = useTranslation();
   const database = useDatabase();
   const rows = useTables((tables) => selectPlanRows(tables, project));
-  const [coveredRows, shortRows] = partition(rows, (row) => row.status === 'ok');
-  const getColour = useColourLookup();
-  const brandCount = new Set(rows.map(({ colourId }) => getColour(colourId).brand)).size;
-  const renderItem = (row: PlanRow) => (
-    <PlanRowView project={project} row={row} showsBrand={brandCount > 1} />
-  );
+  const shortRows = rows.filter((row) => row.status !== 'ok');
+  const sections = createPlanSections(t, rows, useColourLookup(), (row, showsBrand) => (
+    <PlanRowView project={project} row={row} showsBrand={showsBrand} />
+  ));
 
   function addShortages() {
     if (!project.inPlan) updateProject(database, project.id, { inPlan: true });
@@ -108,20 +107,7 @@ export function PlanCheck({ project }: { project: Project }) {
     >
       <SectionedList
         header={rows.length > 0 && <PlanSummary project={project} shortRows={shortRows} />}
-        sections={[
-          createSectionRows({
-            key: 'short',
-            title: t('plan.check.shortSection'),
-            items: sortBy(shortRows, [(row) => (row.status === 'missing' ? 0 : 1)]),
-            renderItem,
-          }),
-          createSectionRows({
-            key: 'covered',
-            title: t('plan.check.coveredSection'),
-            items: coveredRows,
-            renderItem,
-          }),
-        ]}
+        sections={sections}
         footer={<SwapList project={project} />}
         emptyState={<EmptyPlan project={project} />}
       />

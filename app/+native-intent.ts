@@ -1,0 +1,11 @@
+import { incomingFileStore } from '@/services/sharing/incomingFile';
+
+/** iOS hands over a file as a file:// URL, and Android as a content:// URL. */
+const FILE_URL = /^(file|content):\/\//i;
+
+export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }) {
+  if (!FILE_URL.test(path)) return path;
+  incomingFileStore.setState({ uri: path });
+  // Null leaves a running app on its current screen.
+  return initial ? '/' : null;
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/providers/toasts';
+import { importPackage, readPackage, type VerifiedPackage } from '@/services/sharing/importPackage';
+import { pickArchive } from '@/services/sharing/pickArchive';
+
+import { useProjectLimitGuard } from './useEntitlement';
+import { useTransfer } from './useTransfer';
+
+/** Reads the package at `initialUri`, if that is given, or one that the user picks. */
+export function usePackageImport(initialUri: string | undefined) {
+  const { t } = useTranslation();
+  const runWithinProjectLimit = useProjectLimitGuard();
+  const { state, runTransfer, cancelTransfer } = useTransfer();
+  const [verifiedPackage, setVerifiedPackage] = useState<VerifiedPackage | null>(null);
+  // The button stays on screen while the screen closes, where a second tap could reach it.
+  const wasImported = useRef(false);
+
+  useEffect(() => {
+    if (!initialUri) return;
+    void runTransfer((context) => readPackage(context, initialUri).then(setVerifiedPackage));
+  }, [initialUri, runTransfer]);
+
+  function pickPackage(): Promise<void> {
+    return runTransfer(async (context) => {
+      const uri = await pickArchive();
+      if (uri === null) return;
+      setVerifiedPackage(null);
+      setVerifiedPackage(await readPackage(context, uri));
+    });
+  }
+
+  function addProject(addedPackage: VerifiedPackage): void {
+    if (wasImported.current) return;
+    runWithinProjectLimit(() =>
+      runTransfer(async (context) => {
+        const projectId = await importPackage(context, addedPackage);
+        wasImported.current = true;
+        router.replace(`/project/${projectId}`);
+        showToast({ message: t('sharing.import.added') });
+      }),
+    );
+  }
+
+  return { state, verifiedPackage, pickPackage, addProject, cancelTransfer };
+}
