@@ -220,6 +220,30 @@ for (const [device, viewport] of Object.entries({
   });
 }
 
+test('a drag marks only highlighted beads, and the unplaced rest is replaced', async ({ page }) => {
+  const { pullProject } = await openViewer(page, STRIPES, {
+    ...CENTRE_CELL,
+    highlights: [getColourId('B2')],
+  });
+  await selectTool(page, 'Mark');
+  await page.getByRole('checkbox', { name: 'Drag' }).click();
+  const centre = await goToCurrentCell(page);
+  const touchscreen = await createTouchscreen(page);
+
+  await touchscreen.dragPointers([centre], [translatePoint(centre, 5 * CELL_SIZE)]);
+  await expect(page.getByRole('checkbox', { name: 'B2, 597 left' })).toBeVisible();
+  await selectTool(page, 'Replace');
+  await pressButton(page, 'B2, 600 beads');
+  await page.getByRole('switch', { name: 'Only beads not placed yet' }).click();
+  await pressButton(page, 'Choose the new colour');
+  await pickColour(page, 'B3');
+
+  await expect
+    .poll(async () => (await pullProject()).plannedUsage)
+    .toEqual(createTestUsage({ A1: 1000, B2: 3, B3: 597 }));
+  expect((await pullProject()).placedUsage).toEqual(createTestUsage({ B2: 3 }));
+});
+
 test('a rectangle of the mirrored view is copied to a new project', async ({ page }) => {
   const { database, syncDatabase } = await openViewer(page, STRIPES, CENTRE_CELL);
   await pressButton(page, 'More options');

@@ -1,6 +1,6 @@
 import { createTestGrid, createTestUsage } from '@test/factories';
 
-import { computeBoards, countBoardCells } from '../boards';
+import { computeBoards, countBoardCells, getCentredOffset } from '../boards';
 
 const grid = createTestGrid(['A1 A1 B2', 'A1 B2 B2', '.  .  A1']);
 const layout = { boardSize: 2, boardOffsetCols: 0, boardOffsetRows: 0 };
@@ -24,6 +24,10 @@ test('ignores whole boards in an offset', () => {
   expect(computeBoards(grid, { ...layout, boardOffsetRows: 5 })).toEqual(
     computeBoards(grid, { ...layout, boardOffsetRows: 1 }),
   );
+});
+
+test('centres a pattern on the fewest boards', () => {
+  expect([20, 29, 40].map((cellCount) => getCentredOffset(cellCount, 29))).toEqual([4, 0, 9]);
 });
 
 test('counts the colours of each board', () => {

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { getPlacedPercentage } from '@/core/project';
 import type { RunEdit } from '@/hooks/viewer/usePatternEditor';
 import { EDIT_MODES, MARK_MODES, type ToolState } from '@/hooks/viewer/useToolState';
 import type { Viewer } from '@/hooks/viewer/useViewer';
@@ -46,9 +47,12 @@ function MarkPanel({ viewer, tools, runEdit }: ToolProps) {
       {markMode === 'row' ? (
         <RowPanel viewer={viewer} runEdit={runEdit} />
       ) : (
-        <Text variant="caption">
-          {t(isDragging ? 'viewer.dragHint' : `viewer.mark.hints.${markMode}`)}
-        </Text>
+        <HStack gap="sm">
+          <Text variant="caption" style={styles.hint}>
+            {t(isDragging ? 'viewer.dragHint' : `viewer.mark.hints.${markMode}`)}
+          </Text>
+          <Text variant="captionStrong">{getPlacedPercentage(viewer.project)}%</Text>
+        </HStack>
       )}
       <ModeRow
         isDragging={isDragging}
@@ -111,5 +115,6 @@ export function ToolPanel({ viewer, tools, runEdit }: ToolProps) {
 }
 
 const styles = StyleSheet.create({
+  hint: { flex: 1 },
   panel: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 });

@@ -14,6 +14,7 @@ import { IconButton } from '../components/IconButton';
 
 /** Holds a subtitle of two lines, so that the cells do not move between one tap and the next. */
 const MIN_HEIGHT = 74;
+const NO_BREAK_SPACE = '\u00A0';
 
 function useSubtitleParts({ project, grid, boards, currentCell }: Viewer): string[] {
   const { t } = useTranslation();
@@ -46,7 +47,9 @@ interface ViewerHeaderProps {
 export function ViewerHeader({ viewer, canUndo, onUndo, onOpenMenu }: ViewerHeaderProps) {
   const { t } = useTranslation();
   const parts = useSubtitleParts(viewer);
-  const subtitle = (viewer.area.isMirrored ? [t('viewer.mirrored'), ...parts] : parts).join(' · ');
+  const subtitle = (viewer.area.isMirrored ? [t('viewer.mirrored'), ...parts] : parts)
+    .map((part) => part.replaceAll(' ', NO_BREAK_SPACE))
+    .join(' · ');
   return (
     <View style={styles.header}>
       <Header

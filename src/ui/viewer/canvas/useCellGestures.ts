@@ -78,6 +78,7 @@ export function useCellGestures(
   const drag = usePanGesture({
     minDistance: TOUCH_SLOP,
     maxPointers: 1,
+    onTouchesDown: () => draggedCells.set([]),
     onBegin: (event) => firstCell.set(getViewCell(event.x, event.y)),
     onUpdate: (event) => {
       if (!isDrawing()) return;
