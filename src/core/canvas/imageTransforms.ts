@@ -1,4 +1,4 @@
-import { computeHomography, mapCorners, type Corners, type Homography } from '../homography';
+import { computeHomography, invertHomography, mapCorners, type Corners } from '../homography';
 
 const MAX_CAMERA_DISTANCE = 1000;
 /** The sine of the greatest rotation about the y axis. */
@@ -12,20 +12,6 @@ export type TransformOperation =
   | { rotate: string }
   | { rotateY: string }
   | { perspective: number };
-
-function invertHomography({ a, b, c, d, e, f, g, h }: Homography): Homography {
-  const divisor = a * e - b * d;
-  return {
-    a: (e - f * h) / divisor,
-    b: (c * h - b) / divisor,
-    c: (b * f - c * e) / divisor,
-    d: (f * g - d) / divisor,
-    e: (a - c * g) / divisor,
-    f: (c * d - a * f) / divisor,
-    g: (d * h - e * g) / divisor,
-    h: (b * g - a * h) / divisor,
-  };
-}
 
 /** Fixed notation, since a tiny angle would otherwise be written with an exponent. */
 const formatAngle = (radians: number) => `${radians.toFixed(8)}rad`;
