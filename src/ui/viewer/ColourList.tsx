@@ -20,6 +20,8 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 
 const BEAD_SIZE = 30;
+/** Short, because each chip adds SVG elements to those of the canvas. */
+const DRAW_DISTANCE = 60;
 
 interface ColourChipProps {
   colour: Colour | null;
@@ -112,6 +114,7 @@ export function ColourList({ viewer, tools, usage, isVertical, onPress }: Colour
         <FlashList
           horizontal={!isVertical}
           data={colours}
+          drawDistance={DRAW_DISTANCE}
           keyExtractor={(colour) => colour.id}
           showsHorizontalScrollIndicator={false}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -60,6 +60,9 @@ export function useZoomGesture({
   const offsetX = useSharedValue(initialTransform.x);
   const offsetY = useSharedValue(initialTransform.y);
   const scale = useSharedValue(initialTransform.scale);
+  const isPanning = useSharedValue(false);
+  const isPinching = useSharedValue(false);
+  const isActive = useDerivedValue(() => isPanning.get() || isPinching.get());
   const decayingAxisCount = useSharedValue(0);
   // Both describe the latest touch sequence, from its first pointer down.
   const isMultiTouch = useSharedValue(false);
@@ -117,7 +120,10 @@ export function useZoomGesture({
       hasPanned.set(decayingAxisCount.get() > 0);
       if (hasPanned.get()) setTransform(readTransform());
     },
-    onActivate: () => hasPanned.set(true),
+    onActivate: () => {
+      hasPanned.set(true);
+      isPanning.set(true);
+    },
     onUpdate: (event) => {
       if (requiresTwoPointers && !isMultiTouch.get()) return;
       const x = offsetX.get() + event.changeX;
@@ -125,6 +131,7 @@ export function useZoomGesture({
       setTransform(clampTransform(limits, { x, y, scale: scale.get() }));
     },
     onDeactivate: (event) => {
+      isPanning.set(false);
       // The pointers of a pinch lift one after the other, which reports a false velocity.
       if (event.canceled || requiresTwoPointers || isMultiTouch.get()) return;
       offsetX.set(createDecay('width', event.velocityX));
@@ -133,6 +140,8 @@ export function useZoomGesture({
   });
 
   const pinch = usePinchGesture({
+    onActivate: () => isPinching.set(true),
+    onDeactivate: () => isPinching.set(false),
     onUpdate: (event) => {
       const focalPoint = { x: event.focalX, y: event.focalY };
       const contentPoint = getContentPoint(readTransform(), focalPoint);
@@ -166,6 +175,8 @@ export function useZoomGesture({
     doubleTap: isDoubleTapEnabled ? doubleTap : undefined,
     transform,
     scale,
+    /** Pointers are panning or pinching. */
+    isActive,
     isMultiTouch,
     hasPanned,
     animateTransform,

@@ -1,16 +1,23 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
 
 import type { Axis } from '@/core/canvas/viewArea';
 
 import type { ZoomTransform } from '../../zoom/zoomTransform';
 
-function createTransformStyle({ x, y, scale }: ZoomTransform, axis: Axis | undefined) {
+function listTranslations({ x, y }: ZoomTransform, axis: Axis | undefined) {
   'worklet';
-  const horizontal = axis === 'row' ? [] : [{ translateX: x }, { scaleX: scale }];
-  const vertical = axis === 'col' ? [] : [{ translateY: y }, { scaleY: scale }];
-  return { transform: [...horizontal, ...vertical] };
+  return [{ translateX: axis === 'row' ? 0 : x }, { translateY: axis === 'col' ? 0 : y }];
+}
+
+function listScales(scale: number, axis: Axis | undefined) {
+  'worklet';
+  return [{ scaleX: axis === 'row' ? 1 : scale }, { scaleY: axis === 'col' ? 1 : scale }];
 }
 
 interface CameraLayerProps {
@@ -33,14 +40,27 @@ export function CameraLayer({
 }: PropsWithChildren<CameraLayerProps>) {
   const { x, y, scale } = drawnTransform;
   const inverse = { x: -x / scale, y: -y / scale, scale: 1 / scale };
-  const animatedStyle = useAnimatedStyle(() => createTransformStyle(transform.get(), axis));
+  const inverseStyle = {
+    transform: [...listTranslations(inverse, axis), ...listScales(inverse.scale, axis)],
+  };
+  const translationStyle = useAnimatedStyle(() => ({
+    transform: listTranslations(transform.get(), axis),
+  }));
+  // Derived, so that a pan does not update `scaleStyle`.
+  const cameraScale = useDerivedValue(() => transform.get().scale);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: listScales(cameraScale.get(), axis) }));
   return (
-    <Animated.View style={[styles.layer, animatedStyle]}>
-      <View style={[styles.layer, createTransformStyle(inverse, axis)]}>{children}</View>
+    <Animated.View style={[styles.layer, styles.composited, translationStyle]}>
+      <Animated.View style={[styles.layer, scaleStyle]}>
+        <View style={[styles.layer, inverseStyle]}>{children}</View>
+      </Animated.View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, transformOrigin: 'left top', pointerEvents: 'none' },
+  layer: { position: 'absolute', inset: 0, transformOrigin: 'left top' },
+  // `willChange` makes a browser move a bitmap during a pan, as native views do. The scale is on
+  // another view, because that bitmap keeps its resolution.
+  composited: { pointerEvents: 'none', willChange: 'transform' },
 });

@@ -50,7 +50,7 @@ export const CellLayer = memo(function CellLayer(props: CellLayerProps) {
   const outlineWidth = Math.min(OUTLINE_WIDTH / scale, MAX_OUTLINE_WIDTH);
   if (width === 0 || height === 0) return null;
 
-  // The size is constant, so Android reuses one bitmap size and draws it on whole pixels.
+  // The Svg keeps its box and only its content moves, so its bitmap lies on whole pixels.
   return (
     <View style={{ position: 'absolute', left: -CELL_LAYER_MARGIN, top: -CELL_LAYER_MARGIN }}>
       <Svg

@@ -1,7 +1,7 @@
 import { clamp, debounce } from 'es-toolkit';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { PixelRatio } from 'react-native';
-import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { convertToPatternPoint, convertToViewPoint, getCellCentre } from '@/core/canvas/viewArea';
@@ -66,6 +66,26 @@ function getFocusTransform(
   return alignPoints(limits, point, target, scale);
 }
 
+/** Calls `onSettle`, which must be stable, once no gesture is active and `transform` is at rest. */
+function useSettleReaction(
+  transform: DerivedValue<ZoomTransform>,
+  isGestureActive: DerivedValue<boolean>,
+  onSettle: (transform: ZoomTransform) => void,
+) {
+  // Null, sent when a gesture starts, supersedes a pending transform.
+  const [scheduleSettle] = useState(() =>
+    debounce((next: ZoomTransform | null) => next && onSettle(next), SETTLE_DELAY_MS),
+  );
+  useAnimatedReaction(
+    () => (isGestureActive.get() ? null : transform.get()),
+    (next, previous) => {
+      const isSame =
+        next?.x === previous?.x && next?.y === previous?.y && next?.scale === previous?.scale;
+      if (!isSame) scheduleOnRN(scheduleSettle, next);
+    },
+  );
+}
+
 export type Camera = ReturnType<typeof useCamera>;
 
 /** The zoom of one view area. `transform` changes every frame, `settledTransform` only at rest. */
@@ -111,17 +131,7 @@ export function useCamera(viewer: Viewer, tools: ToolState, { width, height }: S
     };
   });
 
-  const [scheduleSettle] = useState(() =>
-    debounce((next: ZoomTransform) => setSettledTransform(next), SETTLE_DELAY_MS),
-  );
-  useAnimatedReaction(
-    () => transform.get(),
-    (next, previous) => {
-      const isSame =
-        next.x === previous?.x && next.y === previous.y && next.scale === previous.scale;
-      if (!isSame) scheduleOnRN(scheduleSettle, next);
-    },
-  );
+  useSettleReaction(transform, zoom.isActive, setSettledTransform);
 
   const storeCamera = useEffectEvent((settled: ZoomTransform) => {
     const centre = convertToPatternPoint(
