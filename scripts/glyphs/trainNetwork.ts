@@ -3,14 +3,19 @@ import { Worker } from 'node:worker_threads';
 import { meanBy } from 'es-toolkit';
 
 import type { Layer } from '@/recognition/reading/network';
-import { createRandom } from '@test/charts/random';
 
-import { createLayers, listParameterRows } from './layers';
+import { listParameterRows } from './layers';
 import type { RoundRequest, RoundResult } from './trainingWorker';
 
-const INITIALISATION_SEED = 1;
-const WORKER_SEEDS = [2, 3];
-const PEAK_LEARNING_RATE = 0.002;
+export interface TrainingPhase {
+  roundCount: number;
+  peakLearningRate: number;
+  /** The number of rounds in which the learning rate would fall to 0. */
+  decayRoundCount: number;
+  /** One worker thread runs for each seed. */
+  workerSeeds: number[];
+}
+
 const WARM_UP_ROUND_COUNT = 6;
 
 async function runRound(worker: Worker, request: RoundRequest): Promise<RoundResult> {
@@ -20,27 +25,26 @@ async function runRound(worker: Worker, request: RoundRequest): Promise<RoundRes
 }
 
 /**
- * Yields the network after each round, in which every worker trains a copy and the copies are
+ * Trains `layers` in place. In each round every worker trains a copy, and then the copies are
  * averaged. No sample is used twice, so `loss` is also a validation loss.
  */
 export async function* trainNetwork(
-  roundCount: number,
-): AsyncGenerator<{ round: number; layers: Layer[]; loss: number }> {
-  const random = createRandom(INITIALISATION_SEED);
-  const layers = createLayers((fanIn) => random.nextFloat(-1, 1) * Math.sqrt(6 / fanIn));
+  layers: Layer[],
+  { roundCount, peakLearningRate, decayRoundCount, workerSeeds }: TrainingPhase,
+): AsyncGenerator<{ round: number; loss: number }> {
   const parameterRows = listParameterRows(layers);
   const workerPath = require.resolve('./trainingWorker');
-  const workers = WORKER_SEEDS.map((seed) => new Worker(workerPath, { workerData: seed }));
+  const workers = workerSeeds.map((seed) => new Worker(workerPath, { workerData: seed }));
   try {
     for (let round = 1; round <= roundCount; round++) {
-      const schedule = Math.min(round / WARM_UP_ROUND_COUNT, 1 - (round - 1) / roundCount);
-      const request = { parameterRows, learningRate: PEAK_LEARNING_RATE * schedule };
+      const schedule = Math.min(round / WARM_UP_ROUND_COUNT, 1 - (round - 1) / decayRoundCount);
+      const request = { parameterRows, learningRate: peakLearningRate * schedule };
       const results = await Promise.all(workers.map((worker) => runRound(worker, request)));
       parameterRows.forEach((parameters, row) => {
         const copies = results.map((result) => result.parameterRows[row]);
         parameters.set(parameters.map((_, index) => meanBy(copies, (copy) => copy[index])));
       });
-      yield { round, layers, loss: meanBy(results, (result) => result.loss) };
+      yield { round, loss: meanBy(results, (result) => result.loss) };
     }
   } finally {
     await Promise.all(workers.map((worker) => worker.terminate()));

@@ -10,8 +10,9 @@ import type { LegendEntry } from './legend/types';
 import type { FillTable } from './matching/fillModel';
 import { createLexicon, type Lexicon } from './reading/lexicon';
 import { readGroups, type GroupReading } from './reading/readGroup';
-import type { SampledChart } from './sampling/sampleCells';
+import { MIN_LEGIBLE_PITCH, type SampledChart } from './sampling/sampleCells';
 import { hasInk } from './sampling/sampleInk';
+import { pickEvenly } from './statistics';
 import { mapProgress, type Task } from './task';
 
 /** What is known of a chart before it is recognised by its codes or by its fills. */
@@ -29,12 +30,16 @@ export interface ChartAnalysis {
   legendFills: FillTable;
 }
 
+const ILLEGIBLE_SAMPLE_SIZE = 1000;
 const PROBE_GROUP_COUNT = 24;
 
 /** Reports the clustering stage and the first half of the reading stage. */
 export function* analyseChart(chart: SampledChart, catalogue: Catalogue): Task<ChartAnalysis> {
   const tolerance = estimateTolerance(chart.cells);
-  const [inkedGroups, blankGroups] = partition(yield* groupCells(chart.cells, tolerance), hasInk);
+  // Groups of illegible cells serve only to classify the marks, for which a sample is enough.
+  const cells =
+    chart.pitch < MIN_LEGIBLE_PITCH ? pickEvenly(chart.cells, ILLEGIBLE_SAMPLE_SIZE) : chart.cells;
+  const [inkedGroups, blankGroups] = partition(yield* groupCells(cells, tolerance), hasInk);
   const lexicon = createLexicon(catalogue);
   const legend = yield* mapProgress(readLegend(chart, lexicon), 'reading', 0, 0.4);
   const legendFills = new Map(legend.map(({ colour, fill }) => [colour, fill]));

@@ -1,10 +1,11 @@
+import type { Colour } from '@/core/colour';
 import { computeDeltaE } from '@/core/colourSpace';
 
 import type { ChartAnalysis } from './analyseChart';
 import { countGroupCells } from './clustering/cellGroup';
 import type { GroupReading } from './reading/readGroup';
 import { getBoxHeight } from './sampling/greyImage';
-import type { SampledChart } from './sampling/sampleCells';
+import { MIN_LEGIBLE_PITCH, type SampledChart } from './sampling/sampleCells';
 import { hasPageColour } from './sampling/sampleFill';
 
 /** What the beads' cells hold besides their fill. `symbols` includes the holes of rings. */
@@ -12,13 +13,14 @@ export type MarkKind =
   'codes' | 'otherBrandCodes' | 'illegibleCodes' | 'photoTexture' | 'symbols' | 'none';
 
 /** In pixels. */
-const MIN_LEGIBLE_PITCH = 9;
 const MIN_CLEAR_PITCH = 16;
 const SMALL_TEXT_HEIGHT = 5;
 
 const MIN_CODE_PROBABILITY = 0.3;
 const MIN_CONFIRMED_PROBABILITY = 0.003;
 const MAX_CONFIRMING_DELTA_E = 12;
+/** This many confirmed codes are no accident, however many other marks outnumber them. */
+const CONCLUSIVE_COLOUR_COUNT = 3;
 /** Ink in a smaller share of the coloured cells is a watermark or the like. */
 const MIN_MARKED_SHARE = 0.85;
 /** Blur leaves no measurable ink in many of the smallest cells. */
@@ -31,16 +33,30 @@ const MIN_PHOTO_LIGHTNESS_TOLERANCE = 3;
 /** The form of any brand's code. A single character is a symbol or the hole of a ring. */
 const GENERIC_CODE_PATTERN = /^[A-Z\d][A-Z\d-]*\d$/;
 
+/** Returns a colour that is read with at least `minProbability` and resembles the fill. */
+function findConfirmedColour(
+  { codes, group }: GroupReading,
+  minProbability: number,
+): Colour | undefined {
+  return [...codes].find(
+    ([colour, probability]) =>
+      probability > minProbability &&
+      computeDeltaE(colour.lab, group.fill.lab) < MAX_CONFIRMING_DELTA_E,
+  )?.[0];
+}
+
 /** A weak reading counts if the fill confirms it. A bare digit may be a symbol, so it always must. */
-function isCode({ text, codes, codeProbability, group }: GroupReading): boolean {
+function isCode(reading: GroupReading): boolean {
   return (
-    (codeProbability > MIN_CODE_PROBABILITY && text.length > 1) ||
-    [...codes].some(
-      ([colour, probability]) =>
-        probability > MIN_CONFIRMED_PROBABILITY &&
-        computeDeltaE(colour.lab, group.fill.lab) < MAX_CONFIRMING_DELTA_E,
-    )
+    (reading.codeProbability > MIN_CODE_PROBABILITY && reading.text.length > 1) ||
+    findConfirmedColour(reading, MIN_CONFIRMED_PROBABILITY) !== undefined
   );
+}
+
+function countConfirmedColours(readings: GroupReading[]): number {
+  return new Set(
+    readings.flatMap((reading) => findConfirmedColour(reading, MIN_CODE_PROBABILITY) ?? []),
+  ).size;
 }
 
 /** Whether `predicate` holds for most of the groups of `readings`, or for most of their cells. */
@@ -84,6 +100,7 @@ export function classifyMarks(analysis: ChartAnalysis): MarkKind {
     (reading) => isCode(reading) || !hasPageColour(reading.group),
   );
   if (isMajority(readings, isCode)) return 'codes';
+  if (countConfirmedColours(readings) >= CONCLUSIVE_COLOUR_COUNT) return 'codes';
   if (!hasSmallText(chart) && isPhoto(analysis)) return 'photoTexture';
   if (inkedShare < MIN_MARKED_SHARE) return 'none';
   if (hasSmallText(chart)) return 'illegibleCodes';

@@ -5,6 +5,7 @@ import { computeHomography, createRectangleCorners, projectPoint } from '@/core/
 import { PLAIN_CHART_OPTIONS, type ChartOptions } from '@test/charts/chartOptions';
 import { generateChart } from '@test/charts/generateChart';
 import { HELD_OUT_FONT_PATHS } from '@test/charts/heldOutFonts';
+import { createRandom } from '@test/charts/random';
 
 import { describeResult } from '../../../scripts/recognize/recognizeFile';
 import { recognizeCells } from '../recognizeCells';
@@ -202,6 +203,33 @@ describe('an image without codes', () => {
     const options = { ...selectColours(['F5', 'B8', 'H7']), beadShape: 'ring' } as const;
     const { cells, labels } = await recognizeChart(9, options, DEFAULT_CATALOGUE);
     expect(cells).toEqual(labels.cells);
+  });
+
+  test('merges the shades of a noisy photo of three colours', async () => {
+    const { image, labels } = await generateChart(9, {
+      ...CODED_OPTIONS,
+      ...selectColours(['F5', 'B8', 'C6']),
+      beadShape: 'ring',
+      fullCoverage: true,
+      lines: null,
+    });
+    const random = createRandom(1);
+    for (let offset = 0; offset < image.data.length; offset += 4) {
+      const gain = (0.8 + (0.15 * offset) / image.data.length) * random.nextFloat(0.5, 1.05);
+      image.data.set(
+        image.data.subarray(offset, offset + 3).map((value) => value * gain),
+        offset,
+      );
+    }
+    const { colours } = recognizeImage(image, labels.grid);
+    expect(colours.length).toBeLessThanOrEqual(4);
+    expect(colours.filter((row) => row.code && row.count > 25)).toHaveLength(3);
+  });
+
+  test('leaves the cells outside the image empty', () => {
+    const grid = { cols: 2, rows: 1, corners: createRectangleCorners(0, 0, 2, 1) };
+    const { cells } = recognizeImage({ width: 1, height: 1, data: Uint8Array.from(RED) }, grid);
+    expect(cells).toEqual(['F5', null]);
   });
 
   test('is sampled in perspective', () => {

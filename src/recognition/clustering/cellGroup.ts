@@ -1,4 +1,4 @@
-import { meanBy } from 'es-toolkit';
+import { meanBy, sumBy } from 'es-toolkit';
 
 import type { CellSample } from '../sampling/sampleCells';
 import { pickEvenly } from '../statistics';
@@ -33,7 +33,7 @@ export function averageAppearance(allCells: readonly CellSample[]): Appearance {
 }
 
 export function countGroupCells(groups: readonly CellGroup[]): number {
-  return groups.reduce((count, group) => count + group.cells.length, 0);
+  return sumBy(groups, (group) => group.cells.length);
 }
 
 export function listCellIndices(group: CellGroup): number[] {

@@ -35,6 +35,8 @@ const MAX_WORD_COUNT = 300;
 const MIN_ENTRY_COUNT = 2;
 /** Distances from a code to a swatch on its left, in text heights. */
 const SWATCH_DISTANCES = [1.1, 1.8, 2.8];
+/** Distance from a code to the samples of the colour behind it, in text heights. */
+const TEXT_CLEARANCE = 0.15;
 const MAX_SWATCH_DELTA_E = 35;
 /** Points along the top and bottom edges of a frame. */
 const SWATCH_POINTS = range(20).map((index) => ({ x: index / 20 - 0.5, y: (index % 2) - 0.5 }));
@@ -73,13 +75,14 @@ function isWithinLegibleWord(box: Box, word: LegendWord): boolean {
 /** Returns the colour behind the word, then the colours at each of `SWATCH_DISTANCES`. */
 function sampleSwatchCandidates(image: RgbaImage, box: Box): (Lab | undefined)[] {
   const height = getBoxHeight(box);
+  const clearance = 1 + TEXT_CLEARANCE * height;
   const sampleRectangle = (x: number, frameWidth: number, frameHeight: number) => {
     const centre = { x, y: box.top + height / 2 };
     const frame = { centre, xAxis: { x: frameWidth, y: 0 }, yAxis: { x: 0, y: frameHeight } };
     return sampleFill(image, frame, SWATCH_POINTS)?.lab;
   };
   return [
-    sampleRectangle((box.left + box.right) / 2, getBoxWidth(box), 1.3 * height + 2),
+    sampleRectangle((box.left + box.right) / 2, getBoxWidth(box), height + 2 * clearance),
     ...SWATCH_DISTANCES.map((distance) =>
       sampleRectangle(box.left - distance * height, height / 2, height / 2),
     ),
@@ -124,12 +127,8 @@ function findEntries(image: RgbaImage, words: LegendWord[]): LegendEntry[] {
 
 /** Reads the codes, swatches and numbers that are printed around the grid. */
 export function* readLegend(chart: SampledChart, lexicon: Lexicon): Task<LegendEntry[]> {
-  const allRegions = yield* mapProgress(
-    findWords(chart.luma, getRuledBox(chart)),
-    'reading',
-    0,
-    0.4,
-  );
+  const search = findWords(chart.luma, getRuledBox(chart));
+  const allRegions = yield* mapProgress(search, 'reading', 0, 0.4);
   const regions = sortBy(allRegions, [({ box }) => -getBoxWidth(box)]).slice(0, MAX_WORD_COUNT);
   const words: LegendWord[] = [];
   for (const region of regions) {

@@ -14,7 +14,7 @@ export function getWindowStart(layer: Layer, step: number): number {
   return (step * layer.stride - padding) * layer.inputChannelCount;
 }
 
-/** Takes four rows a pass, which halves the time in an interpreter. */
+/** Takes four rows a pass, which spreads an interpreter's cost for the loop and the store. */
 function addWeightedRows(sums: Float32Array, rows: Float32Array[], factors: number[]): void {
   const channelCount = sums.length;
   while (rows.length % 4 !== 0) {

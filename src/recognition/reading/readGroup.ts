@@ -1,5 +1,7 @@
 import { clamp, sum } from 'es-toolkit';
 
+import { isLightFill } from '@/core/colourSpace';
+
 import type { CellGroup } from '../clustering/cellGroup';
 import { findCellText } from '../sampling/findCellText';
 import {
@@ -96,16 +98,12 @@ export function* readGroups(
     const image = averageCellImages(chart, group);
     let reading = readRegion(group, image, findTextRegion(chart, image, group.fill.luma), lexicon);
     const radius = Math.ceil(MAX_STROKE_RADIUS * getBoxHeight(chart.textWindow) * image.height);
-    for (const polarity of group.fill.luma < 128 ? [1, -1] : [-1, 1]) {
+    for (const polarity of isLightFill(group.fill.lab) ? [-1, 1] : [1, -1]) {
       if (reading.codeProbability > MIN_ACCEPTED_PROBABILITY) break;
       yield progress;
       const strokes = isolateStrokes(image, radius, polarity);
-      const retry = readRegion(
-        group,
-        strokes,
-        findTextRegion(chart, strokes, 0, polarity),
-        lexicon,
-      );
+      const region = findTextRegion(chart, strokes, 0, polarity);
+      const retry = readRegion(group, strokes, region, lexicon);
       if (retry.codeProbability > reading.codeProbability + MIN_RETRY_GAIN) reading = retry;
     }
     readings.push(reading);

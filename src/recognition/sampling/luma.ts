@@ -2,7 +2,7 @@ import type { Task } from '../task';
 import type { RgbaImage } from '../types';
 import type { GreyImage } from './greyImage';
 
-const PIXELS_PER_STEP = 150_000;
+const PIXELS_PER_STEP = 80_000;
 
 /** The luma of JPEG and WebP, which they keep at full resolution while they subsample colour. */
 export function computeLuma(red: number, green: number, blue: number): number {

@@ -5,7 +5,14 @@ import type { Task } from '../task';
 import type { Grid, RgbaImage } from '../types';
 import { computeCellPitch, createCellLocator, type Frame } from './cellFrames';
 import { findCellText } from './findCellText';
-import { accumulateFrame, createGreyImage, type Box, type GreyImage } from './greyImage';
+import {
+  accumulateFrame,
+  createGreyImage,
+  getBoxHeight,
+  getBoxWidth,
+  type Box,
+  type GreyImage,
+} from './greyImage';
 import { convertToLuma } from './luma';
 import { CELL_FILL_POINTS, sampleFill, type Fill } from './sampleFill';
 import { createInkSampler, type Ink } from './sampleInk';
@@ -29,10 +36,15 @@ export interface SampledChart {
   cells: CellSample[];
 }
 
+/** In pixels. Smaller cells are matched by their fill alone. */
+export const MIN_LEGIBLE_PITCH = 9;
+
 const CELLS_PER_STEP = 128;
 const PROBE_CELL_COUNT = 200;
 const PROBE_SIZE = 24;
 const MIN_PROBE_CONTRAST = 50;
+const MIN_CODE_ASPECT_RATIO = 1.15;
+const MIN_TEXT_PROBE_COUNT = 3;
 const DEFAULT_TEXT_WINDOW: Box = { left: 0.15, top: 0.3, right: 0.85, bottom: 0.7 };
 
 function* findTextWindow(
@@ -46,15 +58,16 @@ function* findTextWindow(
     accumulateFrame(luma, frame, cell);
     const { box, contrast } = findCellText(cell, fill.luma);
     // A code is wider than it is high, unlike the dot or cross that may mark an empty cell.
-    const isWide = box.right - box.left > 1.15 * (box.bottom - box.top);
+    const isWide = getBoxWidth(box) > MIN_CODE_ASPECT_RATIO * getBoxHeight(box);
     if (contrast > MIN_PROBE_CONTRAST && isWide) boxes.push(box);
   }
-  if (boxes.length < 3) return DEFAULT_TEXT_WINDOW;
+  if (boxes.length < MIN_TEXT_PROBE_COUNT) return DEFAULT_TEXT_WINDOW;
   const getEdge = (side: keyof Box, quantile: number) =>
     computeQuantile(
       boxes.map((box) => box[side] / PROBE_SIZE),
       quantile,
     );
+  // Wide enough for the longer codes, over the middle of the cell, and clear of the grid lines.
   return {
     left: clamp(getEdge('left', 0.15), 0.12, 0.28),
     top: clamp(getEdge('top', 0.4), 0.15, 0.45),

@@ -12,6 +12,12 @@ export interface Ink {
 
 /** In smaller cells, interpolation would show the neighbouring cells as ink. */
 const MIN_INK_PITCH = 4;
+/** How far a blurred grid line extends into a cell, in pixels. */
+const GRID_LINE_REACH = 1.7;
+/** In shares of a cell. */
+const MAX_MARGIN = 0.27;
+const MAX_PADDED_HEIGHT = 0.7;
+const PADDED_HEIGHT_RATIO = 1.3;
 const MAX_SHAPE_WIDTH = 16;
 const MAX_SHAPE_HEIGHT = 7;
 /** Ink of a lower contrast is noise or a background pattern. */
@@ -45,9 +51,13 @@ function describeInk({ width, height, data }: GreyImage): Ink {
 /** Returns a function that measures the ink within `textWindow` of a cell. */
 export function createInkSampler(
   luma: GreyImage,
-  { left, top, right, bottom }: Box,
+  textWindow: Box,
   pitch: number,
 ): (cell: Frame) => Ink {
+  const margin = Math.min(MAX_MARGIN, GRID_LINE_REACH / pitch);
+  const { top, bottom } = textWindow;
+  const left = Math.max(textWindow.left, margin);
+  const right = Math.min(textWindow.right, 1 - margin);
   const shapeWidth = clamp(Math.round((right - left) * pitch), 4, MAX_SHAPE_WIDTH);
   const shapeHeight = clamp(Math.round((bottom - top) * pitch) + 1, 4, MAX_SHAPE_HEIGHT);
   const samples = createGreyImage(shapeWidth + 1, shapeHeight + 1);
@@ -55,7 +65,7 @@ export function createInkSampler(
   const v = (top + bottom - 1) / 2;
   const width = right - left;
   // Includes some fill above and below, so that text blurred into a bar still has contrast.
-  const height = Math.min(0.7, 1.3 * (bottom - top));
+  const height = Math.min(PADDED_HEIGHT_RATIO * (bottom - top), MAX_PADDED_HEIGHT, 1 - 2 * margin);
   return ({ centre, xAxis, yAxis }) => {
     const frame = {
       centre: { x: centre.x + u * xAxis.x + v * yAxis.x, y: centre.y + u * xAxis.y + v * yAxis.y },
