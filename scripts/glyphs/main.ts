@@ -9,8 +9,18 @@ import { createLayers } from './layers';
 import { trainNetwork, type TrainingPhase } from './trainNetwork';
 
 const INITIALISATION_SEED = 1;
-const MAIN_PHASE: TrainingPhase = { roundCount: 475, peakLearningRate: 0.002, decayRoundCount: 1400, workerSeeds: [2, 3] };
-const ANNEALING_PHASE: TrainingPhase = { roundCount: 180, peakLearningRate: 0.0008, decayRoundCount: 180, workerSeeds: [4, 5] };
+const MAIN_PHASE: TrainingPhase = {
+  roundCount: 475,
+  peakLearningRate: 0.002,
+  decayRoundCount: 1400,
+  workerSeeds: [2, 3],
+};
+const ANNEALING_PHASE: TrainingPhase = {
+  roundCount: 180,
+  peakLearningRate: 0.0008,
+  decayRoundCount: 180,
+  workerSeeds: [4, 5],
+};
 const ROUNDS_PER_REPORT = 10;
 /** Two digits a weight keep the JSON file small. */
 const MAX_QUANTISED_WEIGHT = 99;

@@ -1,13 +1,14 @@
-import { meanBy } from 'es-toolkit';
+import { meanBy, partition } from 'es-toolkit';
 
 import type { Lab } from '@/core/colourSpace';
 
 import type { ChartAnalysis } from './analyseChart';
+import { hasSmallText } from './classifyMarks';
+import type { CellGroup } from './clustering/cellGroup';
 import { selectLegendCounts } from './legend/legendCounts';
 import { assignCodes, type CodedChart } from './matching/assignCodes';
 import type { ChartEvidence } from './matching/codeWeights';
 import { findLikelyColour, fitFillModel, listFillTables } from './matching/fillModel';
-import { hasSmallText } from './classifyMarks';
 import { readGroups, type GroupReading } from './reading/readGroup';
 import { hasPageColour } from './sampling/sampleFill';
 import { computeQuantile } from './statistics';
@@ -24,17 +25,15 @@ const WHITE: Lab = [100, 0, 0];
 const MAX_MEDIAN_FILL_ERROR = 30;
 const MIN_LEGIBILITY = 0.3;
 
-function* readAllGroups(analysis: ChartAnalysis): Task<GroupReading[]> {
-  const { chart, lexicon, inkedGroups, blankGroups, probeReadings } = analysis;
-  const faintGroups = blankGroups.filter(
-    (group) => group.ink.contrast > MIN_FAINT_CONTRAST && !hasPageColour(group),
-  );
-  const unreadGroups = [...inkedGroups.slice(probeReadings.length), ...faintGroups];
-  return [...probeReadings, ...(yield* readGroups(chart, unreadGroups, lexicon))];
+function hasFaintCode(group: CellGroup): boolean {
+  return group.ink.contrast > MIN_FAINT_CONTRAST && !hasPageColour(group);
 }
 
-function collectEvidence(analysis: ChartAnalysis, readings: GroupReading[]): ChartEvidence {
-  const { catalogue, tolerance, blankGroups, legendFills } = analysis;
+function collectEvidence(
+  { catalogue, tolerance, legendFills }: ChartAnalysis,
+  readings: GroupReading[],
+  blankGroups: CellGroup[],
+): ChartEvidence {
   const observations = readings
     .flatMap(({ codes, group: { fill, ink } }) => {
       const colour = findLikelyColour(codes, fill.lab);
@@ -72,9 +71,12 @@ function listWarnings(
 
 /** Recognises a chart that prints a code in each bead's cell. */
 export function* recognizeCodes(analysis: ChartAnalysis): Task<RecognitionResult> {
-  const { chart, catalogue, blankGroups, legend } = analysis;
-  const readings = yield* mapProgress(readAllGroups(analysis), 'reading', 0, 0.8);
-  const evidence = collectEvidence(analysis, readings);
+  const { chart, catalogue, lexicon, inkedGroups, probeReadings, legend } = analysis;
+  const [faintGroups, blankGroups] = partition(analysis.blankGroups, hasFaintCode);
+  const unreadGroups = [...inkedGroups.slice(probeReadings.length), ...faintGroups];
+  const reading = mapProgress(readGroups(chart, unreadGroups, lexicon), 'reading', 0, 0.8);
+  const readings = [...probeReadings, ...(yield* reading)];
+  const evidence = collectEvidence(analysis, readings, blankGroups);
   const codedChart: CodedChart = {
     grid: chart.grid,
     colours: catalogue.colours,

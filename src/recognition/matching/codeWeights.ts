@@ -33,7 +33,9 @@ const SECOND_FILL_FACTOR = 0.1;
 
 const REPEATED_COLOUR_PRIOR = 1;
 const REPEATED_INK_SCALE = 0.15;
-const GROUP_SIZE_EXPONENT = 1.3;
+/** Different codes may share a fill, so even an exact match is limited evidence. */
+const MIN_REPEATED_FILL_SCALE = 1.5;
+const GROUP_SIZE_EXPONENT = 1.7;
 const OBSCURED_COLOUR_PRIOR = 3;
 const OBSCURED_INK_SCALE = 0.5;
 /** Typical ΔE by which a watermark shifts a fill. */
@@ -93,7 +95,7 @@ function computeVariantWeight(
   const inkDistance = computeInkDistance(group.ink, reference.ink);
   const repeatedWeight =
     REPEATED_COLOUR_PRIOR *
-    computeFillDensity(deltaE, fillNoise) *
+    computeFillDensity(deltaE, Math.max(fillNoise, MIN_REPEATED_FILL_SCALE)) *
     Math.exp(-inkDistance / REPEATED_INK_SCALE);
   const obscuredWeight =
     OBSCURED_COLOUR_PRIOR *
