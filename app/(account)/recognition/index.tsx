@@ -53,9 +53,9 @@ export default function RecognitionSourceScreen() {
           title={t('recognition.source.heading')}
           message={t('recognition.source.message')}
         />
-        <Text variant="secondary">{t('recognition.source.tip')}</Text>
         <VStack gap="md" style={styles.options}>
           <ImageSourceOptions source={source} />
+          <Text variant="secondary">{t('recognition.source.tip')}</Text>
         </VStack>
       </ScrollBody>
       {source.isCameraOpen && (

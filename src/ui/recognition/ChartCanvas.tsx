@@ -13,7 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { createRectangleCorners, type Corners, type Point } from '@/core/homography';
 import type { Chart } from '@/services/images/loadChart';
-import { MIN_TOUCH_SIZE } from '@/theme/tokens';
+import { lightColors, MIN_TOUCH_SIZE } from '@/theme/tokens';
 
 import { CameraLayer } from '../viewer/canvas/CameraLayer';
 import { TOUCH_SLOP, useZoomGesture, type Zoom } from '../zoom/useZoomGesture';
@@ -138,7 +138,7 @@ export function ChartImage({ chart }: { chart: Chart }) {
       contentFit="fill"
       cachePolicy="memory"
       allowDownscaling={false}
-      style={StyleSheet.absoluteFill}
+      style={styles.image}
     />
   );
 }
@@ -147,3 +147,8 @@ export function ChartImage({ chart }: { chart: Chart }) {
 export function ChartCanvas(props: ChartCanvasProps) {
   return <Viewport>{(viewport) => <ZoomedChart {...props} viewport={viewport} />}</Viewport>;
 }
+
+const styles = StyleSheet.create({
+  // A transparent chart prints its rulers and legend in black, in the dark scheme too.
+  image: { flex: 1, backgroundColor: lightColors.border },
+});

@@ -11,7 +11,7 @@ import { spacing } from '@/theme/tokens';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
-import { VStack } from '../components/Stack';
+import { HStack, VStack } from '../components/Stack';
 import { Text } from '../components/Text';
 import { closeScreen } from '../navigation';
 import { PatternPreview } from '../patterns/PatternPreview';
@@ -57,9 +57,10 @@ export function ReviewOverview({ draft }: { draft: ReviewDraft }) {
       <Card style={styles.card}>
         <PatternPreview grid={pattern} getColour={getColour} style={styles.preview} />
         <VStack fill gap="xs" align="flex-start">
-          <Text variant="heading">
-            {`${pattern.cols} × ${pattern.rows} · ${t('common.beadCount', { count: beadCount })}`}
-          </Text>
+          <HStack wrap>
+            <Text variant="heading">{`${pattern.cols} × ${pattern.rows} · `}</Text>
+            <Text variant="heading">{t('common.beadCount', { count: beadCount })}</Text>
+          </HStack>
           <Text variant="secondary">
             {`${draft.brand} · ${t('common.colourCount', { count: pattern.palette.length })}`}
           </Text>
