@@ -157,7 +157,7 @@ function AreaCanvas({
 export function PatternCanvas(props: PatternCanvasProps) {
   const { area } = props.viewer;
   return (
-    <Viewport>
+    <Viewport testID="pattern-viewport">
       {(size) => (
         <AreaCanvas key={`${getAreaKey(area)} ${area.isMirrored}`} size={size} {...props} />
       )}
