@@ -43,7 +43,6 @@ export const sharing = {
     part: 'Part {{number}} of {{total}}',
     cols: 'Columns {{first}}–{{last}}',
     rows: 'Rows {{first}}–{{last}}',
-    firstPeg: 'Starts at peg {{col}} across, {{row}} down',
     scale: '{{length}} mm when printed at 100% · Pegs {{pitch, number}} mm apart',
   },
   import: {

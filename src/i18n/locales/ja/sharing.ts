@@ -46,7 +46,6 @@ export const sharing: Translation<typeof en.sharing> = {
     part: '分割 {{number}} / {{total}}',
     cols: '{{first}}〜{{last}}列',
     rows: '{{first}}〜{{last}}行',
-    firstPeg: '左から{{col}}、上から{{row}}番目のピンから',
     scale: '100%で印刷すると{{length}} mm · ピン間隔{{pitch, number}} mm',
   },
   import: {

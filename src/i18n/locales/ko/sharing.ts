@@ -46,7 +46,6 @@ export const sharing: Translation<typeof en.sharing> = {
     part: '부분 {{number}} / {{total}}',
     cols: '{{first}}~{{last}}열',
     rows: '{{first}}~{{last}}행',
-    firstPeg: '왼쪽 {{col}}번째, 위 {{row}}번째 핀부터',
     scale: '100%로 인쇄하면 {{length}} mm · 핀 간격 {{pitch, number}} mm',
   },
   import: {

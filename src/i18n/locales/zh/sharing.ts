@@ -46,7 +46,6 @@ export const sharing: Translation<typeof en.sharing> = {
     part: '第 {{number}} / {{total}} 部分',
     cols: '第 {{first}}–{{last}} 列',
     rows: '第 {{first}}–{{last}} 行',
-    firstPeg: '从豆板第 {{col}} 列第 {{row}} 行开始',
     scale: '按 100% 打印时长 {{length}} mm · 钉距 {{pitch, number}} mm',
   },
   import: {

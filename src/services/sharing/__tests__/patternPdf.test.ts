@@ -51,6 +51,14 @@ test('prints an overview, then each board that holds beads', () => {
   expect(pages[2]).not.toContain('>A1<');
 });
 
+test('numbers the pegs of a board that the pattern is shifted on', () => {
+  const boardLayout = { boardSize: 29, boardOffsetCols: 10, boardOffsetRows: 20 };
+
+  const { pages } = printPattern({ boardLayout });
+
+  expect([...new Set(pages[1].match(/(?<=>)\d+(?=<)/g))]).toEqual(['11', '12', '21', '22']);
+});
+
 test('prints the swapped code in each cell and once in the counts', () => {
   const swap = {
     projectId: '',

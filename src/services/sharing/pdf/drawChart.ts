@@ -86,7 +86,7 @@ function drawGridLines(tile: CellRect, cellSize: number): string {
   return drawLines(false, '#999', 0.08) + drawLines(true, TEXT_COLOR, 0.2);
 }
 
-/** Numbers the columns and rows as in the whole pattern, from 1, on all four sides. */
+/** Numbers the columns and rows from 1, on all four sides. */
 function drawRulers({ col, row, cols, rows }: CellRect, cellSize: number): string {
   const fontSize = 0.9 * getLabelFontSize(String(Math.max(col + cols, row + rows)), cellSize);
   const drawNumber = (index: number, x: number, y: number) =>
@@ -108,13 +108,19 @@ function drawRulers({ col, row, cols, rows }: CellRect, cellSize: number): strin
   return drawElement('g', attributes, [...colNumbers, ...rowNumbers].join(''));
 }
 
-export function drawTileChart(chart: Chart, tile: CellRect): string {
+/** As in the viewer, the rulers and heavy lines count the pegs of `board`. */
+export function drawTileChart(chart: Chart, tile: CellRect, board: Board): string {
+  const pegRect = {
+    ...tile,
+    col: board.pegCol + tile.col - board.col,
+    row: board.pegRow + tile.row - board.row,
+  };
   const croppedChart = { ...chart, grid: cropGrid(chart.grid, tile) };
   return drawPositioned(chart, [
     drawFills(croppedChart),
-    drawGridLines(tile, chart.cellSize),
+    drawGridLines(pegRect, chart.cellSize),
     drawLabels(croppedChart),
-    drawRulers(tile, chart.cellSize),
+    drawRulers(pegRect, chart.cellSize),
   ]);
 }
 

@@ -77,14 +77,11 @@ function buildOverviewSection(context: PrintContext): Section {
   };
 }
 
-function describeTile(t: TFunction, { board, col, row, cols, rows, usage }: Tile): string {
-  const pegCol = board.pegCol + col - board.col;
-  const pegRow = board.pegRow + row - board.row;
+function describeTile(t: TFunction, { col, row, cols, rows, usage }: Tile): string {
   return joinPhrases([
     t('sharing.pdf.cols', { first: col + 1, last: col + cols }),
     t('sharing.pdf.rows', { first: row + 1, last: row + rows }),
     t('common.beadCount', { count: countBeads(usage) }),
-    pegCol + pegRow > 0 && t('sharing.pdf.firstPeg', { col: pegCol + 1, row: pegRow + 1 }),
   ]);
 }
 
@@ -105,7 +102,7 @@ function buildTileSection(context: PrintContext, tile: Tile): Section {
     subtitles: [context.title, describeTile(t, tile)],
     chartMarkup:
       (context.tiles.length > 1 ? drawLocator(locator, tile) : '') +
-      drawTileChart(chart, tile) +
+      drawTileChart(chart, tile, tile.board) +
       (context.isTrueSize ? drawScaleBar(scaleCaption, layout) : ''),
     chartBottom: chart.y + tile.rows * cellSize + RULER_SIZE,
     legend: context.buildLegend(tile.usage),
