@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform, type TextInput } from 'react-native';
 import type { ZodType } from 'zod';
 
 import { confirmDiscard } from '@/providers/confirmations';
@@ -7,6 +8,9 @@ import { confirmDiscard } from '@/providers/confirmations';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { TextField, type TextFieldProps } from './TextField';
+
+/** Android shows no keyboard for a field that is focused before the sheet's window is. */
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? 200 : 0;
 
 interface InputSheetProps<Value> extends Pick<
   TextFieldProps,
@@ -31,7 +35,14 @@ export function InputSheet<Value>({
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const result = schema.safeParse(text);
+
+  // With `autoFocus`, iOS ignores `selectTextOnFocus`, so typing would append to `initialText`.
+  useEffect(() => {
+    const timeout = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
 
   function submitValue() {
     if (!result.success) return setWasSubmitted(true);
@@ -50,9 +61,9 @@ export function InputSheet<Value>({
       footer={<Button label={t('common.save')} onPress={submitValue} />}
     >
       <TextField
+        ref={inputRef}
         label={title}
         isLabelHidden
-        autoFocus
         selectTextOnFocus
         value={text}
         error={wasSubmitted ? result.error?.issues[0].message : undefined}
