@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -9,6 +9,15 @@ interface OverlayProps {
   /** Read by screen readers. */
   label: string;
   onClose: () => void;
+}
+
+/** iOS drops a picker, share sheet or modal screen that is presented while a `Modal` is closing. */
+function IosOverlay({ children }: PropsWithChildren) {
+  // The covered field would keep its keyboard, which lies above the overlay.
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>
+  );
 }
 
 /** Draws `children` over the whole window, on a scrim that closes it when tapped. */
@@ -31,12 +40,7 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<OverlayP
     </View>
   );
 
-  // iOS drops a picker, share sheet or modal screen that is presented while a Modal is closing.
-  if (Platform.OS === 'ios') {
-    return (
-      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{content}</FullWindowOverlay>
-    );
-  }
+  if (Platform.OS === 'ios') return <IosOverlay>{content}</IosOverlay>;
   return (
     <Modal
       aria-label={label}
