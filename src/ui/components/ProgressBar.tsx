@@ -18,6 +18,7 @@ export function ProgressBar({ label, fraction, color = 'text' }: ProgressBarProp
   const percentage = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -25,7 +25,8 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) 
       subtitle={subtitle}
       control={
         <Switch
-          aria-label={title}
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={title}
           value={value}
           onValueChange={changeValue}
           trackColor={{ true: colors.success, false: colors.controlBorder }}

@@ -33,7 +33,7 @@ export function ZoneCard({ route, zoneIndex, countdownStartedAtMs, onRestart }: 
         onPress={onRestart}
       />
       <VStack fill gap="xs">
-        <Text variant="subtitle" role="heading" aria-live="polite">
+        <Text variant="subtitle" role="heading" accessibilityLiveRegion="polite">
           {t('iron.zonePosition', { number: zoneIndex + 1, total: route.zones.length })}
         </Text>
         <Text variant="secondary">{t('iron.instruction', { seconds: dwellSeconds })}</Text>

@@ -150,7 +150,8 @@ export function LineChart({ points, selectedIndex, label, valueText, onSelect }:
   return (
     <View
       accessible
-      role="slider"
+      // VoiceOver offers increment and decrement for this role, but not for `role="slider"`.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={lastIndex}
