@@ -1,9 +1,9 @@
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -21,6 +21,12 @@ export default function RootLayout() {
   const isSignedIn = useSessionState((state) => state.session !== null);
   const isReady = isSessionLoaded && (areFontsLoaded || fontError !== null);
 
+  // Navigators paint this background behind and between their screens.
+  const navigationTheme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: backgroundColor } }),
+    [backgroundColor],
+  );
+
   useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
   useEffect(() => {
     if (isReady) hideSplashScreen();
@@ -31,15 +37,17 @@ export default function RootLayout() {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <StatusBar style="auto" />
-        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
-          <Stack.Protected guard={isSignedIn}>
-            <Stack.Screen name="(account)" />
-          </Stack.Protected>
-          <Stack.Protected guard={!isSignedIn}>
-            <Stack.Screen name="sign-in" />
-            <Stack.Screen name="sign-in-code" />
-          </Stack.Protected>
-        </Stack>
+        <ThemeProvider value={navigationTheme}>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isSignedIn}>
+              <Stack.Screen name="(account)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn}>
+              <Stack.Screen name="sign-in" />
+              <Stack.Screen name="sign-in-code" />
+            </Stack.Protected>
+          </Stack>
+        </ThemeProvider>
         <ConfirmationDialog />
       </KeyboardProvider>
     </GestureHandlerRootView>
