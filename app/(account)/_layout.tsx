@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, useRootNavigationState, type NavigationState } from 'expo-router';
 
 import { selectSettings } from '@/db/selectors/settings';
 import { useAppLanguage } from '@/hooks/useAppLanguage';
@@ -7,7 +7,6 @@ import { useIncomingFile } from '@/hooks/useIncomingFile';
 import { useOpenAccount } from '@/hooks/useOpenAccount';
 import { AccountContext } from '@/providers/accountContext';
 import { useSessionState } from '@/providers/ServicesProvider';
-import { useThemeColors } from '@/theme/useTheme';
 import { LoadingState } from '@/ui/components/LoadingState';
 import { FirstSyncScreen } from '@/ui/sync/FirstSyncScreen';
 
@@ -27,8 +26,26 @@ const MODAL_ROUTES = [
   'stock/import',
 ];
 
+/** From iOS 26 a swipe anywhere goes back, which would take over a pan to the right on these. */
+const PANNABLE_ROUTES = ['project/[id]/pattern', 'project/[id]/photo'];
+
+type NestedState = NavigationState['routes'][number]['state'];
+
+function isAboveModal(routeKey: string | undefined, state: NestedState): boolean {
+  const routes = state?.routes ?? [];
+  const routeIndex = routes.findIndex(({ key }) => key === routeKey);
+  if (routeIndex < 0) return routes.some((route) => isAboveModal(routeKey, route.state));
+  return routes.slice(0, routeIndex).some(({ name }) => MODAL_ROUTES.includes(name));
+}
+
+function getPresentation(route: { key?: string; name: string }, rootState: NestedState) {
+  if (MODAL_ROUTES.includes(route.name)) return 'modal';
+  // An incoming file or a toast's action can open a screen, and iOS pushes a card behind a modal.
+  return isAboveModal(route.key, rootState) ? 'fullScreenModal' : 'card';
+}
+
 function AccountStack() {
-  const backgroundColor = useThemeColors().background;
+  const rootState = useRootNavigationState();
   const hasSynced = useDatabaseState((state) => state.lastSyncedAt !== null);
   useAppLanguage(useTables(selectSettings).language);
   useIncomingFile(hasSynced);
@@ -37,8 +54,8 @@ function AccountStack() {
     <Stack
       screenOptions={({ route }) => ({
         headerShown: false,
-        contentStyle: { backgroundColor },
-        presentation: MODAL_ROUTES.includes(route.name) ? 'modal' : 'card',
+        presentation: getPresentation(route, rootState),
+        fullScreenGestureEnabled: PANNABLE_ROUTES.includes(route.name) ? false : undefined,
       })}
     />
   );
