@@ -2,15 +2,22 @@ import { memoize } from 'es-toolkit';
 
 import { CATALOGUES, findBuiltInColour } from '../catalogue';
 import { normaliseBrand, normaliseCode, type Colour } from '../colour';
+import { MAX_ENTRY_LENGTH } from './limits';
 
 const MANUFACTURER_KEYS = new Set(
   CATALOGUES.map(({ manufacturer }) => normaliseBrand(manufacturer)),
 );
 
+/** What a heading may hold besides its brand, as in `My Hama beads` or `【Hama 5 mm】`. */
+const HEADING_STOP_WORDS =
+  /\b(my|beads?|colou?rs|inventory|list|stock|midi|\d+([.,]\d)? ?mm)\b|我的|拼豆|库存|庫存|清单|ビーズ|の?在庫|リスト|비즈|재고|목록|[#*[\]【】]/gi;
+
 /** Finds colours by the brands, codes and names that people write. */
 export interface ColourIndex {
   addColour(colour: Colour): void;
   isBrand(text: string): boolean;
+  /** Returns the brand that `text` names, if it is a heading and not an entry. */
+  findHeadingBrand(text: string): string | undefined;
   /** Returns any one colour of the brand, which shows the brand's spelling and bead size. */
   findBrandSample(brand: string): Colour | undefined;
   findByCode(brand: string, code: string): Colour | undefined;
@@ -49,11 +56,20 @@ export function createColourIndex(colours: readonly Colour[]): ColourIndex {
     addName(colour, colour.code);
   }
 
+  const isBrand = (text: string) =>
+    brandSamples.has(getBrandKey(text)) || MANUFACTURER_KEYS.has(getBrandKey(text));
+
+  function findHeadingBrand(text: string): string | undefined {
+    if (text.length > MAX_ENTRY_LENGTH) return undefined;
+    const otherWords = splitWords(text.normalize('NFKC').replace(HEADING_STOP_WORDS, ' '));
+    return [text, otherWords.join(' ')].find(isBrand);
+  }
+
   colours.forEach(addColour);
   return {
     addColour,
-    isBrand: (text) =>
-      brandSamples.has(getBrandKey(text)) || MANUFACTURER_KEYS.has(getBrandKey(text)),
+    isBrand,
+    findHeadingBrand,
     findBrandSample: (brand) => brandSamples.get(getBrandKey(brand)),
     findByCode: (brand, code) =>
       findBuiltInColour(brand, code) ?? customColours.get(getCodeKey(brand, code)),

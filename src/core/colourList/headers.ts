@@ -47,12 +47,18 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
     'beads',
     /^((库存)?数量|數量|库存|庫存|[颗粒个個]数|用量|在庫数?|必要数|(재고)?수량|개수|재고)$/,
   ],
-  ['grams', /^(g|grams?|weight|克[数重]?|重量|グラム|重さ|그램|무게)$/],
-  ['bags', /^(bags?|packs?|[包袋]数?|봉지수?)$/],
+  ['grams', /^(weight|克[数重]|重量|重さ|무게)$/],
+  ['bags', /^([包袋]数|봉지수)$/],
   ['unit', /^(units?|单位|単位|단위)$/],
   ['finish', /^(finish|质感|質感|질감)$/],
   ['size', /^((bead)?size(mm)?|尺寸|サイズ|크기)$/],
 ];
+
+/** Excludes beads, since a column headed "Bead" names the colour. `name` must be in lower case. */
+export function findBulkUnit(name: string): AmountUnit | undefined {
+  const unit = findUnit(name);
+  return unit === 'beads' ? undefined : unit;
+}
 
 export function findColumnRole(header: string): ColumnRole | undefined {
   if (header.length > MAX_ENTRY_LENGTH) return undefined;
@@ -61,7 +67,7 @@ export function findColumnRole(header: string): ColumnRole | undefined {
     .toLowerCase()
     .replace(/[\s_.:*#")\]-]/g, '')
     .split(/[([/]/);
-  const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0];
+  const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0] ?? findBulkUnit(name);
   const isAmount = AMOUNT_ROLES.some((amountRole) => amountRole === role);
   // "Quantity (g)" holds grams. An unknown note, as in "Quantity (boxes)", must not pass as beads.
   return isAmount && note ? findUnit(note) : role;

@@ -132,8 +132,9 @@ export function parseTable(
     const extraCell = cells.slice(cellCount).find((cell) => /^\d/.test(cell));
     if (extraCell) return [{ cause: 'extraCells', value: extraCell }];
     const filledCells = cells.filter(Boolean);
-    if (filledCells.length === 1 && index.isBrand(filledCells[0])) {
-      groupBrands[0] = filledCells[0];
+    const headingBrand = filledCells.length === 1 && index.findHeadingBrand(filledCells[0]);
+    if (headingBrand) {
+      groupBrands[0] = headingBrand;
       return [];
     }
     return columnGroups.flatMap((columns, groupIndex) => {

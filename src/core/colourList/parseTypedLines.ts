@@ -1,9 +1,9 @@
 import { trim } from 'es-toolkit';
 
-import type { Colour } from '../colour';
+import { normaliseBrand, type Colour } from '../colour';
 import type { AmountUnit } from '../packaging';
 import { splitWords, type ColourIndex } from './colourIndex';
-import { AMOUNT_ROLES, findColumnRole, isBlankLine, isTotalLabel } from './headers';
+import { AMOUNT_ROLES, findBulkUnit, findColumnRole, isBlankLine, isTotalLabel } from './headers';
 import { MAX_ENTRY_LENGTH } from './limits';
 import { inferDecimalSeparator, parseAmount, type DecimalSeparator } from './parseAmount';
 import { isProblem, type ParsedRow, type RowResult } from './types';
@@ -25,6 +25,12 @@ const LEADING_AMOUNT = /^(\d\S*?)(?: ?[x×*] | ?[×*]|[ ,;]+)(\D.*)$/i;
 const ENTRY_BOUNDARY = /[ ,;、](?=(?!x\d)[a-z]{1,2}\d)/i;
 const MAX_BRAND_WORD_COUNT = 5;
 
+/** Whether `word` names a unit or another brand, so that ignoring it would misread the entry. */
+function isQualifier(index: ColourIndex, brand: string, word: string): boolean {
+  const isOwnBrand = splitWords(normaliseBrand(brand)).includes(normaliseBrand(word));
+  return findBulkUnit(word.toLowerCase()) !== undefined || (index.isBrand(word) && !isOwnBrand);
+}
+
 /** Reads a code, a name, or a code followed by a description or a brand. */
 function findBrandColour(index: ColourIndex, brand: string, words: string[]): Colour | undefined {
   const text = words.join(' ');
@@ -36,7 +42,10 @@ function findBrandColour(index: ColourIndex, brand: string, words: string[]): Co
   if (index.isBrand(description)) return index.findByCode(description, code);
   const colour = index.findByCode(brand, code);
   // A bare number before other words may be a date or a row number, so its name must confirm it.
-  const isCertain = /^[a-z]+\d/i.test(code) && !/\d/.test(description);
+  const isCertain =
+    /^[a-z]+\d/i.test(code) &&
+    !/\d/.test(description) &&
+    !otherWords.some((word) => isQualifier(index, brand, word));
   return isCertain || index.findByName(brand, description) === colour ? colour : undefined;
 }
 
@@ -150,8 +159,9 @@ export function parseTypedLines(
   };
 
   function applyHeading(words: string[]): boolean {
-    if (index.isBrand(words.join(' '))) {
-      context.brand = words.join(' ');
+    const headingBrand = index.findHeadingBrand(words.join(' '));
+    if (headingBrand) {
+      context.brand = headingBrand;
       return true;
     }
     const roles = words.map(findColumnRole);

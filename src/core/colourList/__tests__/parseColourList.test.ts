@@ -36,6 +36,9 @@ test.each([
   ['Japanese headers', 'メーカー\t色番号\t個数\nMARD\tC3\t750個\nMARD\tF10\t2400'],
   ['Korean headers', '색상 번호,수량\nC3,750개\nF10,2400'],
   ['a unit in the header', 'code,Quantity (g)\nC3,7.5\nF10,24'],
+  ['a column of kilograms', 'code,kg\nC3,0.0075\nF10,0.024'],
+  ['a column of packets', '色番号,パック\nC3,0.75\nF10,2.4'],
+  ['a description that repeats the brand', 'C3 MARD blue 750\nF10 beads 2400'],
   ['a unit column', 'code,amount,unit\nC3,750,pcs\nF10,24,g'],
   ['tables side by side', '色号,数量,,色号,数量\nC3,750,,F10,2400'],
   ['a repeated header', 'code,count\nC3,750\ncode,count\nF10,2400'],
@@ -66,10 +69,17 @@ describe('brands', () => {
   test.each([
     ['a line of its own', 'Hama:\nH1 10\nH2 20'],
     ['the start of a line', 'Hama H1 10, H2 20'],
+    ['a heading with a bead size', '【Hama 5 mm】\nH1 10\nH2 20'],
+    ['a longer title', 'My Hama stock\ncode,count\nH1,10\nH2,20'],
+    ['a heading row', '色号,数量\nHama库存,\nH1,10\nH2,20'],
     ['a merged cell', 'brand,code,count\nHama,H1,10\n,H2,20'],
     ['a title', 'Hama\ncode,count\nH1,10\nH2,20'],
   ])('a brand in %s applies to the codes after it', (_, text) => {
     expect(summariseText(text)).toEqual(['Hama H01 10', 'Hama H02 20']);
+  });
+
+  test('the brand of an unreadable entry does not apply to the codes after it', () => {
+    expect(summariseText('Hama Moss\nH1 10')).toEqual(['MARD H1 10', '1 unknownColour']);
   });
 
   test('converts bags and grams with the settings of the brand', () => {
@@ -104,6 +114,8 @@ describe('problems', () => {
     ['C3,2,400', '1 ambiguousCount'],
     ['C3 4.000', '1 ambiguousCount'],
     ['C3 -5', '1 negativeCount'],
+    ['C3 bags: 2', '1 invalidCount'],
+    ['H2 Hama Cream 500', '1 invalidCount'],
     ['C3 5 boxes', '1 invalidCount'],
     ['C3', '1 missingCount'],
     ['C3 C4 20', '1 missingCount'],
