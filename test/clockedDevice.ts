@@ -2,9 +2,8 @@ import { addSeconds } from 'date-fns/addSeconds';
 
 import { getRecordKey } from '@/core/records';
 import type { Database } from '@/db/database';
-import { selectProject } from '@/db/selectors/projects';
 
-import { createTestDatabase } from './factories';
+import { createTestDatabase, getProject } from './factories';
 
 /** A database whose clock moves only when the test advances it. */
 export async function createClockedDevice(startTime = '2026-06-10T12:00:00.000Z') {
@@ -15,11 +14,7 @@ export async function createClockedDevice(startTime = '2026-06-10T12:00:00.000Z'
     advanceClock(seconds: number) {
       now = addSeconds(now, seconds);
     },
-    getProject(projectId: string) {
-      const project = selectProject(database.getTables(), projectId);
-      if (!project) throw new Error(`no project has the id ${projectId}`);
-      return project;
-    },
+    getProject: (projectId: string) => getProject(database, projectId),
   };
 }
 

@@ -37,7 +37,7 @@ export function addEditableProject(
     editor: createPatternEditor(database, projectId, patternId),
     /** Has its own history, like the editor of another device. */
     otherEditor: createPatternEditor(database, projectId, patternId),
-    swap: (shownColourId: string, toColourId: string) =>
+    swapShownColour: (shownColourId: string, toColourId: string) =>
       swapColour(database, getProject(), shownColourId, toColourId),
   };
 }

@@ -4,6 +4,7 @@ import { createProject, type NewProject } from '@/actions/projects';
 import { buildStockChanges } from '@/actions/stockChanges';
 import { createCellGrid } from '@/core/pattern';
 import { openDatabase, type Database } from '@/db/database';
+import { selectProject } from '@/db/selectors/projects';
 import { createAccountStorage } from '@/db/storage';
 
 import { createMemoryStorage } from '../dev/memoryStorage';
@@ -45,4 +46,10 @@ export function addTestStock(database: Database, deltasByCode: Record<string, nu
 
 export function createTestProject(database: Database, project: Partial<NewProject> = {}) {
   return createProject(database, { title: 'Test project', ...project });
+}
+
+export function getProject(database: Database, projectId: string) {
+  const project = selectProject(database.getTables(), projectId);
+  if (!project) throw new Error(`no project has the id ${projectId}`);
+  return project;
 }

@@ -6,9 +6,8 @@ import { createCellGrid } from '@/core/pattern';
 import type { Project } from '@/core/project';
 import { getRecordKey, type ColourData } from '@/core/records';
 import type { Database } from '@/db/database';
-import { selectProject } from '@/db/selectors/projects';
 
-import { createTestProject, getColourId } from './factories';
+import { createTestProject, getColourId, getProject } from './factories';
 import { computeSha256 } from './fakeApi';
 import { createTestDevice } from './testDevice';
 
@@ -25,12 +24,6 @@ export const CUSTOM_COLOUR: ColourData = {
 /** A device of a new, empty account. */
 export async function createTransferContext() {
   return { ...(await createTestDevice()), computeSha256, reportProgress: async () => {} };
-}
-
-export function getProject(database: Database, projectId: string) {
-  const project = selectProject(database.getTables(), projectId);
-  if (!project) throw new Error(`no project has the id ${projectId}`);
-  return project;
 }
 
 /** Adds a project with every part that a package holds. */

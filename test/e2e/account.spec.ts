@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { selectSettings } from '@/db/selectors/settings';
 
 import { TEST_CODE } from '../../dev/testUsers';
-import { createTestAccount, expect, openSignedIn, test } from './fixtures';
+import { createTestAccount, expect, openSignedIn, test, type TestAccount } from './fixtures';
 import { API_URL } from './servers';
 
 async function requestCode(page: Page, email: string) {
@@ -22,10 +22,7 @@ async function chooseOption(page: Page, rowName: string, optionName: string) {
   await page.getByRole('radio', { name: optionName }).click();
 }
 
-async function expectSyncedBoardSize(
-  account: Awaited<ReturnType<typeof createTestAccount>>,
-  expectedSize: number,
-) {
+async function expectSyncedBoardSize(account: TestAccount, expectedSize: number) {
   await expect(async () => {
     await account.syncDatabase();
     expect(selectSettings(account.database.getTables()).defaultBoardSize).toBe(expectedSize);

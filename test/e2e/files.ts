@@ -1,20 +1,25 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import type { ApiClient } from '@/services/api/client';
 
-/** Uploads a plain PNG and a plain JPEG to the account, and returns their keys. */
-export function uploadTestImages(client: ApiClient) {
-  const uploadImage = async (format: 'png' | 'jpeg') => {
-    const image = sharp({ create: { width: 64, height: 48, channels: 3, background: '#E8853D' } });
-    const form = new FormData();
-    form.append('file', new Blob([new Uint8Array(await image.toFormat(format).toBuffer())]));
-    return (await client.postForm<{ key: string }>('/media', form)).data.key;
-  };
-  return Promise.all([uploadImage('png'), uploadImage('jpeg')]);
+/** Returns the image's key. */
+export async function uploadImage(client: ApiClient, buffer: Buffer) {
+  const form = new FormData();
+  form.append('file', new Blob([new Uint8Array(buffer)]));
+  return (await client.postForm<{ key: string }>('/media', form)).data.key;
 }
 
-export async function downloadFile(page: Page, buttonName: string) {
+/** Uploads a plain PNG and a plain JPEG to the account, and returns their keys. */
+export function uploadTestImages(client: ApiClient) {
+  const uploadPlainImage = async (format: 'png' | 'jpeg') => {
+    const image = sharp({ create: { width: 64, height: 48, channels: 3, background: '#E8853D' } });
+    return uploadImage(client, await image.toFormat(format).toBuffer());
+  };
+  return Promise.all([uploadPlainImage('png'), uploadPlainImage('jpeg')]);
+}
+
+export async function downloadFile(page: Page, buttonName: string | RegExp) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     page.getByRole('button', { name: buttonName }).click(),
@@ -22,10 +27,14 @@ export async function downloadFile(page: Page, buttonName: string) {
   return { name: download.suggestedFilename(), path: await download.path() };
 }
 
-export async function chooseFile(page: Page, buttonName: string, path: string) {
+export async function chooseFile(
+  page: Page,
+  buttonName: string | RegExp,
+  file: Parameters<FileChooser['setFiles']>[0],
+) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     page.getByRole('button', { name: buttonName }).click(),
   ]);
-  await chooser.setFiles(path);
+  await chooser.setFiles(file);
 }

@@ -8,7 +8,7 @@ import { createPublicClient } from '@/services/api/client';
 import { synchronise } from '@/services/sync/synchronise';
 
 import { createSessionClient, signInTestUser } from '../../dev/testUsers';
-import { createTestDatabase } from '../factories';
+import { createTestDatabase, createTestProject } from '../factories';
 import { API_URL } from './servers';
 
 export { expect };
@@ -28,6 +28,15 @@ export async function createTestAccount(
   await seed?.(database);
   await syncDatabase();
   return { email, client, database, syncDatabase };
+}
+
+export type TestAccount = Awaited<ReturnType<typeof createTestAccount>>;
+
+/** A free account with as many active projects as it may have. */
+export function createAccountAtProjectLimit() {
+  return createTestAccount('free', (database) => {
+    for (const title of ['First', 'Second', 'Third']) createTestProject(database, { title });
+  });
 }
 
 /** Opens `path` as a new device of the account, skipping the sign-in screen. */

@@ -1,12 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { createTestProject } from '../factories';
-import { createTestAccount, expect, openSignedIn, test } from './fixtures';
+import {
+  createAccountAtProjectLimit,
+  createTestAccount,
+  expect,
+  openSignedIn,
+  test,
+} from './fixtures';
 
 async function reachProjectLimit(page: Page) {
-  const account = await createTestAccount('free', (database) => {
-    for (const title of ['First', 'Second', 'Third']) createTestProject(database, { title });
-  });
+  const account = await createAccountAtProjectLimit();
   await openSignedIn(page, account, '/project/new');
   await page.getByRole('button', { name: 'Blank pattern' }).click();
   await expect(page.getByText('Free holds 3 unfinished projects')).toBeVisible();

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import sharp from 'sharp';
 
+import { chooseFile } from './files';
+
 /** A JPEG as a phone's camera saves it: 12 megapixels, with a location. */
 export function createTestPhoto(background: string): Promise<Buffer> {
   return sharp({ create: { width: 4000, height: 3000, channels: 3, background } })
@@ -16,9 +18,11 @@ export async function addPhoto(page: Page, t: TFunction, buffer: Buffer) {
   await addButton.waitFor();
   const total = (await page.getByRole('img').count()) + 1;
   await addButton.click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: t('images.sources.library') }).click();
-  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFile(page, t('images.sources.library'), {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
   const name = t('projects.photos.position', { number: total, total });
   await page.getByRole('img', { name }).waitFor();
 }

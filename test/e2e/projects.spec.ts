@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { completeProject } from '@/actions/completion';
@@ -11,11 +10,15 @@ import { i18n } from '@/i18n';
 
 import { drawGrid } from '../../dev/sampleData/drawing';
 import { addTestStock, createTestProject, createTestUsage, getColourId } from '../factories';
-import { createTestAccount, expect, openSignedIn, test } from './fixtures';
+import { getButton } from './controls';
+import {
+  createAccountAtProjectLimit,
+  createTestAccount,
+  expect,
+  openSignedIn,
+  test,
+} from './fixtures';
 import { addPhoto, createTestPhoto } from './photos';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 /** An account with 100 beads of A1, and a project that by default plans 90. */
 async function createAccountWithProject(tier: Tier = 'free', project: Partial<NewProject> = {}) {
@@ -66,9 +69,7 @@ test(
   'a fourth active project on the free plan opens the paywall',
   { tag: '@acceptance' },
   async ({ page }) => {
-    const account = await createTestAccount('free', (database) => {
-      for (const title of ['First', 'Second', 'Third']) createTestProject(database, { title });
-    });
+    const account = await createAccountAtProjectLimit();
     await openSignedIn(page, account, '/projects');
 
     await getButton(page, 'New project').click();
@@ -245,13 +246,16 @@ test('the iron guide counts down, keeps its progress and ends with advice', asyn
   await expect(page.getByText('Cool it under a weight')).toBeVisible();
 });
 
-test('the iron guide and long periods lead a VIP to the paywall', async ({ page }) => {
+test('the iron guide leads a VIP to the paywall', async ({ page }) => {
   const account = await createAccountWithProject('vip');
   await openSignedIn(page, account, `${account.path}/iron`);
   await getButton(page, 'Unlock with SVIP').click();
   await expect(page).toHaveURL('/paywall');
+});
 
-  await page.goto('/stats');
+test('a long stats period leads a VIP to the paywall', async ({ page }) => {
+  await openSignedIn(page, await createAccountWithProject('vip'), '/stats');
+
   await page.getByRole('radio', { name: '90 days' }).click();
   await getButton(page, 'Unlock with SVIP').click();
   await expect(page).toHaveURL('/paywall');

@@ -10,6 +10,7 @@ import { PLAIN_CHART_OPTIONS } from '../charts/chartOptions';
 import { generateCodedChart } from '../charts/codedChart';
 import { generateChart } from '../charts/generateChart';
 import { createTestUsage, getColourId } from '../factories';
+import { pickColour } from './controls';
 import { createTestAccount, expect, openSignedIn, test } from './fixtures';
 import {
   createBlankPng,
@@ -55,8 +56,7 @@ async function readRowCounts(page: Page) {
 
 async function changeColour(page: Page, code: string) {
   await page.getByRole('button', { name: 'Change colour' }).click();
-  await page.getByRole('dialog').getByPlaceholder('Code or name').fill(code);
-  await page.getByRole('dialog').getByText(code, { exact: true }).click();
+  await pickColour(page, code);
 }
 
 function getRow(page: Page, code: string) {

@@ -5,6 +5,8 @@ import sharp from 'sharp';
 import type { Corners, Point } from '@/core/homography';
 import { i18n } from '@/i18n';
 
+import { getButton } from './controls';
+import { chooseFile } from './files';
 import { test } from './fixtures';
 
 /** Gives the browser of the calling file a camera that shows a test picture. */
@@ -31,16 +33,14 @@ export function createBlankPng(width: number, height: number) {
 
 /** The user's steps through recognition, in the language of `t`. */
 export function createRecognitionSteps(page: Page, t: TFunction = i18n.t) {
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  const pressButton = (name: string) => getButton(page, name).click();
 
   async function chooseImage(
     buffer: Buffer,
     name = 'Sunflower.png',
     source: 'library' | 'file' = 'library',
   ) {
-    const fileChooser = page.waitForEvent('filechooser');
-    await pressButton(t(`images.sources.${source}`));
-    await (await fileChooser).setFiles({ name, mimeType: 'image/png', buffer });
+    await chooseFile(page, t(`images.sources.${source}`), { name, mimeType: 'image/png', buffer });
   }
 
   async function readChart() {

@@ -9,12 +9,17 @@ import { selectProjects } from '@/db/selectors/projects';
 import { addTestStock, createTestProject } from '../factories';
 import { createFullProject, getRecordsByKey, getSharedValues } from '../transfers';
 import { chooseFile, downloadFile, uploadTestImages } from './files';
-import { createTestAccount, expect, openSignedIn, test } from './fixtures';
+import {
+  createAccountAtProjectLimit,
+  createTestAccount,
+  expect,
+  openSignedIn,
+  test,
+  type TestAccount,
+} from './fixtures';
 
 const PACKAGE_PATH = 'test/fixtures/packageV1.pegwise.zip';
 const EXPORT_PATH = 'test/fixtures/exportV1.zip';
-
-type TestAccount = Awaited<ReturnType<typeof createTestAccount>>;
 
 async function createSender(tier: Tier) {
   const account = await createTestAccount(tier);
@@ -146,16 +151,21 @@ test('an export asks before leaving out an image that cannot be downloaded', asy
   expect(readManifest(file.path).omittedImages).toEqual(photoKeys);
 });
 
-test('import names an export as one, and stops at the project limit', async ({ page }) => {
-  const account = await createTestAccount('free', (database) =>
-    [1, 2, 3].map(() => createTestProject(database)),
-  );
-  await openSignedIn(page, account, '/project/import');
+test('import refuses an export, and then accepts another file', async ({ page }) => {
+  await openSignedIn(page, await createTestAccount(), '/project/import');
 
   await chooseFile(page, 'Choose a file', EXPORT_PATH);
   await expect(page.getByRole('alert')).toContainText('That is an export of a whole account');
 
   await chooseFile(page, 'Choose another file', PACKAGE_PATH);
+  await expect(page.getByRole('button', { name: 'Add to my projects' })).toBeVisible();
+});
+
+test('import stops at the project limit', async ({ page }) => {
+  const account = await createAccountAtProjectLimit();
+  await openSignedIn(page, account, '/project/import');
+
+  await chooseFile(page, 'Choose a file', PACKAGE_PATH);
   await page.getByRole('button', { name: 'Add to my projects' }).click();
   await expect(page).toHaveURL(/paywall/);
   expect(await pullProjects(account)).toHaveLength(3);

@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { addCustomColour } from '@/actions/customColours';
@@ -8,6 +7,8 @@ import { changeStockCounts } from '@/actions/stock';
 import { derivePlacedRowId } from '@/core/recordIds';
 
 import { addTestStock, createTestGrid, createTestProject, getColourId } from '../factories';
+import { getButton, typeCount } from './controls';
+import { chooseFile, downloadFile } from './files';
 import { createTestAccount, expect, openSignedIn, test } from './fixtures';
 
 const CUSTOM_COLOUR = {
@@ -19,25 +20,6 @@ const CUSTOM_COLOUR = {
   beadSizeMm: 5,
   hidden: false,
 } as const;
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
-async function typeCount(page: Page, text: string) {
-  await getButton(page, /^Count:/).click();
-  await page.getByRole('textbox', { name: 'Count' }).fill(text);
-  await getButton(page, 'Save').click();
-}
-
-async function chooseFile(
-  page: Page,
-  buttonName: RegExp,
-  file: { name: string; mimeType: string; buffer: Buffer },
-) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, buttonName).click();
-  await (await fileChooser).setFiles(file);
-}
 
 test(
   'setting a count in an empty stock lists it and logs a manual change',
@@ -216,9 +198,8 @@ test('imports a CSV file after a preview, and exports the result', async ({ page
   await expect(page.getByText('2 colours · 2,900 beads')).toBeVisible();
 
   await getButton(page, 'Add beads').click();
-  const download = page.waitForEvent('download');
-  await getButton(page, /^Export stock/).click();
-  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+  const { path } = await downloadFile(page, /^Export stock/);
+  expect(await readFile(path, 'utf8')).toContain(
     'MARD,C3,,2400,#A0E2FB,solid,2.6\r\nMARD,K1,,500,#55AA77,solid,2.6',
   );
 });

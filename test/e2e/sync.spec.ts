@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { i18n } from '@/i18n';
 
 import { addTestStock, createTestProject, getColourId } from '../factories';
+import { getCountButton, typeCount } from './controls';
 import { createTestAccount, expect, openSignedIn, test } from './fixtures';
 import { createNotesConflict } from './notesConflict';
 import { addPhoto, createTestPhoto } from './photos';
@@ -12,13 +13,10 @@ const COLOUR_PATH = `/colour/${getColourId('A1')}`;
 
 const createStockedAccount = () =>
   createTestAccount('free', (database) => addTestStock(database, { A1: 100 }));
-const getCountButton = (page: Page) => page.getByRole('button', { name: /^Count:/ });
 const blockApi = (page: Page) => page.route(`${API_URL}/**`, (route) => route.abort());
 
-async function typeCount(page: Page, count: string) {
-  await getCountButton(page).click();
-  await page.getByRole('textbox', { name: 'Count' }).fill(count);
-  await page.getByRole('button', { name: 'Save' }).click();
+async function setCount(page: Page, count: string) {
+  await typeCount(page, count);
   await expect(getCountButton(page)).toContainText(count);
 }
 
@@ -32,7 +30,7 @@ test(
       await expect(getCountButton(device)).toContainText('100');
     }
     await page.context().setOffline(true);
-    await typeCount(page, '350');
+    await setCount(page, '350');
     await expect(getCountButton(secondPage)).toContainText('100');
 
     await page.context().setOffline(false);
@@ -46,7 +44,7 @@ test('a cached session opens its data while the API is unreachable', async ({ pa
   await expect(getCountButton(page)).toContainText('100');
   await blockApi(page);
   const failedPush = page.waitForRequest(`${API_URL}/sync/push`);
-  await typeCount(page, '350');
+  await setCount(page, '350');
   await failedPush;
 
   await page.reload();
@@ -71,7 +69,7 @@ test('a rejected change is announced and can be sent again', async ({ page }) =>
   const account = await createStockedAccount();
   await openSignedIn(page, account, COLOUR_PATH);
   await page.route(`${API_URL}/sync/push`, (route) => route.fulfill({ status: 422 }), { times: 1 });
-  await typeCount(page, '350');
+  await setCount(page, '350');
   await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('button', { name: 'Review' }).click();

@@ -8,6 +8,7 @@ import type { Tier } from '@/core/entitlement';
 import type { Database } from '@/db/database';
 
 import { drawGrid } from '../../dev/sampleData/drawing';
+import { pressButton } from '../e2e/controls';
 import { createTestAccount, openSignedIn } from '../e2e/fixtures';
 import { addPhoto, createTestPhoto } from '../e2e/photos';
 import { createTestProject, createTestUsage } from '../factories';
@@ -51,10 +52,6 @@ function createLargeIronedProject(database: Database) {
   const [patternId] = database.getTables().pattern.keys();
   updatePatternProgress(database, patternId, { ironProgress: 104 });
   return projectId;
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 async function openProjectWithPhotos(page: Page, t: TFunction) {

@@ -1,7 +1,8 @@
 import { addCustomColour } from '@/actions/customColours';
 
-import { getColourId } from '../factories';
+import { chooseFile } from '../e2e/files';
 import { createTestAccount, openSignedIn } from '../e2e/fixtures';
+import { getColourId } from '../factories';
 import { createDemoAccount, defineScreen, defineState } from './defineScene';
 
 defineState('stock-empty', async (page) => openSignedIn(page, await createTestAccount()));
@@ -63,8 +64,7 @@ defineState('stock-colour-invalid', async (page, t) => {
 defineState('stock-colour-sample', async (page, t) => {
   await openSignedIn(page, await createTestAccount(), '/colour/new');
   await page.getByRole('button', { name: t('stock.form.sample') }).click();
-  page.once('filechooser', (fileChooser) => fileChooser.setFiles('assets/icon.png'));
-  await page.getByRole('button', { name: /file/i }).click();
+  await chooseFile(page, t('images.sources.file'), 'assets/icon.png');
   await page.getByLabel(t('stock.sample.photo')).click({ position: { x: 130, y: 130 } });
 });
 

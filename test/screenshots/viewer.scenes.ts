@@ -14,6 +14,7 @@ import { drawMountainLake } from '../../dev/sampleData/scenes';
 import { drawFox } from '../../dev/sampleData/sprites';
 import { drawElement } from '../charts/svg';
 import { addEditableProject } from '../createTestEditor';
+import { uploadImage } from '../e2e/files';
 import { createTestAccount, openSignedIn } from '../e2e/fixtures';
 import {
   createTouchscreen,
@@ -58,9 +59,7 @@ async function openHalfPlaced(
   progress: Partial<PatternProgressData>,
 ) {
   const account = await createTestAccount('vip');
-  const form = new FormData();
-  form.append('file', new Blob([new Uint8Array(await drawPhoto(grid))], { type: 'image/png' }));
-  const sourceImageKey = (await account.client.post('/media', form)).data.key;
+  const sourceImageKey = await uploadImage(account.client, await drawPhoto(grid));
   const pattern = { ...grid, sourceImageKey, sourceCorners: PHOTO_CORNERS };
   const { editor, projectId, patternId } = addEditableProject(account.database, pattern, title);
   editor.markCells(range(15 * grid.cols), true);

@@ -6,13 +6,13 @@ import { createTestGrid, getColourId } from '@test/factories';
 import { copyPatternRect } from '../copyPatternRect';
 
 async function copyRightHalf() {
-  const { database, getProject, swap } = await createTestEditor({
+  const { database, getProject, swapShownColour } = await createTestEditor({
     ...createTestGrid(['A1 A1 B2 .', 'A1 A1 C5 C5']),
     sourceImageKey: 'key',
     sourceCorners: createRectangleCorners(0.25, 0, 0.75, 0.5),
   });
-  swap(getColourId('A1'), getColourId('A2'));
-  swap(getColourId('B2'), getColourId('B3'));
+  swapShownColour(getColourId('A1'), getColourId('A2'));
+  swapShownColour(getColourId('B2'), getColourId('B3'));
   const copyId = copyPatternRect(
     database,
     getProject(),

@@ -54,7 +54,7 @@ const COMMANDS = {
   unmark: ({ editor }, { cells }) => editor.markCells(cells, false),
   undo: ({ editor }) => editor.undo(),
   redo: ({ editor }) => editor.redo(),
-  swap: ({ swap }, { from, to }) => swap(from, to),
+  swap: ({ swapShownColour }, { from, to }) => swapShownColour(from, to),
   removeSwap: ({ database, getProject }) =>
     getProject()
       .swaps.slice(0, 1)
@@ -125,7 +125,7 @@ test('undoing every step restores the cells, marks and swaps', async () => {
     createCommandsArbitrary(EDITOR_COMMANDS),
     async (grid, swaps, commands) => {
       const fixture = await createTestEditor(grid);
-      for (const { from, to } of swaps.slice(0, 3)) fixture.swap(from, to);
+      for (const { from, to } of swaps.slice(0, 3)) fixture.swapShownColour(from, to);
       const initialState = readState(fixture);
 
       for (const command of commands) COMMANDS[command.name](fixture, command);

@@ -75,9 +75,9 @@ describe('marks', () => {
 
 describe('swaps', () => {
   test('painting with a swapped colour shows it and changes no other cell', async () => {
-    const { editor, swap, getShownColourIds } = await createRowEditor('A1 B2 .');
-    swap(B2, B3);
-    swap(A1, B2);
+    const { editor, swapShownColour, getShownColourIds } = await createRowEditor('A1 B2 .');
+    swapShownColour(B2, B3);
+    swapShownColour(A1, B2);
 
     editor.paintCells([2], A1);
 
@@ -85,8 +85,8 @@ describe('swaps', () => {
   });
 
   test('painting with a substitute stores the substitute and keeps the swap', async () => {
-    const { editor, swap, getProject } = await createRowEditor('A1 .');
-    swap(A1, B2);
+    const { editor, swapShownColour, getProject } = await createRowEditor('A1 .');
+    swapShownColour(A1, B2);
 
     editor.paintCells([1], B2);
 
@@ -95,8 +95,8 @@ describe('swaps', () => {
   });
 
   test('a swap goes with its last cell and returns with undo', async () => {
-    const { editor, swap, getProject } = await createRowEditor('A1');
-    swap(A1, B2);
+    const { editor, swapShownColour, getProject } = await createRowEditor('A1');
+    swapShownColour(A1, B2);
 
     editor.replaceCells([0], C5);
     expect(getProject().swaps).toEqual([]);
@@ -128,8 +128,9 @@ describe('undo after a change from another device', () => {
   });
 
   test('does not restore a swap that would recolour its cells', async () => {
-    const { editor, otherEditor, swap, getShownColourIds } = await createRowEditor('A1 .');
-    swap(A1, B2);
+    const { editor, otherEditor, swapShownColour, getShownColourIds } =
+      await createRowEditor('A1 .');
+    swapShownColour(A1, B2);
     editor.replaceCells([0], C5);
     otherEditor.paintCells([1], A1);
 

@@ -3,7 +3,8 @@ import { encode } from 'fast-png';
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 
 import type { Project } from '@/core/project';
-import { createFullProject, createTransferContext, getProject } from '@test/transfers';
+import { getProject } from '@test/factories';
+import { createFullProject, createTransferContext } from '@test/transfers';
 
 import { readExport, writeExport } from '../exportFile';
 import { importPackage, readPackage } from '../importPackage';

@@ -9,8 +9,8 @@ import { SURFACE_FINISHES } from '@/core/colour';
 import { convertRgbToHex } from '@/core/colourSpace';
 import type { Project } from '@/core/project';
 import { selectColourLookup } from '@/db/selectors/colours';
-import { createTestProject } from '@test/factories';
-import { createTransferContext, getProject, getSharedValues } from '@test/transfers';
+import { createTestProject, getProject } from '@test/factories';
+import { createTransferContext, getSharedValues } from '@test/transfers';
 
 import { ArchiveError } from '../archiveError';
 import type { TransferContext } from '../transfer';

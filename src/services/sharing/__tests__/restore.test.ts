@@ -9,9 +9,9 @@ import { removeSwap } from '@/actions/swaps';
 import { getRecordKey } from '@/core/records';
 import { planRestore } from '@/core/restorePlan';
 import { selectMediaKeys } from '@/db/selectors/media';
-import { createTestProject } from '@test/factories';
+import { createTestProject, getProject } from '@test/factories';
 import { createTestDevice } from '@test/testDevice';
-import { createTransferContext, getProject, getRecordsByKey } from '@test/transfers';
+import { createTransferContext, getRecordsByKey } from '@test/transfers';
 
 import { seedDemoAccount } from '../../../../dev/sampleData/demoAccount';
 import {
