@@ -5,6 +5,7 @@ import json
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
+from typing import get_args
 
 import click
 import uvicorn
@@ -100,7 +101,7 @@ def apply_migrations() -> None:
 
 @cli.command("grant-entitlement")
 @click.argument("account")
-@click.option("--tier", type=click.Choice(["free", "vip", "svip"]), required=True)
+@click.option("--tier", type=click.Choice(get_args(Tier)), required=True)
 @click.option("--period", type=click.Choice(list(PERIOD_DURATIONS)), required=True)
 @click.option("--expires-at", type=click.DateTime(), help="In UTC. Default: one period from now.")
 @report_setup_errors()

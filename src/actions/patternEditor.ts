@@ -14,14 +14,14 @@ import {
   type EditablePattern,
   type PatternEdit,
 } from '@/core/patternEdit';
-import { derivePlacedRowId, deriveSwapId } from '@/core/recordIds';
+import { derivePlacedRowId } from '@/core/recordIds';
 import type { Database } from '@/db/database';
 import { selectPatternProgress, selectPlacedMask } from '@/db/selectors/patterns';
 import { selectProject } from '@/db/selectors/projects';
 import type { RecordChange } from '@/db/tables';
 
 import { buildProgressUpdate } from './patternProgress';
-import { buildSwapRemoval } from './swaps';
+import { buildSwapRemoval, buildSwapWrite } from './swaps';
 
 const MAX_HISTORY_LENGTH = 200;
 
@@ -54,12 +54,7 @@ function buildMarkChanges(
 }
 
 function buildSwapChanges({ addedSwaps, removedSwaps }: PatternEdit): RecordChange[] {
-  const additions = addedSwaps.map((data): RecordChange => ({
-    type: 'swap',
-    id: deriveSwapId(data.projectId, data.fromColourId),
-    data,
-  }));
-  return [...additions, ...removedSwaps.map(buildSwapRemoval)];
+  return [...addedSwaps.map(buildSwapWrite), ...removedSwaps.map(buildSwapRemoval)];
 }
 
 export type PatternEditor = ReturnType<typeof createPatternEditor>;

@@ -2,13 +2,13 @@ import { once, without } from 'es-toolkit';
 
 import { MAX_PHOTO_COUNT } from '@/core/limits';
 import type { CellGrid } from '@/core/pattern';
-import { deriveSwapId } from '@/core/recordIds';
 import type { PatternData, ProjectData, SwapData } from '@/core/records';
 import { removeUnstorableCharacters } from '@/core/text';
 import type { Usage } from '@/core/usage';
 import type { Database } from '@/db/database';
 import type { RecordChange } from '@/db/tables';
 
+import { buildSwapWrite } from './swaps';
 import type { Undo } from './undo';
 
 export interface NewProject {
@@ -38,10 +38,7 @@ export function createProject(
     changes.push({ type: 'pattern', id: patternId, data });
   }
   if (notes) changes.push({ type: 'projectNotes', id: projectId, data: { projectId, notes } });
-  for (const swap of project.swaps ?? []) {
-    const id = deriveSwapId(projectId, swap.fromColourId);
-    changes.push({ type: 'swap', id, data: { ...swap, projectId } });
-  }
+  for (const swap of project.swaps ?? []) changes.push(buildSwapWrite({ ...swap, projectId }));
   const data = { title, paused: false, patternId, photoKeys, inPlan, createdAt, manualUsage };
   database.write([...changes, { type: 'project', id: projectId, data }]);
   return projectId;

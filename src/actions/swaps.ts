@@ -11,6 +11,10 @@ import { writeWithUndo, type Undo } from './undo';
 
 type SwapIdentity = Pick<SwapData, 'projectId' | 'fromColourId'>;
 
+export function buildSwapWrite(data: SwapData): RecordChange {
+  return { type: 'swap', id: deriveSwapId(data.projectId, data.fromColourId), data };
+}
+
 export function buildSwapRemoval({ projectId, fromColourId }: SwapIdentity): RecordChange {
   return { type: 'swap', id: deriveSwapId(projectId, fromColourId), data: null };
 }
@@ -29,11 +33,10 @@ export function swapColour(
   const projectId = project.id;
   const changes = getUnswappedColourIds(project)
     .filter((colourId) => getSwappedColourId(colourId, project.swaps) === shownColourId)
-    .map((fromColourId): RecordChange => {
+    .map((fromColourId) => {
       if (fromColourId === toColourId) return buildSwapRemoval({ projectId, fromColourId });
       const deltaE = computeDeltaE(getColour(fromColourId).lab, getColour(toColourId).lab);
-      const data = { projectId, fromColourId, toColourId, deltaE };
-      return { type: 'swap', id: deriveSwapId(projectId, fromColourId), data };
+      return buildSwapWrite({ projectId, fromColourId, toColourId, deltaE });
     });
   return writeWithUndo(database, changes);
 }

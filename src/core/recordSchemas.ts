@@ -4,6 +4,7 @@ import * as z from 'zod';
 
 import { deriveColourId, SURFACE_FINISHES } from './colour';
 import * as limits from './limits';
+import { MAX_BAG_SIZE, MAX_BEADS_PER_GRAM } from './packaging';
 import { EMPTY_CELL } from './pattern';
 import type { RecordType, SyncRecord } from './records';
 import { removeUnstorableCharacters } from './text';
@@ -150,8 +151,8 @@ const recognitionUsageSchema = z.strictObject({
 
 const brandSettingsSchema = z.strictObject({
   brand: brandSchema,
-  bagSize: createIntegerSchema(1, 1_000_000),
-  beadsPerGram: z.number().positive().max(10_000),
+  bagSize: createIntegerSchema(1, MAX_BAG_SIZE),
+  beadsPerGram: z.number().positive().max(MAX_BEADS_PER_GRAM),
 });
 
 const settingsSchema = z.strictObject({

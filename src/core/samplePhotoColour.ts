@@ -1,6 +1,7 @@
 import { clamp, median, range } from 'es-toolkit';
 
 import { convertRgbToHex } from './colourSpace';
+import type { Point } from './homography';
 
 const SAMPLE_RADIUS = 3;
 
@@ -20,10 +21,7 @@ function getSampleRange(fraction: number, length: number): number[] {
  * Returns the hex value around a point given as fractions of the width and height. The median
  * ignores sensor noise and the glint on a bead.
  */
-export function samplePhotoColour(
-  { width, height, data }: Pixels,
-  point: { x: number; y: number },
-): string {
+export function samplePhotoColour({ width, height, data }: Pixels, point: Point): string {
   const offsets = getSampleRange(point.y, height).flatMap((y) =>
     getSampleRange(point.x, width).map((x) => 4 * (y * width + x)),
   );

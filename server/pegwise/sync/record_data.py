@@ -17,6 +17,7 @@ EMPTY_CELL = -1
 BeadCount = Annotated[int, Field(ge=0, le=MAX_BEAD_COUNT)]
 PatternSize = Annotated[int, Field(ge=1, le=MAX_PATTERN_SIZE)]
 Coordinate = Annotated[int, Field(ge=0, lt=MAX_PATTERN_SIZE)]
+Brand = Annotated[Text, Field(min_length=1, max_length=40)]
 Title = Annotated[Text, Field(min_length=1, max_length=100)]
 Usage = Annotated[dict[Uuid, BeadCount], Field(max_length=MAX_COLOUR_COUNT, fail_fast=True)]
 SurfaceFinish = Literal[
@@ -35,7 +36,7 @@ SurfaceFinish = Literal[
 
 
 class ColourData(RecordData):
-    brand: Annotated[Text, Field(min_length=1, max_length=40)]
+    brand: Brand
     code: Annotated[Text, Field(min_length=1, max_length=20)]
     name: Annotated[Text, Field(max_length=60)]
     hex: Annotated[str, Field(pattern=r"^#[0-9A-F]{6}$")]
@@ -162,7 +163,7 @@ class RecognitionUsageData(RecordData):
 
 
 class BrandSettings(RecordData):
-    brand: Annotated[Text, Field(min_length=1, max_length=40)]
+    brand: Brand
     bag_size: Annotated[int, Field(ge=1, le=1_000_000)]
     beads_per_gram: Annotated[float, Field(gt=0, le=10_000)]
 
