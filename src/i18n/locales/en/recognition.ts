@@ -14,7 +14,7 @@ export const recognition = {
   limit: {
     available: 'You have one free chart a day. It only counts once you create the pattern.',
     used: 'You have used today’s free chart. Come back tomorrow, or upgrade for no limit.',
-    projects: 'Free accounts have {{max}} active projects. Complete one first, or upgrade.',
+    projects: 'The free plan holds {{max}} unfinished projects. Complete one first, or upgrade.',
     upgrade: 'Upgrade',
   },
   progress: {

@@ -7,9 +7,9 @@ export const settings = {
   boardSize: 'Default board size',
   otherBoardSize: 'Another size…',
   boardSizeHint: 'Pegs along one side of your board.',
-  lowThreshold: 'Low-stock level',
+  lowThreshold: 'Low-stock threshold',
   lowThresholdHint:
-    'A colour is low at this many beads or fewer, unless it has a level of its own.',
+    'A colour is low at this many beads or fewer, unless it has a threshold of its own.',
   bags: 'Bag sizes',
   data: 'Export and restore',
   about: {

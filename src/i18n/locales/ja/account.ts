@@ -11,17 +11,17 @@ export const account: Translation<typeof en.account> = {
     'もう一度サインインしてください。未同期の変更も含め、この端末のデータは残っています。',
   code: {
     title: 'メールをご確認ください',
-    message: '{{email}} に送信した 6 桁のコードを入力してください。',
+    message: '{{email}}に送信した6桁のコードを入力してください。',
     label: '確認コード',
-    hint: '有効期限は 10 分です。届かない場合は迷惑メールをご確認ください。',
+    hint: '有効期限は10分です。届かない場合は迷惑メールをご確認ください。',
     submit: 'サインイン',
     resend: 'コードを再送信',
-    resendIn: '{{seconds}} 秒後に再送信できます',
+    resendIn: '{{seconds}}秒後に再送信できます',
     resent: '新しいコードを送信しました',
   },
   errors: {
-    invalidEmail: 'name@example.org のような形式で入力してください',
-    incompleteCode: '6 桁すべて入力してください',
+    invalidEmail: 'name@example.orgのような形式で入力してください',
+    incompleteCode: '6桁すべて入力してください',
     invalidCode: 'コードが違います。最新のメールを確認してください。',
     codeExpired: 'コードの有効期限が切れました。再送信してください。',
     tooManyAttempts: '入力ミスが多すぎます。コードを再送信してください。',
@@ -29,19 +29,19 @@ export const account: Translation<typeof en.account> = {
     mailUnavailable:
       'メールを送信できませんでした。アドレスを確認するか、しばらくしてからお試しください。',
     appleFailed:
-      'Apple でサインインできませんでした。もう一度試すか、メールアドレスをお使いください。',
+      'Appleでサインインできませんでした。もう一度試すか、メールアドレスをお使いください。',
     offline: '接続できません。通信環境を確認してください。',
     unknown: 'うまくいきませんでした。しばらくしてからお試しください。',
   },
-  appleAccount: 'Apple でサインイン中',
+  appleAccount: 'Appleでサインイン中',
   signOut: {
     action: 'サインアウト',
     title: 'サインアウトしますか？',
     message: 'もう一度サインインすれば、在庫も作品もそのまま使えます。',
     unsentMessage_one:
-      '未同期の変更が {{count, number}} 件あります。この端末で再度サインインするまで、ほかの端末には届きません。',
+      '未同期の変更が{{count, number}}件あります。この端末で再度サインインするまで、ほかの端末には届きません。',
     unsentMessage_other:
-      '未同期の変更が {{count, number}} 件あります。この端末で再度サインインするまで、ほかの端末には届きません。',
+      '未同期の変更が{{count, number}}件あります。この端末で再度サインインするまで、ほかの端末には届きません。',
     unsavedMessage: '最新の変更は同期も保存もされていません。今サインアウトすると失われます。',
   },
   deletion: {

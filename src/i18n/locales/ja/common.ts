@@ -2,19 +2,15 @@ import type { Translation } from '../../translation';
 import type * as en from '../en';
 
 export const common: Translation<typeof en.common> = {
-  add: '追加',
   back: '戻る',
   cancel: 'キャンセル',
   clear: 'クリア',
   close: '閉じる',
-  continue: '続ける',
   delete: '削除',
   done: '完了',
-  edit: '編集',
   more: 'その他の操作',
   next: '次へ',
   ok: 'OK',
-  remove: '削除',
   retry: '再試行',
   save: '保存',
   share: '共有',
@@ -63,6 +59,6 @@ export const common: Translation<typeof en.common> = {
   projectDeleted: {
     title: 'この作品はありません',
     message: 'この端末か、ほかの端末で削除されました。',
-    action: '作品一覧へ',
+    action: '作品を見る',
   },
 };

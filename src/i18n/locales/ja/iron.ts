@@ -32,7 +32,7 @@ export const iron: Translation<typeof en.iron> = {
     },
     testCorner: {
       title: 'まず端で試す',
-      text: '時間は目安で、アイロンやメーカーで変わります。ふちがつながれば十分です。',
+      text: '時間は目安で、アイロンやブランドで変わります。ふちがつながれば十分です。',
     },
     weight: {
       title: '重しをのせて冷ます',

@@ -146,7 +146,7 @@ export const projects: Translation<typeof en.projects> = {
     },
   },
   complete: {
-    title: '作品を完成にする',
+    title: '作品を完成させる',
     correctTitle: '使用数を修正',
     deduct: '在庫から引く',
     deductHint: '在庫を記録する前に作った作品ならオフにします',

@@ -10,7 +10,7 @@ export const recognition: Translation<typeof en.recognition> = {
     heading: '色番号を自動で読み取り',
     message:
       '図案、ドット絵、完成品の写真を選んでください。端末内で読み取るので、オフラインでも使えます。',
-    tip: 'スクリーンショットより元の画像のほうが正確に読み取れます。個数の確認に使うので、凡例は切り取らないでください。',
+    tip: 'スクリーンショットより元画像のほうが正確に読み取れます。個数の確認に使うので、凡例は切り取らないでください。',
     decodeFailed:
       '画像を開けませんでした。ファイルが壊れているか、端末の空き容量が足りない可能性があります。',
   },
@@ -55,7 +55,7 @@ export const recognition: Translation<typeof en.recognition> = {
       up: '上へ移動',
       down: '下へ移動',
     },
-    brand: '{{brand}}の番号',
+    brand: '{{brand}}の色番号',
     brandTitle: '図案のブランド',
     reset: '戻す',
     rotate: '画像を回転',
@@ -119,7 +119,7 @@ export const recognition: Translation<typeof en.recognition> = {
   },
   compare: {
     title: '比較',
-    original: '元の画像',
+    original: '元画像',
     both: '重ねる',
     result: '結果',
     tapHint: 'マスをタップして確認・変更',

@@ -9,10 +9,10 @@ export const settings: Translation<typeof en.settings> = {
   deviceLanguage: '端末に合わせる',
   boardSize: '標準のプレートサイズ',
   otherBoardSize: 'その他のサイズ…',
-  boardSizeHint: 'プレート 1 辺のピンの数です。',
+  boardSizeHint: 'プレート1辺のピンの数です。',
   lowThreshold: '在庫少なめの基準',
   lowThresholdHint: 'この数以下の色を「少なめ」と表示します。個別に設定した色は除きます。',
-  bags: '1 袋の数量',
+  bags: '1袋の数量',
   data: '書き出しと復元',
   about: {
     title: 'アプリ情報とプライバシー',
@@ -20,12 +20,12 @@ export const settings: Translation<typeof en.settings> = {
     privacy: 'プライバシー',
     credits: 'クレジット',
     brandNotice:
-      '画面の色は実際のビーズの目安です。各ブランド名は権利者に帰属し、Pegwise とは関係ありません。',
+      '画面の色は実際のビーズの目安です。各ブランド名は権利者に帰属し、Pegwiseとは関係ありません。',
   },
   privacy: {
     stored: {
       title: '保存するもの',
-      text: 'メールアドレスまたは Apple の識別子、プラン、追加した在庫・作品・図案・画像です。端末間でそろえるため、この端末と当方のサーバーに保存します。サインインの試行を制限するため、IP アドレスも短時間保存します。',
+      text: 'メールアドレスまたはAppleの識別子、プラン、追加した在庫・作品・図案・画像です。端末間でそろえるため、この端末と当方のサーバーに保存します。サインインの試行を制限するため、IPアドレスも短時間保存します。',
     },
     images: {
       title: 'カメラと写真',
@@ -41,9 +41,9 @@ export const settings: Translation<typeof en.settings> = {
     },
   },
   credits: {
-    colours: 'MARD、Perler、Hama、Artkal の色',
-    colourValues: 'Artkal C と MARD の色の値',
-    kits: 'MARD のセット',
+    colours: 'MARD、Perler、Hama、Artkalの色',
+    colourValues: 'Artkal CとMARDの色の値',
+    kits: 'MARDのセット',
     typeface: '書体',
     icons: 'アイコン',
   },

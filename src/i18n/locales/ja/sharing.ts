@@ -4,7 +4,7 @@ import type * as en from '../en';
 export const sharing: Translation<typeof en.sharing> = {
   title: '共有・印刷',
   format: '形式',
-  sourceImage: '元の画像',
+  sourceImage: '元画像',
   checking: 'ファイルを確認しています…',
   swapCount_one: '色の置き換え{{count, number}}件',
   swapCount_other: '色の置き換え{{count, number}}件',
@@ -17,7 +17,7 @@ export const sharing: Translation<typeof en.sharing> = {
     pattern: '図案と使う色',
     sourceImageHint: '図案のもとになった画像',
     photos: '写真',
-    privacy: 'アカウント、在庫、進み具合、作業時間は含まれません。',
+    privacy: 'アカウント、在庫、進み具合、制作時間は含まれません。',
     action: 'パッケージを共有',
     progress: 'パッケージを作成しています…',
   },

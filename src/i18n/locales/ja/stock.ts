@@ -4,7 +4,7 @@ import type * as en from '../en';
 export const stock: Translation<typeof en.stock> = {
   brand: 'ブランド',
   beadSize: '{{size}} mm',
-  low: '残少',
+  low: '少なめ',
   favourite: 'お気に入り',
   empty: {
     title: '手持ちの色の個数を登録しましょう',
@@ -18,9 +18,9 @@ export const stock: Translation<typeof en.stock> = {
     addColour: '色を追加',
     addColourHint: 'ほかのブランドや特殊な色',
     import: '表から読み込む',
-    importHint: 'CSV ファイルまたは貼り付けたテキスト',
+    importHint: 'CSVファイルまたは貼り付けたテキスト',
     export: '在庫を書き出す',
-    exportHint: '再び読み込める CSV ファイル',
+    exportHint: '再び読み込めるCSVファイル',
   },
   view: {
     showGrid: '色見本で表示',
@@ -45,9 +45,9 @@ export const stock: Translation<typeof en.stock> = {
   },
   series: {
     select: '選択',
-    selectLabel: '{{series}} を選択',
+    selectLabel: '{{series}}を選択',
     deselect: '選択解除',
-    deselectLabel: '{{series}} の選択を解除',
+    deselectLabel: '{{series}}の選択を解除',
     names: {
       A: '黄・オレンジ系',
       B: '緑系',
@@ -81,7 +81,7 @@ export const stock: Translation<typeof en.stock> = {
     gramRate: '{{brand}}：1gあたり{{beadsPerGram, number}}個',
     total_one: '合計{{count, number}}個',
     total_other: '合計{{count, number}}個',
-    invalid: '12 や 2.5 のような数を入力してください',
+    invalid: '12や2.5のような数を入力してください',
     tooLarge: '1色あたり{{max, number}}個までです',
     mode: '追加または上書き',
     modes: {
@@ -104,7 +104,7 @@ export const stock: Translation<typeof en.stock> = {
     addAmount: '個・袋・グラムで追加',
     addFavourite: 'お気に入りに追加',
     removeFavourite: 'お気に入りから外す',
-    threshold: '残少とする個数',
+    threshold: '在庫少なめの基準',
     thresholdDefault: '{{threshold, number}}（標準）',
     thresholdHint: '空欄にすると標準の{{threshold, number}}個になります。',
     reservedBy: '確保している作品',
@@ -135,8 +135,8 @@ export const stock: Translation<typeof en.stock> = {
   },
   deletion: {
     action: '色を削除',
-    done: '{{code}} を削除しました',
-    refusedTitle: '{{code}} は使用中です',
+    done: '{{code}}を削除しました',
+    refusedTitle: '{{code}}は使用中です',
     refusedMessage: '次の作品で使われているため削除できません。',
   },
   form: {
@@ -148,8 +148,8 @@ export const stock: Translation<typeof en.stock> = {
     size: 'ビーズのサイズ',
     finish: '質感',
     count: '在庫の個数（任意）',
-    invalidHex: '#F77C31 のように6桁で入力してください',
-    duplicate: '{{brand}} {{code}} はすでにあります',
+    invalidHex: '#F77C31のように6桁で入力してください',
+    duplicate: '{{brand}} {{code}}はすでにあります',
     identityLocked: '作品で使用中のため、ブランドと色番号は変更できません。',
   },
   sample: {
@@ -159,7 +159,7 @@ export const stock: Translation<typeof en.stock> = {
     failed: '写真を読み込めませんでした。別の写真をお試しください。',
   },
   bags: {
-    title: '1 袋の数量',
+    title: '1袋の数量',
     intro:
       '袋数やグラムを個数に換算するときに使います。初期値は目安なので、お手持ちの袋に合わせてください。',
     bagSize: '1袋の個数',

@@ -4,7 +4,7 @@ import type * as en from '../en';
 export const stockImport: Translation<typeof en.stockImport> = {
   title: '在庫を読み込む',
   defaultBrand: 'ブランドの記載がない行のブランド',
-  chooseFile: 'CSV を選ぶ',
+  chooseFile: 'CSVを選ぶ',
   removeFile: 'ファイルを外す',
   paste: '貼り付け',
   clipboardEmpty: '貼り付けるテキストがありません。先にリストをコピーしてください。',
@@ -25,24 +25,23 @@ export const stockImport: Translation<typeof en.stockImport> = {
   line: '{{lineNumber}}行目：{{text}}',
   problems: {
     missingCount: '個数がありません。',
-    invalidCount: '「{{value}}」は量として読めません。500、2袋、15g のように書いてください。',
+    invalidCount: '「{{value}}」は量として読めません。500、2袋、15gのように書いてください。',
     negativeCount: '「{{value}}」はマイナスです。',
     fractionalCount: '「{{value}}」は整数ではありません。袋やグラムなら単位を付けてください。',
-    ambiguousCount:
-      '「{{value}}」は2通りに読めます。1200 や 1.2 のように数を1つだけ書いてください。',
+    ambiguousCount: '「{{value}}」は2通りに読めます。1200や1.2のように数を1つだけ書いてください。',
     countTooLarge: 'この色の個数が{{max, number}}個を超えます。',
     missingColour: '色番号がありません。',
     unknownColour: '「{{value}}」という色はありません。ブランドと色番号を確認してください。',
     invalidCustomColour:
       '新しい色に「{{value}}」は使えません。長すぎるか、カラーコード・質感・サイズとして無効です。',
-    extraCells: '見出しよりセルが多い行です。数は 1200 のようにカンマなしで書いてください。',
+    extraCells: '見出しよりセルが多い行です。数は1200のようにカンマなしで書いてください。',
     unbalancedQuote: '引用符が閉じていません。以降の行も読み取れていない可能性があります。',
   },
   refusals: {
-    tooLarge: 'リストが {{megabytes, number}} MB を超えています。分割してください。',
+    tooLarge: 'リストが{{megabytes, number}} MBを超えています。分割してください。',
     tooManyRows: 'リストが{{rows, number}}行を超えています。分割してください。',
     notUtf8:
-      'UTF-8 のテキストではありません。表計算アプリで「CSV UTF-8」として保存し、選び直してください。',
+      'UTF-8のテキストではありません。表計算アプリで「CSV UTF-8」として保存し、選び直してください。',
     duplicateColumn:
       '同じ意味の列が2つあります（個数が2列など）。どちらかを削除するか名前を変えてください。',
   },

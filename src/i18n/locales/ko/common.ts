@@ -2,19 +2,15 @@ import type { Translation } from '../../translation';
 import type * as en from '../en';
 
 export const common: Translation<typeof en.common> = {
-  add: '추가',
   back: '뒤로',
   cancel: '취소',
   clear: '지우기',
   close: '닫기',
-  continue: '계속',
   delete: '삭제',
   done: '완료',
-  edit: '편집',
   more: '더 보기',
   next: '다음',
   ok: '확인',
-  remove: '제거',
   retry: '다시 시도',
   save: '저장',
   share: '공유',
@@ -41,13 +37,13 @@ export const common: Translation<typeof en.common> = {
     integerRange: '{{min, number}}~{{max, number}} 사이의 정수를 입력해 주세요',
   },
   discard: {
-    title: '변경 내용을 버릴까요?',
+    title: '변경 사항을 버릴까요?',
     message: '입력한 내용이 아직 저장되지 않았어요.',
     confirm: '버리기',
     cancel: '계속 편집',
   },
   storageError:
-    '최근 변경 내용을 이 기기에 저장하지 못했어요. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
+    '최근 변경 사항을 이 기기에 저장하지 못했어요. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
   shareFailed: '공유하지 못했어요. 다시 시도해 주세요.',
   crash: {
     title: '문제가 발생했어요',

@@ -10,7 +10,7 @@ export const iron: Translation<typeof en.iron> = {
   zoneCells: '{{rows}}행 · {{cols}}열',
   instruction: '여기는 약 {{seconds}}초. 종이 위에서 가볍게 작은 원을 그리세요.',
   seconds: '{{seconds}}초',
-  timeUp: '시간 끝',
+  timeUp: '시간 종료',
   startCountdown: '카운트다운 시작',
   restartCountdown: '카운트다운 다시 시작',
   wholePiece: '작품 전체',
@@ -31,7 +31,7 @@ export const iron: Translation<typeof en.iron> = {
       text: '다리미와 비즈가 뜨거워지니 어른이 해 주세요.',
     },
     testCorner: {
-      title: '모서리부터 시험하세요',
+      title: '모서리부터 다려 보세요',
       text: '다리미와 브랜드마다 달라 시간은 참고용이에요. 가장자리가 붙으면 멈추세요.',
     },
     weight: {

@@ -16,17 +16,17 @@ export const paywall: Translation<typeof en.paywall> = {
     activeProjects: {
       title: '더 많은 작품을 시작하세요',
       message:
-        '무료 버전에서는 미완성 작품을 {{limit}}개까지 둘 수 있어요. 하나를 완성하거나 업그레이드해서 제한 없이 만드세요.',
+        '무료 플랜에서는 미완성 작품을 {{limit}}개까지 둘 수 있어요. 하나를 완성하거나 업그레이드해서 제한 없이 만드세요.',
     },
     dailyRecognitions: {
       title: '오늘 도안을 더 인식하세요',
       message:
-        '무료 버전에서는 하루에 도안 {{limit}}장을 인식할 수 있어요. 내일 다시 하거나 업그레이드해서 바로 계속하세요.',
+        '무료 플랜에서는 하루에 도안 {{limit}}장을 인식할 수 있어요. 내일 다시 하거나 업그레이드해서 바로 계속하세요.',
     },
     highlights: {
       title: '더 많은 색상을 강조하세요',
       message:
-        '무료 버전에서는 한 번에 {{limit}}가지 색상을 강조할 수 있어요. 업그레이드하면 한 번에 더 많이 놓을 수 있어요.',
+        '무료 플랜에서는 한 번에 {{limit}}가지 색상을 강조할 수 있어요. 업그레이드하면 한 번에 더 많이 놓을 수 있어요.',
     },
     sharing: {
       title: '작품을 공유하세요',
@@ -34,7 +34,7 @@ export const paywall: Translation<typeof en.paywall> = {
     },
     ironGuide: {
       title: '언제나 고르게 다림질하세요',
-      message: 'SVIP는 작품에 맞는 다림질 순서와 구역별 시간을 안내해요.',
+      message: 'SVIP는 작품에 맞는 다림질 경로와 구역별 시간을 안내해요.',
     },
     statsDays: {
       title: '한 해를 돌아보세요',

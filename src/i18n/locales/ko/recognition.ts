@@ -17,7 +17,7 @@ export const recognition: Translation<typeof en.recognition> = {
     available: '하루에 도안 한 장을 무료로 인식할 수 있어요. 도안을 만들어야 횟수가 차감돼요.',
     used: '오늘의 무료 인식을 사용했어요. 내일 다시 오거나 업그레이드해서 제한 없이 쓰세요.',
     projects:
-      '무료 계정은 작품을 {{max}}개까지 진행할 수 있어요. 하나를 완성하거나 업그레이드해 주세요.',
+      '무료 플랜에서는 작품을 {{max}}개까지 진행할 수 있어요. 하나를 완성하거나 업그레이드해 주세요.',
     upgrade: '업그레이드',
   },
   progress: {
@@ -128,9 +128,9 @@ export const recognition: Translation<typeof en.recognition> = {
     title: '작품으로 저장',
     projectTitle: '제목',
     defaultTitle: '{{date}} 도안',
-    inPlan: '계획에 넣기',
+    inPlan: '계획에 포함',
     inPlanOn: '부족한 비즈는 구매 목록에 올라가요',
-    inPlanOff: '나중을 위해 저장하고 재고는 잡아 두지 않아요',
+    inPlanOff: '나중을 위해 저장하고 재고는 예약하지 않아요',
     flaggedRows_one: '확인이 필요한 항목이 {{count}}개 있어요. 도안은 나중에도 고칠 수 있어요.',
     flaggedRows_other: '확인이 필요한 항목이 {{count}}개 있어요. 도안은 나중에도 고칠 수 있어요.',
     submit: '작품 저장',

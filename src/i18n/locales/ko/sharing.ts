@@ -114,7 +114,7 @@ export const sharing: Translation<typeof en.sharing> = {
       'Pegwise에서 만든 파일이 아니에요. Pegwise에서 공유하거나 내보낸 zip 파일을 선택해 주세요.',
     damaged: '파일이 손상되었거나 일부가 빠졌어요. 다시 다운로드하거나 새 사본을 받아 주세요.',
     tooLarge:
-      '파일이 너무 커요. 패키지는 압축을 풀었을 때 {{packageMb}} MB, 이미지는 한 장에 {{imageMb}} MB까지예요.',
+      '파일이 너무 커요. 패키지는 압축을 풀었을 때 {{packageMb}}MB, 이미지는 한 장에 {{imageMb}}MB까지예요.',
     unknownVersion:
       '이 버전의 Pegwise에서는 읽을 수 없는 파일이에요. 앱을 업데이트한 뒤 다시 시도해 주세요.',
     unexpectedPackage:
@@ -126,7 +126,7 @@ export const sharing: Translation<typeof en.sharing> = {
     cellOutsidePalette: '도안에 파일에 없는 색상이 쓰였어요. 다시 공유해 달라고 요청해 주세요.',
     missingImage: '파일에 있어야 할 이미지가 없어요. 새 사본을 받아 주세요.',
     damagedImage: '파일 속 이미지가 손상되었거나 바뀌었어요. 새 사본을 받아 주세요.',
-    tooLargeToShare: '패키지가 {{packageMb}} MB를 넘어요. 사진을 빼고 다시 시도해 주세요.',
+    tooLargeToShare: '패키지가 {{packageMb}}MB를 넘어요. 사진을 빼고 다시 시도해 주세요.',
     notSynced: '이 작품의 일부가 아직 이 기기에 없어요. 동기화한 뒤 다시 시도해 주세요.',
   },
 };

@@ -23,7 +23,7 @@ export const stock: Translation<typeof en.stock> = {
     exportHint: '다시 가져올 수 있는 CSV 파일',
   },
   view: {
-    showGrid: '색상표로 보기',
+    showGrid: '색 견본으로 보기',
     showList: '목록으로 보기',
     sort: '정렬',
     orders: {
@@ -63,7 +63,7 @@ export const stock: Translation<typeof en.stock> = {
   catalogue: {
     kits: '세트',
     kitsHint: '색상 수',
-    selectAll: '전체 선택',
+    selectAll: '모두 선택',
     noSelection: '가진 색상을 선택하세요',
     continue_one: '{{count, number}}색 선택, 다음',
     continue_other: '{{count, number}}색 선택, 다음',
@@ -104,7 +104,7 @@ export const stock: Translation<typeof en.stock> = {
     addAmount: '개수, 봉지, 그램으로 추가',
     addFavourite: '즐겨찾기에 추가',
     removeFavourite: '즐겨찾기에서 삭제',
-    threshold: '부족 기준',
+    threshold: '재고 부족 기준',
     thresholdDefault: '{{threshold, number}} (기본값)',
     thresholdHint: '비워 두면 기본값 {{threshold, number}}개를 사용해요.',
     reservedBy: '예약한 작품',

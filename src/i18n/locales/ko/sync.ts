@@ -38,9 +38,9 @@ export const sync: Translation<typeof en.sync> = {
       '재고와 작품을 가져오려면 처음 한 번은 인터넷이 필요해요. 다시 연결되면 이어서 진행돼요.',
   },
   records: {
-    colour: '사용자 색상',
+    colour: '내 색상',
     stockItem: '색상 설정',
-    stockChange: '재고 변경',
+    stockChange: '재고 변동',
     project: '작품',
     projectNotes: '메모',
     completion: '완성 기록',
@@ -48,7 +48,7 @@ export const sync: Translation<typeof en.sync> = {
     pattern: '도안',
     patternProgress: '도안 진행 상황',
     placedRow: '놓은 비즈',
-    swap: '색상 대체',
+    swap: '대체 색상',
     shoppingItem: '구매 목록',
     recognitionUsage: '오늘의 인식 횟수',
     settings: '설정',
@@ -56,7 +56,7 @@ export const sync: Translation<typeof en.sync> = {
   image: '이미지',
   causes: {
     superseded: '다른 기기의 최신 수정 내용이 이 버전을 대체했어요.',
-    invalidData: '서버가 이 변경을 받지 않았어요. 다시 수정하거나 버리세요.',
+    invalidData: '서버가 이 변경 사항을 거부했어요. 다시 수정하거나 버리세요.',
     unknownType: '서버가 아직 이런 변경을 지원하지 않아요. 나중에 다시 시도하세요.',
     payloadTooLarge: '너무 커서 동기화할 수 없어요.',
     quotaExceeded:
@@ -70,7 +70,7 @@ export const sync: Translation<typeof en.sync> = {
   },
   discard: {
     action: '버리기',
-    title: '이 변경을 버릴까요?',
+    title: '이 변경 사항을 버릴까요?',
     message: '이 기기에만 있어서 되돌릴 수 없어요.',
     uploadTitle: '이 이미지의 동기화를 그만둘까요?',
     uploadMessage: '이 기기에는 남지만 다른 기기에서는 볼 수 없어요.',

@@ -2,19 +2,15 @@ import type { Translation } from '../../translation';
 import type * as en from '../en';
 
 export const common: Translation<typeof en.common> = {
-  add: '添加',
   back: '返回',
   cancel: '取消',
   clear: '清除',
   close: '关闭',
-  continue: '继续',
   delete: '删除',
   done: '完成',
-  edit: '编辑',
   more: '更多选项',
   next: '下一步',
   ok: '好',
-  remove: '移除',
   retry: '重试',
   save: '保存',
   share: '分享',
@@ -41,12 +37,12 @@ export const common: Translation<typeof en.common> = {
     integerRange: '请输入 {{min, number}} 到 {{max, number}} 之间的整数',
   },
   discard: {
-    title: '放弃修改？',
+    title: '要放弃更改吗？',
     message: '这里填写的内容还没有保存。',
     confirm: '放弃',
     cancel: '继续编辑',
   },
-  storageError: '最新的修改未能保存到本机。请清理存储空间后重试。',
+  storageError: '最新的更改未能保存到本机。请清理存储空间后重试。',
   shareFailed: '分享失败，请重试。',
   crash: {
     title: '出了点问题',

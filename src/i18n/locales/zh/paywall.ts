@@ -43,7 +43,7 @@ export const paywall: Translation<typeof en.paywall> = {
     dailyRecognitions: '每日识别图纸',
     highlights: '高亮颜色',
     sharing: '分享作品',
-    ironGuide: '熨烫指南',
+    ironGuide: '熨烫指引',
     statsDays: '统计天数',
   },
   unlimited: '不限',

@@ -33,7 +33,7 @@ export const projects: Translation<typeof en.projects> = {
   empty: {
     inProgress: {
       title: '接下来拼点什么？',
-      message: '把图纸图片变成电子图纸，或者自己画一张。Pegwise 会帮你数豆子、查库存。',
+      message: '把图纸的截图或照片变成电子图纸，或者自己画一张。Pegwise 会帮你数豆子、查库存。',
     },
     paused: {
       title: '没有暂停的作品',

@@ -11,7 +11,7 @@ export const settings: Translation<typeof en.settings> = {
   otherBoardSize: '其他尺寸…',
   boardSizeHint: '豆板每边的钉数。',
   lowThreshold: '低库存提醒值',
-  lowThresholdHint: '数量不高于此值时标为库存不足；单独设置过的颜色除外。',
+  lowThresholdHint: '数量不高于此值时标为库存偏少；单独设置过的颜色除外。',
   bags: '每包数量',
   data: '导出与恢复',
   about: {

@@ -73,10 +73,10 @@ export const sharing: Translation<typeof en.sharing> = {
   },
   restore: {
     title: '从导出文件恢复',
-    message: '补上这个账号缺少的内容。不会产生重复，较新的修改也会保留。',
+    message: '补上这个账号缺少的内容。不会产生重复，较新的更改也会保留。',
     pick: '选择导出文件',
     exportedAt: '导出于 {{date}}',
-    hasNewData: '恢复会补上这个账号缺少的内容，并更新较旧的内容。你较新的修改会保留。',
+    hasNewData: '恢复会补上这个账号缺少的内容，并更新较旧的内容。你较新的更改会保留。',
     nothingNew: '这份导出文件里没有比你的账号更新的内容。',
     omittedImages_one: '导出时有 {{count, number}} 张图片无法获取，因此不在文件中。',
     omittedImages_other: '导出时有 {{count, number}} 张图片无法获取，因此不在文件中。',

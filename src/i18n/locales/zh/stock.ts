@@ -104,7 +104,7 @@ export const stock: Translation<typeof en.stock> = {
     addAmount: '按颗、包或克添加',
     addFavourite: '加入收藏',
     removeFavourite: '取消收藏',
-    threshold: '低库存提醒',
+    threshold: '低库存提醒值',
     thresholdDefault: '{{threshold, number}}（默认）',
     thresholdHint: '留空则使用默认值 {{threshold, number}}。',
     reservedBy: '已预留',
