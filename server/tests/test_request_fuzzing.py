@@ -99,7 +99,7 @@ def test_every_route_with_a_body_is_fuzzed():
 
 @pytest.mark.parametrize("path", VALID_JSON_BODIES)
 @fuzz_with(60, data=st.data())
-def test_json_body(device, path, data):
+def test_no_json_body_causes_a_server_error(device, path, data):
     body = data.draw(mutate_value(VALID_JSON_BODIES[path]).map(json.dumps) | st.binary())
 
     assert_no_server_error(post_body(device, path, body))
@@ -114,7 +114,7 @@ def test_each_record_gets_a_result(device, records):
 
 
 @fuzz_with(60, header=mutate_value({"alg": "RS256", "kid": KEY_ID, "b64": True, "crit": ["b64"]}))
-def test_identity_token_header(device, header):
+def test_no_identity_token_header_causes_a_server_error(device, header):
     token = base64url_encode(json.dumps(header).encode()).decode() + ".e30.AAAA"
     body = json.dumps({"identityToken": token, "nonce": NONCE})
 
@@ -140,7 +140,9 @@ def test_identity_token_header(device, header):
     content=st.binary(),
     ending=st.sampled_from([b"\r\n--b--\r\n", b"\r\n--b\r\n", b""]),
 )
-def test_form_body(device, path, content_type, disposition, signature, content, ending):
+def test_no_form_body_causes_a_server_error(
+    device, path, content_type, disposition, signature, content, ending
+):
     part_header = b"--b\r\nContent-Disposition: form-data; " + disposition + b"\r\n\r\n"
     body = part_header + signature + content + ending
 
