@@ -1,3 +1,5 @@
+import { useNavigation } from 'expo-router';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import type { Database, DatabaseState } from '@/db/database';
@@ -13,7 +15,25 @@ export function useDatabaseState<Value>(selector: (state: DatabaseState) => Valu
   return useStore(useDatabase().store, selector);
 }
 
-/** `selector` must return the same value for the same tables, as those in `db/selectors` do. */
+/**
+ * `selector` must return the same value for the same tables, as those in `db/selectors` do.
+ * A covered screen is not rendered for each write; it catches up when it regains focus.
+ */
 export function useTables<Value>(selector: (tables: Tables) => Value): Value {
-  return useDatabaseState((state) => selector(state.tables));
+  const { store, getTables } = useDatabase();
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const unsubscribeFromStore = store.subscribe((state, previousState) => {
+        if (state.tables !== previousState.tables && navigation.isFocused()) onChange();
+      });
+      const unsubscribeFromFocus = navigation.addListener('focus', onChange);
+      return () => {
+        unsubscribeFromStore();
+        unsubscribeFromFocus();
+      };
+    },
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => selector(getTables()));
 }
