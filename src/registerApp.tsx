@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { ServicesProvider } from '@/providers/ServicesProvider';
 import type { AppServices } from '@/services/types';
+import { ThemeProvider } from '@/theme/ThemeProvider';
 
 const routes = require.context('../app');
 
@@ -13,7 +14,9 @@ export function registerApp(services: AppServices): void {
   registerRootComponent(function App() {
     return (
       <ServicesProvider services={services}>
-        <ExpoRoot context={routes} />
+        <ThemeProvider>
+          <ExpoRoot context={routes} />
+        </ThemeProvider>
       </ServicesProvider>
     );
   });

@@ -1,15 +1,11 @@
-import {
-  StyleSheet,
-  useColorScheme,
-  type ImageStyle,
-  type TextStyle,
-  type ViewStyle,
-} from 'react-native';
+import { use } from 'react';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
+import { IsDarkContext } from './ThemeProvider';
 import { darkColors, lightColors, type ThemeColors } from './tokens';
 
 export function useThemeColors(): ThemeColors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return use(IsDarkContext) ? darkColors : lightColors;
 }
 
 /** Builds the styles of both colour schemes once, and returns a hook that selects the current one. */
@@ -19,6 +15,6 @@ export function createThemedStyles<
   const lightStyles = StyleSheet.create(createStyles(lightColors));
   const darkStyles = StyleSheet.create(createStyles(darkColors));
   return function useStyles() {
-    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+    return use(IsDarkContext) ? darkStyles : lightStyles;
   };
 }

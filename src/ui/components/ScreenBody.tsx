@@ -7,6 +7,9 @@ import { GUTTER, spacing } from '@/theme/tokens';
 
 import { useScreenLayout } from './Screen';
 
+/** Points beyond the viewport within which rows are mounted. */
+const DRAW_DISTANCE = 200;
+
 /** Scrolls the focused field clear of the keyboard and of the footer above it. */
 function FieldAwareScrollView(props: ScrollViewProps) {
   const { footerHeight } = useScreenLayout();
@@ -38,6 +41,7 @@ export function ListBody<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashLi
     <FlashList
       renderScrollComponent={FieldAwareScrollView}
       contentContainerStyle={useContentPadding()}
+      drawDistance={DRAW_DISTANCE}
       // Filtering must not anchor the scroll position to a row that moved.
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}
