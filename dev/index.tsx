@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './browser/coveredScreens.css';
 
 import { Platform } from 'react-native';
 
