@@ -1,20 +1,17 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { BUILT_IN_COLOURS, type Catalogue } from '@/core/catalogue';
 import { normaliseCode } from '@/core/colour';
 import { MAX_IMAGE_PIXELS } from '@/core/limits';
+import { decodeChart } from '@/recognition/decodeChart';
 import { detectGrid } from '@/recognition/grid/detectGrid';
 import { recognizeCells } from '@/recognition/recognizeCells';
 import { summariseClusters } from '@/recognition/summariseClusters';
-import { runTaskSync } from '@/recognition/task';
+import { runTaskSync, type Task } from '@/recognition/task';
 import type { Grid, RecognitionResult, RgbaImage } from '@/recognition/types';
-import { computeWorkingSize } from '@/recognition/workingSize';
 
-async function decodeWorkingImage(file: string | Buffer): Promise<RgbaImage> {
-  const source = sharp(file, { autoOrient: true, limitInputPixels: MAX_IMAGE_PIXELS });
-  const { autoOrient } = await source.metadata();
-  const { width, height } = computeWorkingSize(autoOrient.width, autoOrient.height);
-  const resized = source.resize(width, height, { fit: 'fill' }).toColourspace('srgb');
+async function decodePixels(source: Sharp, width: number, height: number): Promise<RgbaImage> {
+  const resized = source.clone().resize(width, height, { fit: 'fill' }).toColourspace('srgb');
   return { width, height, data: new Uint8Array(await resized.ensureAlpha().raw().toBuffer()) };
 }
 
@@ -32,10 +29,21 @@ export function describeResult({ cols, rows }: Grid, result: RecognitionResult) 
 
 /** `elapsedMs` runs from the decoded pixels to the result. */
 export async function recognizeFile(file: string | Buffer, catalogue: Catalogue) {
-  const image = await decodeWorkingImage(file);
-  const startTime = performance.now();
-  const grid = runTaskSync(detectGrid(image));
+  let elapsedMs = 0;
+  function runTimedTask<Result>(task: Task<Result>): Result {
+    const startTime = performance.now();
+    const result = runTaskSync(task);
+    elapsedMs += Math.round(performance.now() - startTime);
+    return result;
+  }
+
+  const source = sharp(file, { autoOrient: true, limitInputPixels: MAX_IMAGE_PIXELS });
+  const { pixels, grid } = await decodeChart(
+    (await source.metadata()).autoOrient,
+    ({ width, height }) => decodePixels(source, width, height),
+    async (image) => runTimedTask(detectGrid(image)),
+  );
   if (!grid) throw new Error('no grid was found');
-  const description = describeResult(grid, runTaskSync(recognizeCells(image, grid, catalogue)));
-  return { elapsedMs: Math.round(performance.now() - startTime), ...description };
+  const result = runTimedTask(recognizeCells(pixels, grid, catalogue));
+  return { elapsedMs, ...describeResult(grid, result) };
 }

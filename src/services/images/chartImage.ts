@@ -3,6 +3,7 @@ import { SaveFormat } from 'expo-image-manipulator';
 import { encode } from 'fast-png';
 
 import type { RgbaImage } from '@/recognition/types';
+import { computeWorkingSize } from '@/recognition/workingSize';
 
 import type { FileService } from '../device/types';
 import { JPEG_OPTIONS } from './encodePhoto';
@@ -48,7 +49,7 @@ export async function saveChartImage(
   if (factor > 1) return saveEnlargedSprite(files, pixels, factor);
   const isLossless = width * height <= MAX_LOSSLESS_PIXELS || hasTransparency(pixels);
   const options = isLossless ? PNG_OPTIONS : JPEG_OPTIONS;
-  return (await saveImage(openImage(image.uri, pixels), options)).uri;
+  return (await saveImage(openImage(image.uri, computeWorkingSize(width, height)), options)).uri;
 }
 
 /** Returns `image` within `maxSize`, then turned a quarter clockwise. */

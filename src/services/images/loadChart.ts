@@ -1,3 +1,4 @@
+import { decodeChart } from '@/recognition/decodeChart';
 import { detectGrid } from '@/recognition/grid/detectGrid';
 import { runTask, type RecognitionStage } from '@/recognition/task';
 import type { Grid, RgbaImage } from '@/recognition/types';
@@ -28,13 +29,12 @@ export async function loadChart(
   signal: AbortSignal,
   onProgress: (progress: ChartProgress) => void,
 ): Promise<Chart> {
-  const pixels = await readPixels(files, original, {
-    signal,
-    onProgress: (fraction) => onProgress({ stage: 'decoding', fraction }),
-  });
-  const [imageUri, detectedGrid] = await Promise.all([
-    saveChartImage(files, original, pixels),
-    runTask(detectGrid(pixels), signal, onProgress),
-  ]);
-  return { original, pixels, imageUri, detectedGrid };
+  const reportDecoding = (fraction: number) => onProgress({ stage: 'decoding', fraction });
+  const { pixels, grid } = await decodeChart(
+    original,
+    (maxSize) => readPixels(files, original, { maxSize, signal, onProgress: reportDecoding }),
+    (image) => runTask(detectGrid(image), signal, onProgress),
+  );
+  const imageUri = await saveChartImage(files, original, pixels);
+  return { original, pixels, imageUri, detectedGrid: grid };
 }
