@@ -1,6 +1,7 @@
 import {
   createContext,
   use,
+  useDeferredValue,
   useMemo,
   useState,
   type PropsWithChildren,
@@ -48,6 +49,8 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  // The body follows in a second render, so that a tap opens the screen without waiting for it.
+  const isBodyMounted = useDeferredValue(true, false);
   const bottomInset = isTab ? 0 : insets.bottom;
   const bottomPadding = footer ? 0 : bottomInset;
   const layout = useMemo(() => ({ footerHeight, bottomPadding }), [footerHeight, bottomPadding]);
@@ -60,7 +63,7 @@ export function Screen({
         {header}
         <StorageErrorBanner />
         {isTab && <ConnectionBanner />}
-        <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>
+        <ScreenLayoutContext value={layout}>{isBodyMounted && children}</ScreenLayoutContext>
       </View>
       <KeyboardStickyView
         enabled={!isTab}
