@@ -4,19 +4,19 @@ import type { Page } from '@playwright/test';
 
 import { TEST_CODE } from '../../dev/testUsers';
 import { generateCodedChart } from '../charts/codedChart';
+import { getButton, pressButton, typeCount } from './controls';
 import { expect, test } from './fixtures';
 import { createRecognitionSteps } from './recognitionSteps';
 
 const PROJECT_TITLE = 'Sunflower';
 const SHORTFALL = 5;
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name });
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 async function signInByEmail(page: Page, email: string) {
   await page.goto('/');
   await page.getByLabel('Email address').fill(email);
-  await getButton(page, 'Send a code').click();
+  await pressButton(page, 'Send a code');
   await page.getByRole('textbox', { name: 'Code', exact: true }).fill(TEST_CODE);
 }
 
@@ -47,39 +47,37 @@ test('a newcomer buys what a chart needs and finds the same data on a second dev
     await expect(page.getByText('Set counts for your colours')).toBeVisible();
     for (const [code, count] of Object.entries(initialCounts)) {
       await page.getByRole('textbox', { name: 'Code or name' }).fill(code);
-      await page.getByRole('button', { name: new RegExp(`^${code} MARD`) }).click();
-      await getButton(page, 'Count: 0').click();
-      await page.getByRole('textbox', { name: 'Count' }).fill(String(count));
-      await getButton(page, 'Save').click();
-      await getButton(page, 'Back').click();
+      await pressButton(page, new RegExp(`^${code} MARD`));
+      await typeCount(page, String(count));
+      await pressButton(page, 'Back');
     }
-    await page.getByRole('button', { name: 'Clear', exact: true }).click();
+    await pressButton(page, 'Clear');
     await expectStockCounts(page, initialCounts);
   });
 
   await test.step('turn the chart into a pattern', async () => {
     const steps = createRecognitionSteps(page);
     await openTab(page, 'Projects');
-    await getButton(page, 'Start a project').click();
-    await getButton(page, 'From an image').click();
+    await pressButton(page, 'Start a project');
+    await pressButton(page, /^From an image/);
     await steps.chooseImage(chart.encoded, `${PROJECT_TITLE}.png`);
     await steps.readChart();
-    await steps.pressButton('Create pattern');
-    await steps.pressButton('Save project');
+    await pressButton(page, 'Create pattern');
+    await pressButton(page, 'Save project');
   });
 
   await test.step('see the shortfall', async () => {
-    await getButton(page, 'Plan check 1 colour short').click();
+    await pressButton(page, 'Plan check 1 colour short');
     await expect(page.getByTestId('plan-row').first()).toHaveText(
       new RegExp(`^${shortCode} .*Short by ${SHORTFALL}Need ${neededCounts[shortCode]} `),
     );
   });
 
   await test.step('buy the shortfall', async () => {
-    await getButton(page, 'Add shortages to list').click();
+    await pressButton(page, 'Add shortages to list');
     await page.getByRole('checkbox', { name: new RegExp(`^${shortCode} `) }).click();
-    await getButton(page, 'Mark bought · 1').click();
-    await getButton(page, `Add ${SHORTFALL} beads to stock`).click();
+    await pressButton(page, 'Mark bought · 1');
+    await pressButton(page, `Add ${SHORTFALL} beads to stock`);
     await expect(page.getByText('Nothing missing.')).toBeVisible();
     await expectStockCounts(page, neededCounts);
   });
@@ -90,9 +88,9 @@ test('a newcomer buys what a chart needs and finds the same data on a second dev
     await openTab(secondPage, 'Shopping');
     await expect(secondPage.getByText('Nothing missing.')).toBeVisible();
     await openTab(secondPage, 'Projects');
-    await getButton(secondPage, PROJECT_TITLE).click();
+    await pressButton(secondPage, new RegExp(`^${PROJECT_TITLE}`));
     await expect(getButton(secondPage, 'Plan check Stock covers it')).toBeVisible();
-    await getButton(secondPage, 'Open pattern').last().click();
+    await pressButton(secondPage, 'Open pattern');
     const { cols, rows } = chart.options;
     await expect(secondPage.getByLabel(`Pattern, ${cols} columns by ${rows} rows`)).toBeVisible();
   });
