@@ -164,5 +164,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
   },
   checked: { borderColor: colors.text, boxShadow: `0 0 0 1px ${colors.text}` },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // No `flexGrow`: on a phone, it would make each chip as wide as the whole horizontal list.
+  text: { flexShrink: 1, marginRight: 'auto' },
 }));
