@@ -57,7 +57,7 @@ export function GridControls({ editor }: { editor: GridEditor }) {
           <Text
             variant="secondary"
             color={editor.status === 'notFound' ? 'warning' : undefined}
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
           >
             {t(`recognition.grid.status.${editor.status}`)}
           </Text>

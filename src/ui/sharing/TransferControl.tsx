@@ -43,7 +43,7 @@ export function TransferControl({
   return (
     <HStack gap="md" style={styles.progress}>
       <VStack fill gap="xs">
-        <Text variant="secondary" aria-live="polite">
+        <Text variant="secondary" accessibilityLiveRegion="polite">
           {progressLabel}
         </Text>
         <ProgressBar label={progressLabel} fraction={progress} />

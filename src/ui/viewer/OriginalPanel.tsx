@@ -29,7 +29,8 @@ export function OriginalPanel({ imageKey, tools }: { imageKey: string | null; to
       </Text>
       <HStack gap="md">
         <Slider
-          aria-label={t('viewer.original.opacity')}
+          // The native slider ignores `aria-label`.
+          accessibilityLabel={t('viewer.original.opacity')}
           aria-valuenow={percentage}
           step={OPACITY_STEP}
           minimumValue={0}
