@@ -85,7 +85,7 @@ export function Stepper({
   );
 
   return (
-    <HStack justify="space-between">
+    <HStack>
       {renderButton(-1)}
       <Touchable
         aria-label={`${label}: ${shownValue}`}
@@ -112,6 +112,5 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  // No `flexGrow`: on a phone, it would widen the stepper over its siblings in a row.
-  value: { minWidth: 56, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  value: { flexGrow: 1, minWidth: 56, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });
