@@ -4,8 +4,11 @@ import { CATALOGUES, findBuiltInColour } from '../catalogue';
 import { normaliseBrand, normaliseCode, type Colour } from '../colour';
 import { MAX_ENTRY_LENGTH } from './limits';
 
+/** Common brands without a catalogue, whose codes must not pass as those of the default brand. */
+const OTHER_BRANDS = ['COCO', 'Nabbi', 'Pyssla', '漫漫', '盼盼', '咪小窝'];
+
 const MANUFACTURER_KEYS = new Set(
-  CATALOGUES.map(({ manufacturer }) => normaliseBrand(manufacturer)),
+  [...CATALOGUES.map(({ manufacturer }) => manufacturer), ...OTHER_BRANDS].map(normaliseBrand),
 );
 
 /** What a heading may hold besides its brand, as in `My Hama beads` or `【Hama 5 mm】`. */

@@ -6,7 +6,16 @@ import { findUnit } from './parseAmount';
 
 /** A `colour` column may hold codes, names or hex values. */
 export type ColumnRole =
-  AmountUnit | 'brand' | 'code' | 'colour' | 'name' | 'unit' | 'hex' | 'finish' | 'size';
+  | AmountUnit
+  | 'brand'
+  | 'code'
+  | 'colour'
+  | 'name'
+  | 'unit'
+  | 'hex'
+  | 'finish'
+  | 'size'
+  | 'unknownUnit';
 
 /** Column indices by role. */
 export type Columns = Partial<Record<ColumnRole, number>>;
@@ -70,7 +79,7 @@ export function findColumnRole(header: string): ColumnRole | undefined {
   const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0] ?? findBulkUnit(name);
   const isAmount = AMOUNT_ROLES.some((amountRole) => amountRole === role);
   // "Quantity (g)" holds grams. An unknown note, as in "Quantity (boxes)", must not pass as beads.
-  return isAmount && note ? findUnit(note) : role;
+  return isAmount && note ? (findUnit(note) ?? 'unknownUnit') : role;
 }
 
 /** True also for a row of empty cells, and for a rule or fence around a pasted table. */
@@ -82,9 +91,13 @@ export function isTotalLabel(text: string): boolean {
   return /^\W*((grand |sub)?totals?\b|sum\b|[合总總小][计計]|総計|[합총소]계)/i.test(text);
 }
 
+export function hasKnownUnit(columns: Columns): boolean {
+  return AMOUNT_ROLES.some((role) => role in columns);
+}
+
 export function hasRequiredColumns(columns: Columns): boolean {
   const hasColour = (columns.code ?? columns.colour ?? columns.name) !== undefined;
-  return hasColour && AMOUNT_ROLES.some((role) => role in columns);
+  return hasColour && (hasKnownUnit(columns) || 'unknownUnit' in columns);
 }
 
 /** A role that repeats starts the next group. */

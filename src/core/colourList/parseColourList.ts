@@ -3,7 +3,7 @@ import { MAX_BEAD_COUNT } from '../limits';
 import { convertToBeadCount, getPackaging } from '../packaging';
 import type { SettingsData } from '../records';
 import { createColourIndex } from './colourIndex';
-import { findTableHeader, hasRequiredColumns, isBlankLine } from './headers';
+import { findTableHeader, hasKnownUnit, hasRequiredColumns, isBlankLine } from './headers';
 import { MAX_LIST_BYTES, MAX_LIST_ROW_COUNT } from './limits';
 import { parseTable } from './parseTable';
 import { countTypedEntries, parseTypedLines } from './parseTypedLines';
@@ -67,6 +67,7 @@ export function parseColourList(text: string, options: ColourListOptions): Colou
   const header = findTableHeader(lines);
   if (header && !header.columnGroups.every(hasRequiredColumns))
     return createRefusedList('duplicateColumn');
+  if (header && !header.columnGroups.every(hasKnownUnit)) return createRefusedList('unknownUnit');
   const bodyLines = lines
     .slice(header ? header.lineIndex + 1 : 0)
     .filter((line) => !isBlankLine(line));

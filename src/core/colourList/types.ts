@@ -28,7 +28,7 @@ export type RowResult = { colour: Colour; amount: Amount } | Problem;
 export type ParsedRow = LineSource & RowResult;
 
 /** Why none of a list was read. */
-export type Refusal = 'tooLarge' | 'tooManyRows' | 'notUtf8' | 'duplicateColumn';
+export type Refusal = 'tooLarge' | 'tooManyRows' | 'notUtf8' | 'duplicateColumn' | 'unknownUnit';
 
 export interface ColourCount {
   colour: Colour;

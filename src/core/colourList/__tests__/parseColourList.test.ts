@@ -116,6 +116,8 @@ describe('problems', () => {
     ['C3 -5', '1 negativeCount'],
     ['C3 bags: 2', '1 invalidCount'],
     ['H2 Hama Cream 500', '1 invalidCount'],
+    ['C3 COCO 500', '1 invalidCount'],
+    ['COCO\nC3 500', '2 unknownColour'],
     ['C3 5 boxes', '1 invalidCount'],
     ['C3', '1 missingCount'],
     ['C3 C4 20', '1 missingCount'],
@@ -169,6 +171,7 @@ describe('refusals', () => {
     ['tooManyRows', 'C3 1\n'.repeat(MAX_LIST_ROW_COUNT + 1)],
     ['tooLarge', '豆'.repeat(MAX_LIST_BYTES / 2)],
     ['notUtf8', new TextDecoder().decode(Buffer.from('code,count\nCafé,1', 'latin1'))],
+    ['unknownUnit', 'code,Weight (oz)\nC3,2'],
     ['duplicateColumn', 'code,quantity,stock\nC3,1,2'],
   ])('refuses the whole list as %s', (refusal, text) => {
     expect(parseText(text)).toMatchObject({ refusal, entries: [] });

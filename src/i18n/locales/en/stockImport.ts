@@ -41,6 +41,8 @@ export const stockImport = {
     tooManyRows: 'This list has more than {{rows, number}} rows. Split it into smaller ones.',
     notUtf8:
       'This is not UTF-8 text. In your spreadsheet app, save the file as “CSV UTF-8”, then choose it again.',
+    unknownUnit:
+      'The count column’s heading has something in brackets that is not beads, grams or bags. Change or remove it.',
     duplicateColumn:
       'Two columns mean the same thing, such as two counts. Remove or rename one of them.',
   },

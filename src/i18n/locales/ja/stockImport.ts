@@ -42,6 +42,8 @@ export const stockImport: Translation<typeof en.stockImport> = {
     tooManyRows: 'リストが{{rows, number}}行を超えています。分割してください。',
     notUtf8:
       'UTF-8のテキストではありません。表計算アプリで「CSV UTF-8」として保存し、選び直してください。',
+    unknownUnit:
+      '個数の列の見出しに、個・グラム・袋以外の単位があります。かっこ内を変更するか削除してください。',
     duplicateColumn:
       '同じ意味の列が2つあります（個数が2列など）。どちらかを削除するか名前を変えてください。',
   },

@@ -42,6 +42,7 @@ export const stockImport: Translation<typeof en.stockImport> = {
     tooManyRows: '목록이 {{rows, number}}줄을 넘어요. 나누어서 가져와 주세요.',
     notUtf8:
       'UTF-8 텍스트가 아니에요. 스프레드시트 앱에서 ‘CSV UTF-8’로 저장한 뒤 다시 선택해 주세요.',
+    unknownUnit: '수량 열 제목의 괄호 안 내용이 개, 그램, 봉지가 아니에요. 바꾸거나 지워 주세요.',
     duplicateColumn:
       '수량 열이 둘인 경우처럼 뜻이 같은 열이 두 개 있어요. 하나를 지우거나 이름을 바꿔 주세요.',
   },

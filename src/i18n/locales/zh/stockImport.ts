@@ -40,6 +40,7 @@ export const stockImport: Translation<typeof en.stockImport> = {
     tooLarge: '清单超过 {{megabytes, number}} MB，请拆分后再导入。',
     tooManyRows: '清单超过 {{rows, number}} 行，请拆分后再导入。',
     notUtf8: '这不是 UTF-8 文本。请在表格软件中另存为“CSV UTF-8”后重新选择。',
+    unknownUnit: '数量列标题的括号里不是颗、克或包。请修改或删除括号中的内容。',
     duplicateColumn: '有两列含义相同，例如两列数量。请删除或重命名其中一列。',
   },
 };
