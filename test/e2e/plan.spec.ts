@@ -102,7 +102,7 @@ test('a typed colour list becomes a project once every line can be read', async 
   await openSignedIn(page, await createTestAccount(), '/project/new-list');
   const listField = page.getByRole('textbox', { name: 'Colours and counts' });
 
-  await page.getByRole('textbox', { name: 'Project name' }).fill('Party favours');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Party favours');
   await listField.pressSequentially('a1 120\nK77 30');
   await page.getByRole('button', { name: 'Create project' }).click();
   await expect(page.getByText('Correct or remove the lines')).toBeVisible();

@@ -15,7 +15,7 @@ import { LockedState } from '@/ui/components/LockedState';
 import { Screen } from '@/ui/components/Screen';
 import { ScrollBody } from '@/ui/components/ScreenBody';
 import { SegmentedControl } from '@/ui/components/SegmentedControl';
-import { ChartIllustration } from '@/ui/stats/ChartIllustration';
+import { StatsIllustration } from '@/ui/stats/StatsIllustration';
 import { StatsReport } from '@/ui/stats/StatsReport';
 
 /** Follows a running timer and the change of day. */
@@ -52,7 +52,7 @@ export default function StatsScreen() {
             amount={period}
             title={t('stats.locked.title')}
             message={t('stats.locked.message')}
-            illustration={<ChartIllustration />}
+            illustration={<StatsIllustration />}
           />
         </ScrollBody>
       )}

@@ -18,7 +18,7 @@ const BEADS = [
 const COORDINATES = [[0, 108], ...BEADS.map(({ x, y }) => [x, y]), [WIDTH, 40]];
 
 /** Beads on a rising line, for the empty and locked states. */
-export function ChartIllustration() {
+export function StatsIllustration() {
   const styles = useStyles();
   const fill = useThemeColors().surfaceMuted;
   return (

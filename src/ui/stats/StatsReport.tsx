@@ -14,7 +14,7 @@ import { ListBody } from '../components/ScreenBody';
 import { SectionHeader } from '../components/Section';
 import { HStack, VStack } from '../components/Stack';
 import { Text } from '../components/Text';
-import { ChartIllustration } from './ChartIllustration';
+import { StatsIllustration } from './StatsIllustration';
 import { CompletionListRow } from './CompletionListRow';
 import { ConsumptionCard } from './ConsumptionCard';
 import { TopColours } from './TopColours';
@@ -33,7 +33,7 @@ function NoCompletionsState() {
   const { t } = useTranslation();
   return (
     <EmptyState
-      illustration={<ChartIllustration />}
+      illustration={<StatsIllustration />}
       title={t('stats.empty.title')}
       message={t('stats.empty.message')}
     >

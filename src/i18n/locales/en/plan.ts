@@ -61,7 +61,7 @@ export const plan = {
   colourList: {
     newTitle: 'New colour list',
     editTitle: 'Edit colour list',
-    projectTitle: 'Project name',
+    projectTitle: 'Title',
     list: 'Colours and counts',
     pickColour: 'Pick a colour',
     countTitle: 'Beads of {{code}}',

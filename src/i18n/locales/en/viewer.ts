@@ -15,7 +15,7 @@ export const viewer = {
   redo: 'Redo',
   stepOverwritten: 'That part has been changed since, so it was left as it is.',
   startTimer: 'Start timer',
-  pauseTimer: 'Pause timer',
+  pauseTimer: 'Stop timer',
   drag: 'Drag',
   dragHint: 'Drag over the cells. Move around with two fingers.',
   tools: {

@@ -13,7 +13,7 @@ import {
 } from './pageLayout';
 
 /** The largest pattern needs 144 boards of 29 pegs. Tiny boards could need 90,000 pages. */
-export const MAX_PRINTED_BOARD_COUNT = 500;
+const MAX_PRINTED_BOARD_COUNT = 500;
 
 export interface PrintOptions {
   title: string;
