@@ -1,21 +1,19 @@
-import { debounce } from 'es-toolkit';
 import { Image } from 'expo-image';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { useAnimatedReaction } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { createRectangleCorners, type Corners, type Point } from '@/core/homography';
 import type { Chart } from '@/services/images/loadChart';
 import { lightColors, MIN_TOUCH_SIZE } from '@/theme/tokens';
 
-import { CameraLayer } from '../viewer/canvas/CameraLayer';
+import { CameraLayer } from '../zoom/CameraLayer';
+import { useSettleReaction } from '../zoom/useSettleReaction';
 import { TOUCH_SLOP, useZoomGesture, type Zoom } from '../zoom/useZoomGesture';
 import { Viewport } from '../zoom/Viewport';
 import {
@@ -29,7 +27,6 @@ import {
 const MAX_IMAGE_LENGTH = 9000;
 /** In points. A double tap zooms in until a cell is at least this large. */
 const READABLE_CELL_SIZE = 28;
-const SETTLE_DELAY_MS = 80;
 const IDENTITY_TRANSFORM = { x: 0, y: 0, scale: 1 };
 
 export interface CanvasView {
@@ -49,17 +46,6 @@ interface ChartCanvasProps {
   renderControls?: (transform: Zoom['transform'], viewport: Size) => ReactNode;
   /** `point` is in image pixels. */
   onTap?: (point: Point) => void;
-}
-
-function useSettledTransform(transform: Zoom['transform'], limits: ZoomLimits) {
-  const [settledTransform, setSettledTransform] = useState(() => getFitTransform(limits));
-  const settleTransform = useMemo(() => debounce(setSettledTransform, SETTLE_DELAY_MS), []);
-  useEffect(() => settleTransform.cancel, [settleTransform]);
-  useAnimatedReaction(
-    () => transform.get(),
-    (current) => scheduleOnRN(settleTransform, current),
-  );
-  return settledTransform;
 }
 
 function ZoomedChart({
@@ -85,11 +71,11 @@ function ZoomedChart({
   const {
     gesture: zoomGesture,
     transform,
+    isActive,
     isMultiTouch,
     hasPanned,
   } = useZoomGesture({ limits, minDoubleTapScale: READABLE_CELL_SIZE / cellPitch });
   const tap = useTapGesture({
-    enabled: onTap !== undefined,
     maxDistance: TOUCH_SLOP,
     runOnJS: true,
     onActivate: (event) => {
@@ -100,7 +86,8 @@ function ZoomedChart({
   const gesture = useSimultaneousGestures(zoomGesture, tap);
 
   // The Svg is only as large as the viewport. It follows a gesture as a bitmap, then redraws.
-  const settled = useSettledTransform(transform, limits);
+  const [settled, setSettled] = useState(() => getFitTransform(limits));
+  useSettleReaction(transform, isActive, setSettled);
   const start = getContentPoint(settled, { x: 0, y: 0 });
   const end = getContentPoint(settled, { x: viewport.width, y: viewport.height });
   const visibleArea = createRectangleCorners(start.x, start.y, end.x, end.y);

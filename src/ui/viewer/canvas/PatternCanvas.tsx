@@ -19,7 +19,7 @@ import { useThemeColors } from '@/theme/useTheme';
 import { HStack } from '../../components/Stack';
 import { Viewport } from '../../zoom/Viewport';
 import { getCentre, type Size } from '../../zoom/zoomTransform';
-import { CameraLayer } from './CameraLayer';
+import { CameraLayer } from '../../zoom/CameraLayer';
 import { CanvasButton } from './CanvasButton';
 import { CellLayer } from './CellLayer';
 import { DragPreview } from './DragPreview';

@@ -17,7 +17,7 @@ import { getRulerNumber, type Axis, type ViewArea } from '@/core/canvas/viewArea
 import { useThemeColors } from '@/theme/useTheme';
 
 import type { Size, ZoomTransform } from '../../zoom/zoomTransform';
-import { CameraLayer } from './CameraLayer';
+import { CameraLayer } from '../../zoom/CameraLayer';
 import { getCellWindow } from './layerGeometry';
 
 /** The height of the column ruler and the width of the row ruler. */

@@ -1,8 +1,7 @@
-import { clamp, debounce } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { PixelRatio } from 'react-native';
-import { useAnimatedReaction, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { useDerivedValue } from 'react-native-reanimated';
 
 import { convertToPatternPoint, convertToViewPoint, getCellCentre } from '@/core/canvas/viewArea';
 import type { CellRect } from '@/core/cellRect';
@@ -11,6 +10,7 @@ import { usePatternPreference } from '@/hooks/viewer/usePatternPreference';
 import type { ToolState } from '@/hooks/viewer/useToolState';
 import type { FocusRequest, Viewer } from '@/hooks/viewer/useViewer';
 
+import { useSettleReaction } from '../../zoom/useSettleReaction';
 import { isZoomedIn, useZoomGesture } from '../../zoom/useZoomGesture';
 import {
   alignPoints,
@@ -26,8 +26,6 @@ import {
 const READABLE_SCALE = 31;
 const MAX_SCALE = 72;
 const FIT_PADDING = 4;
-/** The canvas is redrawn when it has not moved for this long. */
-const SETTLE_DELAY_MS = 90;
 /** The fractions of the viewport between which a revealed cell lies, clear of the minimap. */
 const REVEAL_BOX = { left: 0.06, right: 0.4, top: 0.2, bottom: 0.55 };
 
@@ -64,26 +62,6 @@ function getFocusTransform(
     y: clamp(point.y * scale + y, REVEAL_BOX.top * height, REVEAL_BOX.bottom * height),
   };
   return alignPoints(limits, point, target, scale);
-}
-
-/** Calls `onSettle`, which must be stable, once no gesture is active and `transform` is at rest. */
-function useSettleReaction(
-  transform: DerivedValue<ZoomTransform>,
-  isGestureActive: DerivedValue<boolean>,
-  onSettle: (transform: ZoomTransform) => void,
-) {
-  // Null, sent when a gesture starts, supersedes a pending transform.
-  const [scheduleSettle] = useState(() =>
-    debounce((next: ZoomTransform | null) => next && onSettle(next), SETTLE_DELAY_MS),
-  );
-  useAnimatedReaction(
-    () => (isGestureActive.get() ? null : transform.get()),
-    (next, previous) => {
-      const isSame =
-        next?.x === previous?.x && next?.y === previous?.y && next?.scale === previous?.scale;
-      if (!isSame) scheduleOnRN(scheduleSettle, next);
-    },
-  );
 }
 
 export type Camera = ReturnType<typeof useCamera>;

@@ -8,7 +8,7 @@ import Animated, {
 
 import type { Axis } from '@/core/canvas/viewArea';
 
-import type { ZoomTransform } from '../../zoom/zoomTransform';
+import type { ZoomTransform } from './zoomTransform';
 
 function listTranslations({ x, y }: ZoomTransform, axis: Axis | undefined) {
   'worklet';
