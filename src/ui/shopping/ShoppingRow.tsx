@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { setItemChecked } from '@/actions/shopping';
@@ -15,7 +16,13 @@ import { Text } from '../components/Text';
 import { ColourTitle } from '../stock/ColourTitle';
 import { CountColumn } from '../stock/CountColumn';
 
-export function ShoppingRow({ colour, neededCount, bagSize, bought, projects }: ShoppingItem) {
+export const ShoppingRow = memo(function ShoppingRow({
+  colour,
+  neededCount,
+  bagSize,
+  bought,
+  projects,
+}: ShoppingItem) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const database = useDatabase();
@@ -50,4 +57,4 @@ export function ShoppingRow({ colour, neededCount, bagSize, bought, projects }: 
       }}
     />
   );
-}
+});

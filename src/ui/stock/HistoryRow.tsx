@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LedgerEntry } from '@/core/stock';
@@ -8,7 +9,7 @@ import { ListRow } from '../components/ListRow';
 import { Text } from '../components/Text';
 import { CountColumn } from './CountColumn';
 
-export function HistoryRow({ change, countAfter, deficit }: LedgerEntry) {
+export const HistoryRow = memo(function HistoryRow({ change, countAfter, deficit }: LedgerEntry) {
   const { t } = useTranslation();
   const { formatNumber, formatDateTime } = useFormatters();
   const { delta, reason, projectId, at } = change;
@@ -39,4 +40,4 @@ export function HistoryRow({ change, countAfter, deficit }: LedgerEntry) {
       }
     />
   );
-}
+});
