@@ -15,13 +15,16 @@ export function createMemoryFiles(contents = new Map<string, Uint8Array>()): Fil
     return path;
   }
 
+  async function removeDirectory(path: string) {
+    for (const uri of contents.keys()) if (uri.startsWith(`${path}/`)) contents.delete(uri);
+  }
+
   return {
     readBytes,
     write,
     findUri: async (path) => (contents.has(path) ? path : null),
-    async removeDirectory(path) {
-      for (const uri of contents.keys()) if (uri.startsWith(`${path}/`)) contents.delete(uri);
-    },
+    removeDirectory,
+    removeTemporaryFiles: () => removeDirectory('temporary'),
     getSize: async (uri) => getContent(uri).length,
     readRange: async (uri, offset, length) =>
       new Uint8Array(getContent(uri).subarray(offset, offset + length)),

@@ -44,6 +44,8 @@ export function createBrowserFiles(): FileService {
           `${URL.createObjectURL(createBlob(chunks))}#${encodeURIComponent(fileName)}`,
       };
     },
+    // Temporary files are blobs, which end with the page.
+    removeTemporaryFiles: () => Promise.resolve(),
     createFormPart: fetchBlob,
   };
 }

@@ -104,6 +104,7 @@ test('stops the timer of a project that another device has paused', async () => 
 test('deleting the account leaves no key or file, even with a push in flight', async () => {
   const { api, storage, fileContents, sessionManager, account } = await openTestAccount();
   await account.media.addImage(Uint8Array.of(1));
+  fileContents.set('temporary/export.zip', Uint8Array.of(2));
   writeNotes(account.database, 'in flight');
   const heldResponse = holdNextResponse(api, '/sync/push');
   account.sync.syncNow();

@@ -3,6 +3,20 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileService } from './types';
 
+const TEMPORARY_DIRECTORY = 'Pegwise';
+/** Where Expo's modules put the files that they create, within the cache directory. */
+const MODULE_CACHE_DIRECTORIES = [
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+];
+
+function deleteIfPresent(directory: Directory): void {
+  if (directory.exists) directory.delete();
+}
+
 export const deviceFiles: FileService = {
   async findUri(path) {
     const file = new File(Paths.document, path);
@@ -19,8 +33,7 @@ export const deviceFiles: FileService = {
   },
 
   async removeDirectory(path) {
-    const directory = new Directory(Paths.document, path);
-    if (directory.exists) directory.delete();
+    deleteIfPresent(new Directory(Paths.document, path));
   },
 
   getSize: async (uri) => new File(uri).size,
@@ -38,12 +51,18 @@ export const deviceFiles: FileService = {
   },
 
   async createTemporaryFile(fileName) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, TEMPORARY_DIRECTORY, fileName);
+    file.create({ overwrite: true, intermediates: true });
     return {
       write: (bytes) => file.write(bytes, { append: true }),
       close: async () => file.uri,
     };
+  },
+
+  async removeTemporaryFiles() {
+    for (const name of [TEMPORARY_DIRECTORY, ...MODULE_CACHE_DIRECTORIES]) {
+      deleteIfPresent(new Directory(Paths.cache, name));
+    }
   },
 
   // React Native's FormData streams a file from this descriptor; the DOM types know only Blob.

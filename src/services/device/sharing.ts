@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -15,8 +15,9 @@ export const deviceSharing: SharingService = {
   async sharePdf({ html, fileName, pageSize }) {
     // Without textZoom, Android scales printed text by the system font size.
     const { uri } = await printToFileAsync({ html, ...pageSize, textZoom: 100 });
-    const namedFile = new File(Paths.cache, fileName);
-    await new File(uri).move(namedFile, { overwrite: true });
+    const printedFile = new File(uri);
+    const namedFile = new File(printedFile.parentDirectory, fileName);
+    await printedFile.move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf' });
   },
 };

@@ -15,6 +15,8 @@ export interface FileService {
   readRange(uri: string, offset: number, length: number): Promise<Uint8Array>;
   /** Creates a file that the system may delete later. */
   createTemporaryFile(fileName: string): Promise<FileWriter>;
+  /** Removes every temporary file, those that pickers and image editing left included. */
+  removeTemporaryFiles(): Promise<void>;
   /** Returns the file as a value for `FormData.append`. */
   createFormPart(uri: string): Promise<Blob>;
 }

@@ -31,6 +31,7 @@ export interface MediaLibrary {
   retryUpload(key: string): Promise<void>;
   /** Gives up on the upload. The local file stays. */
   discardUpload(key: string): Promise<void>;
+  /** Also removes temporary files, which hold copies of the images and exports. */
   removeLocalFiles(): Promise<void>;
 }
 
@@ -145,6 +146,9 @@ export async function openMediaLibrary(dependencies: MediaDependencies): Promise
     downloadMissing,
     retryUpload: (key) => saveUpload({ key, refusal: null }),
     discardUpload: removeUpload,
-    removeLocalFiles: () => files.removeDirectory(directory),
+    async removeLocalFiles() {
+      await files.removeDirectory(directory);
+      await files.removeTemporaryFiles();
+    },
   };
 }
