@@ -40,7 +40,8 @@ export function useLimitGuard(): (action: BlockedAction) => void {
       const tier = getCurrentTier(database.store.getState().entitlement, database.getNow());
       if (isWithinLimit(tier, action.limitName, action.amount)) return action.run();
       useBlockedActionStore.setState({ blockedAction: action });
-      router.push('/paywall');
+      // Unlike `push`, `navigate` opens one paywall for a double press.
+      router.navigate('/paywall');
     },
     [database],
   );

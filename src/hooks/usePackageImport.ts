@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSubmitGuard } from '@/hooks/useSubmitGuard';
 import { showToast } from '@/providers/toasts';
 import { importPackage, readPackage, type VerifiedPackage } from '@/services/sharing/importPackage';
 import { pickArchive } from '@/services/sharing/pickArchive';
@@ -13,10 +14,9 @@ import { useTransfer } from './useTransfer';
 export function usePackageImport(initialUri: string | undefined) {
   const { t } = useTranslation();
   const runWithinProjectLimit = useProjectLimitGuard();
+  const submitOnce = useSubmitGuard();
   const { state, runTransfer, cancelTransfer } = useTransfer();
   const [verifiedPackage, setVerifiedPackage] = useState<VerifiedPackage | null>(null);
-  // The button stays on screen while the screen closes, where a second tap could reach it.
-  const wasImported = useRef(false);
 
   useEffect(() => {
     if (!initialUri) return;
@@ -32,16 +32,19 @@ export function usePackageImport(initialUri: string | undefined) {
     });
   }
 
+  async function saveProject(addedPackage: VerifiedPackage): Promise<boolean> {
+    let isSaved = false;
+    await runTransfer(async (context) => {
+      const projectId = await importPackage(context, addedPackage);
+      isSaved = true;
+      router.replace(`/project/${projectId}`);
+      showToast({ message: t('sharing.import.added') });
+    });
+    return isSaved;
+  }
+
   function addProject(addedPackage: VerifiedPackage): void {
-    if (wasImported.current) return;
-    runWithinProjectLimit(() =>
-      runTransfer(async (context) => {
-        const projectId = await importPackage(context, addedPackage);
-        wasImported.current = true;
-        router.replace(`/project/${projectId}`);
-        showToast({ message: t('sharing.import.added') });
-      }),
-    );
+    runWithinProjectLimit(() => submitOnce(() => saveProject(addedPackage)));
   }
 
   return { state, verifiedPackage, pickPackage, addProject, cancelTransfer };

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { NewProject } from '@/actions/projects';
 import { confirmRecognition } from '@/actions/recognition';
 import { mapCorners } from '@/core/homography';
+import { useSubmitGuard } from '@/hooks/useSubmitGuard';
 import { useAccount } from '@/providers/accountContext';
 import { useServices } from '@/providers/ServicesProvider';
 import { showToast } from '@/providers/toasts';
@@ -21,10 +22,11 @@ export function useRecognitionConfirmation(draft: ReviewDraft, hasUnsavedInput: 
   const { files } = useServices();
   const { database, media } = useAccount();
   const runWithinLimits = useRecognitionGuard();
+  const submitOnce = useSubmitGuard();
   const releaseGuard = useDiscardGuard(hasUnsavedInput);
   const [isSaving, setIsSaving] = useState(false);
 
-  async function saveProject(values: ProjectValues) {
+  async function saveProject(values: ProjectValues): Promise<boolean> {
     const { imageUri, pixels } = draft.chart;
     const sourceCorners = mapCorners(draft.review.grid.corners, ({ x, y }) => ({
       x: x / pixels.width,
@@ -38,12 +40,15 @@ export function useRecognitionConfirmation(draft: ReviewDraft, hasUnsavedInput: 
       releaseGuard();
       showToast({ message: t('recognition.confirm.created') });
       router.replace(`/project/${projectId}`);
+      return true;
     } catch {
       showToast({ tone: 'error', message: t('recognition.confirm.failed') });
       setIsSaving(false);
+      return false;
     }
   }
 
-  const confirmReview = (values: ProjectValues) => runWithinLimits(() => void saveProject(values));
+  const confirmReview = (values: ProjectValues) =>
+    runWithinLimits(() => submitOnce(() => saveProject(values)));
   return { isSaving, confirmReview };
 }

@@ -8,6 +8,14 @@ export function pressButton(page: Page, name: string | RegExp) {
   return getButton(page, name).click();
 }
 
+/** Presses twice in one task, so that the app cannot render between the presses. */
+export function pressButtonTwice(page: Page, name: string | RegExp) {
+  return getButton(page, name).evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+}
+
 /** The count on Colour detail. */
 export function getCountButton(page: Page) {
   return getButton(page, /^Count:/);

@@ -12,6 +12,7 @@ import { selectSettings } from '@/db/selectors/settings';
 import { useDatabase, useTables } from '@/hooks/useDatabase';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useProjectLimitGuard } from '@/hooks/useEntitlement';
+import { useSubmitGuard } from '@/hooks/useSubmitGuard';
 import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
 import { Chip } from '@/ui/components/Chip';
@@ -38,18 +39,18 @@ export default function NewBlankProjectScreen() {
     defaultValues: { title: '', cols: defaultSize, rows: defaultSize },
   });
   const sizeTexts = useWatch({ control, name: SIZE_FIELDS });
+  const submitOnce = useSubmitGuard();
   const releaseDiscardGuard = useDiscardGuard(formState.isDirty);
 
+  function saveProject(title: string, cols: number, rows: number) {
+    const projectId = createProject(database, { title, pattern: createBlankCellGrid(cols, rows) });
+    releaseDiscardGuard();
+    router.replace(`/project/${projectId}`);
+    router.push(`/project/${projectId}/pattern`);
+  }
+
   const submitForm = handleSubmit(({ title, cols, rows }) =>
-    runWithinProjectLimit(() => {
-      const projectId = createProject(database, {
-        title,
-        pattern: createBlankCellGrid(cols, rows),
-      });
-      releaseDiscardGuard();
-      router.replace(`/project/${projectId}`);
-      router.push(`/project/${projectId}/pattern`);
-    }),
+    runWithinProjectLimit(() => submitOnce(() => saveProject(title, cols, rows))),
   );
 
   function setSquareSize(size: number) {

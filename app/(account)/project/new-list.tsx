@@ -3,16 +3,20 @@ import { router } from 'expo-router';
 import { createColourListProject } from '@/actions/colourLists';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useProjectLimitGuard } from '@/hooks/useEntitlement';
+import { useSubmitGuard } from '@/hooks/useSubmitGuard';
 import { ColourListForm, type ColourListSubmission } from '@/ui/colourList/ColourListForm';
 
 export default function NewColourListScreen() {
   const database = useDatabase();
   const runWithinProjectLimit = useProjectLimitGuard();
+  const submitOnce = useSubmitGuard();
 
   function saveProject({ title, list, releaseGuard }: ColourListSubmission) {
-    const projectId = createColourListProject(database, title, list);
-    releaseGuard();
-    router.replace(`/project/${projectId}`);
+    submitOnce(() => {
+      const projectId = createColourListProject(database, title, list);
+      releaseGuard();
+      router.replace(`/project/${projectId}`);
+    });
   }
 
   return (

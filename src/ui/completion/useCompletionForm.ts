@@ -12,6 +12,7 @@ import { createUsage } from '@/core/usage';
 import { selectLedgers } from '@/db/selectors/stock';
 import { useDatabase, useTables } from '@/hooks/useDatabase';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useSubmitGuard } from '@/hooks/useSubmitGuard';
 import { showToast } from '@/providers/toasts';
 
 import { createIntegerSchema } from '../components/fieldSchemas';
@@ -41,6 +42,7 @@ export function useCompletionForm(project: Project) {
     defaultValues: getDefaultValues(project),
     mode: 'onTouched',
   });
+  const submitOnce = useSubmitGuard();
   const releaseDiscardGuard = useDiscardGuard(formState.isDirty);
   const [countTexts, deductsStock] = useWatch({ control, name: ['counts', 'deductsStock'] });
 
@@ -71,8 +73,9 @@ export function useCompletionForm(project: Project) {
 
   /** Saves and closes, or reports the index of the first row whose count is invalid. */
   function submitForm(onInvalidRow: (rowIndex: number) => void): Promise<unknown> {
-    return handleSubmit(saveCompletion, (errors) =>
-      onInvalidRow(rows.findIndex(({ colourId }) => errors.counts?.[colourId])),
+    return handleSubmit(
+      () => submitOnce(saveCompletion),
+      (errors) => onInvalidRow(rows.findIndex(({ colourId }) => errors.counts?.[colourId])),
     )();
   }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, type TextInput } from 'react-native';
 import type { ZodType } from 'zod';
 
+import { useSubmitGuard } from '@/hooks/useSubmitGuard';
 import { confirmDiscard } from '@/providers/confirmations';
 
 import { BottomSheet } from './BottomSheet';
@@ -35,6 +36,7 @@ export function InputSheet<Value>({
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const submitOnce = useSubmitGuard();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const result = schema.safeParse(text);
 
@@ -46,8 +48,10 @@ export function InputSheet<Value>({
 
   function submitValue() {
     if (!result.success) return setWasSubmitted(true);
-    onClose();
-    onSubmit(result.data);
+    submitOnce(() => {
+      onClose();
+      onSubmit(result.data);
+    });
   }
 
   async function closeSheet() {

@@ -8,6 +8,7 @@ import type { Project } from '@/core/project';
 import { getTotalTimerSeconds, MAX_TIMER_HOURS } from '@/core/timer';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useSubmitGuard } from '@/hooks/useSubmitGuard';
 import { confirmDiscard } from '@/providers/confirmations';
 import { showToast } from '@/providers/toasts';
 
@@ -29,6 +30,7 @@ export function TimeCorrectionSheet({ project, onClose }: TimeCorrectionSheetPro
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const database = useDatabase();
+  const submitOnce = useSubmitGuard();
   const totalMinutes = Math.round(getTotalTimerSeconds(project, database.getNow()) / 60);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(
@@ -44,15 +46,18 @@ export function TimeCorrectionSheet({ project, onClose }: TimeCorrectionSheetPro
   });
   const { isDirty } = formState;
 
-  const submitForm = handleSubmit(({ hours, minutes }) => {
-    const seconds = (hours * 60 + minutes) * 60;
+  function saveTime(seconds: number) {
     const onUndo = correctTimer(database, project.id, seconds);
     onClose();
     showToast({
       message: t('projects.timer.corrected', { time: formatDuration(seconds) }),
       onUndo,
     });
-  });
+  }
+
+  const submitForm = handleSubmit(({ hours, minutes }) =>
+    submitOnce(() => saveTime((hours * 60 + minutes) * 60)),
+  );
 
   async function closeSheet() {
     if (!isDirty || (await confirmDiscard())) onClose();

@@ -11,6 +11,7 @@ import { roundUpToBags } from '@/core/packaging';
 import { selectPurchaseItems, type ShoppingItem } from '@/db/selectors/shopping';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useSubmitGuard } from '@/hooks/useSubmitGuard';
 import { showToast } from '@/providers/toasts';
 import { playHaptic } from '@/services/device/haptics';
 
@@ -99,6 +100,7 @@ export function PurchaseForm() {
   // Fixed when the screen opens, so that a sync cannot move the fields while the user types.
   const [items] = useState(() => selectPurchaseItems(database.getTables()));
   const [editedTexts, setEditedTexts] = useState<Record<string, string>>({});
+  const submitOnce = useSubmitGuard();
   const releaseGuard = useDiscardGuard(Object.keys(editedTexts).length > 0);
   const countSchema = useMemo(() => createOptionalIntegerSchema(t, 0, MAX_BEAD_COUNT), [t]);
 
@@ -128,13 +130,15 @@ export function PurchaseForm() {
       .join(', ');
     if (codes)
       return showToast({ tone: 'error', message: t('shopping.purchase.invalid', { codes }) });
-    const onUndo = recordPurchase(
-      database,
-      Object.fromEntries(lines.map(({ colour, boughtCount }) => [colour.id, boughtCount])),
-    );
-    releaseGuard();
-    closeScreen();
-    showToast({ message: t('shopping.purchase.done', { count }), onUndo });
+    submitOnce(() => {
+      const onUndo = recordPurchase(
+        database,
+        Object.fromEntries(lines.map(({ colour, boughtCount }) => [colour.id, boughtCount])),
+      );
+      releaseGuard();
+      closeScreen();
+      showToast({ message: t('shopping.purchase.done', { count }), onUndo });
+    });
   }
 
   const sections = groupByBrand(lines).map(([brand, brandLines]) =>

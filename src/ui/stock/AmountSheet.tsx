@@ -11,6 +11,7 @@ import type { CountMode } from '@/core/stock';
 import { countBeads, type Usage } from '@/core/usage';
 import { selectSettings } from '@/db/selectors/settings';
 import { useTables } from '@/hooks/useDatabase';
+import { useSubmitGuard } from '@/hooks/useSubmitGuard';
 
 import { BottomSheet } from '../components/BottomSheet';
 import { Button } from '../components/Button';
@@ -34,6 +35,7 @@ interface AmountSheetProps {
 export function AmountSheet({ title, colours, onSubmit, onClose }: AmountSheetProps) {
   const { t } = useTranslation();
   const settings = useTables(selectSettings);
+  const submitOnce = useSubmitGuard();
   const [unit, setUnit] = useState<(typeof UNITS)[number]>('beads');
   const [mode, setMode] = useState<CountMode>('add');
   const [typedText, setTypedText] = useState<string | null>(null);
@@ -62,8 +64,10 @@ export function AmountSheet({ title, colours, onSubmit, onClose }: AmountSheetPr
 
   function submitAmount() {
     if (error) return setWasSubmitted(true);
-    onClose();
-    onSubmit(counts, mode);
+    submitOnce(() => {
+      onClose();
+      onSubmit(counts, mode);
+    });
   }
 
   const rateKey = unit === 'bags' ? 'stock.amount.bagRate' : 'stock.amount.gramRate';

@@ -11,6 +11,7 @@ import { STANDARD_BEAD_SIZES } from '@/core/packaging';
 import { selectVisibleColours } from '@/db/selectors/colours';
 import { useTables } from '@/hooks/useDatabase';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useSubmitGuard } from '@/hooks/useSubmitGuard';
 import { useThemeColors } from '@/theme/useTheme';
 
 import { Bead } from '../colours/Bead';
@@ -138,10 +139,13 @@ export function ColourForm({
     resolver: zodResolver(createColourFormSchema(t, otherColours)),
     defaultValues: { ...defaultValues, count: '' },
   });
+  const submitOnce = useSubmitGuard();
   const releaseGuard = useDiscardGuard(formState.isDirty);
   const submitForm = handleSubmit((values) => {
-    releaseGuard();
-    onSubmit(values);
+    submitOnce(() => {
+      releaseGuard();
+      onSubmit(values);
+    });
   });
   const identityProps = { control, readOnly: isIdentityLocked, autoCorrect: false };
 

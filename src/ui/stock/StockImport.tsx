@@ -11,6 +11,7 @@ import { selectBrands } from '@/db/selectors/stockEntries';
 import { useColourList } from '@/hooks/useColourList';
 import { useDatabase, useTables } from '@/hooks/useDatabase';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useSubmitGuard } from '@/hooks/useSubmitGuard';
 import { useServices } from '@/providers/ServicesProvider';
 import { showToast } from '@/providers/toasts';
 import { pickListFile, type ListFile } from '@/services/pickListFile';
@@ -66,6 +67,7 @@ export function StockImport() {
   const [text, setText] = useState('');
   const [file, setFile] = useState<ListFile | null>(null);
   const [mode, setMode] = useState<CountMode>('add');
+  const submitOnce = useSubmitGuard();
   const releaseGuard = useDiscardGuard(text.trim() !== '');
   const parsedList = useColourList(file?.text ?? text, brand);
   const list = file?.isTooLarge ? { ...parsedList, refusal: 'tooLarge' as const } : parsedList;
@@ -94,7 +96,7 @@ export function StockImport() {
         <Button
           label={count > 0 ? t('stockImport.submit', { count }) : t('stockImport.submitEmpty')}
           disabled={count === 0}
-          onPress={submitImport}
+          onPress={() => submitOnce(submitImport)}
         />
       }
     >

@@ -5,6 +5,7 @@ import { sortColours } from '@/core/colour';
 import type { Project } from '@/core/project';
 import { useColourLookup } from '@/hooks/useColours';
 import { useDatabase } from '@/hooks/useDatabase';
+import { useSubmitGuard } from '@/hooks/useSubmitGuard';
 import { ColourListForm } from '@/ui/colourList/ColourListForm';
 import { closeScreen } from '@/ui/navigation';
 import { ProjectRoute } from '@/ui/projects/ProjectRoute';
@@ -12,6 +13,7 @@ import { ProjectRoute } from '@/ui/projects/ProjectRoute';
 function ColourListEditor({ project }: { project: Project }) {
   const database = useDatabase();
   const getColour = useColourLookup();
+  const submitOnce = useSubmitGuard();
   // The usage of a project with a pattern derives from its cells.
   if (project.patternId) return <Redirect href={`/project/${project.id}/plan`} />;
 
@@ -24,9 +26,11 @@ function ColourListEditor({ project }: { project: Project }) {
     <ColourListForm
       savedList={{ title: project.title, entries }}
       onSubmit={({ title, list, releaseGuard }) => {
-        updateColourListProject(database, project, title, list);
-        releaseGuard();
-        closeScreen();
+        submitOnce(() => {
+          updateColourListProject(database, project, title, list);
+          releaseGuard();
+          closeScreen();
+        });
       }}
     />
   );
