@@ -24,6 +24,8 @@ export interface ColourIndex {
   /** Returns any one colour of the brand, which shows the brand's spelling and bead size. */
   findBrandSample(brand: string): Colour | undefined;
   findByCode(brand: string, code: string): Colour | undefined;
+  /** Searches the custom colours of all brands, and finds nothing if several have `code`. */
+  findCustomByCode(code: string): Colour | undefined;
   /** Ignores case and punctuation, and finds nothing if several colours match. */
   findByName(brand: string, name: string): Colour | undefined;
 }
@@ -32,10 +34,21 @@ export function splitWords(text: string): string[] {
   return text.split(/[\s,;:|="()、·]+/).filter(Boolean);
 }
 
+/** A `key` that several colours share maps to undefined. */
+function setUniqueColour(
+  colours: Map<string, Colour | undefined>,
+  key: string,
+  colour: Colour,
+): void {
+  const isUnique = !colours.has(key) || colours.get(key) === colour;
+  colours.set(key, isUnique ? colour : undefined);
+}
+
 export function createColourIndex(colours: readonly Colour[]): ColourIndex {
   const getBrandKey = memoize(normaliseBrand);
   const brandSamples = new Map<string, Colour>();
   const customColours = new Map<string, Colour>();
+  const customColoursByCode = new Map<string, Colour | undefined>();
   const namedColours = new Map<string, Colour | undefined>();
 
   const getCodeKey = (brand: string, code: string) =>
@@ -44,9 +57,7 @@ export function createColourIndex(colours: readonly Colour[]): ColourIndex {
     getCodeKey(brand, splitWords(name.normalize('NFKC')).join(' ')).replace('GRAY', 'GREY');
 
   function addName(colour: Colour, name: string): void {
-    const key = getNameKey(colour.brand, name);
-    const isUnique = !namedColours.has(key) || namedColours.get(key) === colour;
-    namedColours.set(key, isUnique ? colour : undefined);
+    setUniqueColour(namedColours, getNameKey(colour.brand, name), colour);
   }
 
   function addColour(colour: Colour): void {
@@ -55,6 +66,7 @@ export function createColourIndex(colours: readonly Colour[]): ColourIndex {
     if (colour.name) addName(colour, colour.name);
     if (colour.builtIn) return;
     customColours.set(getCodeKey(colour.brand, colour.code), colour);
+    setUniqueColour(customColoursByCode, normaliseCode(colour.code), colour);
     // A typed line loses the punctuation that a custom code may hold.
     addName(colour, colour.code);
   }
@@ -76,6 +88,7 @@ export function createColourIndex(colours: readonly Colour[]): ColourIndex {
     findBrandSample: (brand) => brandSamples.get(getBrandKey(brand)),
     findByCode: (brand, code) =>
       findBuiltInColour(brand, code) ?? customColours.get(getCodeKey(brand, code)),
+    findCustomByCode: (code) => customColoursByCode.get(normaliseCode(code)),
     findByName: (brand, name) => namedColours.get(getNameKey(brand, name)),
   };
 }

@@ -75,7 +75,7 @@ export function parseColourList(text: string, options: ColourListOptions): Colou
   if (rowCount > MAX_LIST_ROW_COUNT) return createRefusedList('tooManyRows');
 
   const index = createColourIndex(options.colours);
-  const { rows, lastBrand } = parseTypedLines(
+  const { rows, lastHeadingBrand } = parseTypedLines(
     lines.slice(0, header?.lineIndex),
     index,
     options.defaultBrand,
@@ -83,7 +83,8 @@ export function parseColourList(text: string, options: ColourListOptions): Colou
   if (!header) return sumRows(rows, options);
   // Above a header, a line that names no colour is a title.
   const leadingRows = rows.filter((row) => !isProblem(row) || row.cause !== 'unknownColour');
-  return sumRows([...leadingRows, ...parseTable(lines, header, index, lastBrand)], options);
+  const tableRows = parseTable(lines, header, index, options.defaultBrand, lastHeadingBrand);
+  return sumRows([...leadingRows, ...tableRows], options);
 }
 
 /** Returns the counts by colour id, those of 0 included. */

@@ -75,16 +75,19 @@ function defineCustomColour(
 
 function resolveColour(
   getCell: CellReader,
-  brand: string,
+  explicitBrand: string,
   context: TableContext,
 ): Colour | Problem {
+  const brand = explicitBrand || context.defaultBrand;
   const label = getCell('code') || getCell('colour') || getCell('name');
   if (label === '') return { cause: 'missingColour', value: '' };
   const colour = context.index.findByCode(brand, label);
   if (colour) return colour;
   if (getCell('code') && getHexText(getCell)) return defineCustomColour(getCell, brand, context);
+  const customColour = explicitBrand ? undefined : context.index.findCustomByCode(label);
   return (
-    context.index.findByName(brand, label) ?? { cause: 'unknownColour', value: `${brand} ${label}` }
+    context.index.findByName(brand, label) ??
+    customColour ?? { cause: 'unknownColour', value: `${brand} ${label}` }
   );
 }
 
@@ -93,10 +96,14 @@ function isUnresolvedColour(result: RowResult): boolean {
 }
 
 /** Returns null for an empty row or a repeated header. */
-function parseRow(getCell: CellReader, brand: string, context: TableContext): RowResult | null {
+function parseRow(
+  getCell: CellReader,
+  explicitBrand: string,
+  context: TableContext,
+): RowResult | null {
   const defaultUnit = AMOUNT_ROLES.find(getCell) ?? 'beads';
   const amountText = getCell(defaultUnit);
-  const colour = resolveColour(getCell, brand, context);
+  const colour = resolveColour(getCell, explicitBrand, context);
   if (isProblem(colour)) {
     const isEmpty = colour.cause === 'missingColour' && amountText === '';
     return isEmpty || findColumnRole(amountText) ? null : colour;
@@ -109,12 +116,16 @@ function parseRow(getCell: CellReader, brand: string, context: TableContext): Ro
   return isProblem(amount) ? amount : { colour, amount };
 }
 
-/** Parses the lines below `header`. A row without a brand takes that of the row above it. */
+/**
+ * Parses the lines below `header`. A row without a brand takes that of the row above it, or else
+ * `titleBrand`, which a heading above the table names.
+ */
 export function parseTable(
   lines: readonly string[],
   header: TableHeader,
   index: ColourIndex,
   defaultBrand: string,
+  titleBrand = '',
 ): ParsedRow[] {
   const { delimiter, columnGroups, cellCount } = header;
   const body = lines.slice(header.lineIndex + 1).join('\n');
@@ -125,8 +136,8 @@ export function parseTable(
   const countTexts = holdsOnlyBeads ? data.map((cells) => cells[countColumn] ?? '') : [];
   // Spreadsheets separate cells with semicolons where the comma marks decimals.
   const decimalSeparator = inferDecimalSeparator(countTexts, delimiter === ';' ? ',' : '.');
-  const context = { index, defaultBrand, decimalSeparator };
-  const groupBrands: string[] = [];
+  const context = { index, defaultBrand: titleBrand || defaultBrand, decimalSeparator };
+  const groupBrands = [titleBrand];
 
   function parseCells(cells: readonly string[]): RowResult[] {
     const extraCell = cells.slice(cellCount).find((cell) => /^\d/.test(cell));
@@ -140,7 +151,7 @@ export function parseTable(
     return columnGroups.flatMap((columns, groupIndex) => {
       const getCell = createCellReader(cells, columns);
       const brand = getCell('brand') || groupBrands[groupIndex];
-      const result = parseRow(getCell, brand || groupBrands[0] || defaultBrand, context);
+      const result = parseRow(getCell, brand || groupBrands[0], context);
       if (!result || (isUnresolvedColour(result) && filledCells.some(isTotalLabel))) return [];
       groupBrands[groupIndex] = brand;
       return result;

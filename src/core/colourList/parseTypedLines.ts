@@ -11,6 +11,8 @@ import { isProblem, type ParsedRow, type RowResult } from './types';
 interface LineContext {
   index: ColourIndex;
   brand: string;
+  /** Whether a heading or a line prefix set `brand`, which is otherwise the default. */
+  isBrandExplicit: boolean;
   defaultUnit: AmountUnit;
   decimalSeparator: DecimalSeparator;
 }
@@ -49,7 +51,10 @@ function findBrandColour(index: ColourIndex, brand: string, words: string[]): Co
   return isCertain || index.findByName(brand, description) === colour ? colour : undefined;
 }
 
-function findColour(label: string, { index, brand }: LineContext): Colour | undefined {
+function findColour(
+  label: string,
+  { index, brand, isBrandExplicit }: LineContext,
+): Colour | undefined {
   const words = splitWords(label);
   for (
     let wordCount = Math.min(words.length - 1, MAX_BRAND_WORD_COUNT);
@@ -60,7 +65,8 @@ function findColour(label: string, { index, brand }: LineContext): Colour | unde
     const colour = index.isBrand(prefix) && findBrandColour(index, prefix, words.slice(wordCount));
     if (colour) return colour;
   }
-  return findBrandColour(index, brand, words);
+  const brandColour = findBrandColour(index, brand, words);
+  return brandColour ?? (isBrandExplicit ? undefined : index.findCustomByCode(words.join(' ')));
 }
 
 function createResult(colour: Colour, amountText: string, context: LineContext): RowResult {
@@ -113,7 +119,7 @@ function parseLine(text: string, context: LineContext): RowResult[] {
   const entryTexts = text.split(ENTRY_BOUNDARY);
   const prefix = splitWords(entryTexts[0]).join(' ');
   const hasBrand = context.index.isBrand(prefix);
-  const entryContext = hasBrand ? { ...context, brand: prefix } : context;
+  const entryContext = hasBrand ? { ...context, brand: prefix, isBrandExplicit: true } : context;
   if (hasBrand) entryTexts.shift();
   if (entryTexts.length < 2) return [lineResult];
   const results = entryTexts.map((entryText) => parseEntry(entryText, entryContext));
@@ -150,10 +156,11 @@ export function parseTypedLines(
   lines: readonly string[],
   index: ColourIndex,
   defaultBrand: string,
-): { rows: ParsedRow[]; lastBrand: string } {
+): { rows: ParsedRow[]; lastHeadingBrand: string | undefined } {
   const context: LineContext = {
     index,
     brand: defaultBrand,
+    isBrandExplicit: false,
     defaultUnit: 'beads',
     decimalSeparator: inferDecimalSeparator(lines, '.'),
   };
@@ -162,6 +169,7 @@ export function parseTypedLines(
     const headingBrand = index.findHeadingBrand(words.join(' '));
     if (headingBrand) {
       context.brand = headingBrand;
+      context.isBrandExplicit = true;
       return true;
     }
     const roles = words.map(findColumnRole);
@@ -178,5 +186,5 @@ export function parseTypedLines(
     if (isProblem(results[0]) && (isTotalLabel(text) || applyHeading(splitWords(text)))) return [];
     return results.map((result) => ({ lineNumber: lineIndex + 1, text: line, ...result }));
   });
-  return { rows, lastBrand: context.brand };
+  return { rows, lastHeadingBrand: context.isBrandExplicit ? context.brand : undefined };
 }

@@ -187,3 +187,44 @@ test('reads back the formatted line of every colour', () => {
   const text = entries.map((entry) => formatListLine(entry, 'MARD')).join('\n');
   expect(parseText(text, { colours })).toMatchObject({ problems: [], entries });
 });
+
+describe('a custom code without its brand', () => {
+  function summariseWithCustomColours(text: string, labels: string[]) {
+    const customColours = labels.map((label) => {
+      const [brand, code] = label.split(' ');
+      const data = { brand, code, name: '', hex: '#55AA77', beadSizeMm: 5, hidden: false };
+      return createCustomColour({ ...data, surfaceFinish: 'solid' }, label);
+    });
+    return summariseText(text, { colours: [...COLOURS, ...customColours], defaultBrand: 'Hama' });
+  }
+
+  test.each(['K2 30', '30 x k02', 'code,count\nK2,30'])('is found in %j', (text) => {
+    expect(summariseWithCustomColours(text, ['Shop K2'])).toEqual(['Shop K2 30']);
+  });
+
+  test.each([
+    'Perler K2 30',
+    'Perler\nK2 30',
+    'Perler K2 30, K2 5',
+    'brand,code,count\nPerler,K2,30',
+    'Perler\ncode,count\nK2,30',
+  ])('is unknown under the other brand of %j', (text) => {
+    expect(summariseWithCustomColours(text, ['Shop K2'])).toEqual([
+      expect.stringContaining('unknownColour'),
+    ]);
+  });
+
+  test('is unknown if two custom colours share it', () => {
+    expect(summariseWithCustomColours('K2 30', ['Shop K2', 'Market K2'])).toEqual([
+      '1 unknownColour',
+    ]);
+  });
+
+  test('has lower priority than a code of the default brand', () => {
+    expect(summariseWithCustomColours('H18 30', ['Shop H18'])).toEqual(['Hama H18 30']);
+  });
+
+  test('never matches a built-in colour of another brand', () => {
+    expect(summariseWithCustomColours('A1 30', ['Shop K2'])).toEqual(['1 unknownColour']);
+  });
+});
