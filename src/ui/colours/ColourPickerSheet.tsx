@@ -4,10 +4,10 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DEFAULT_CATALOGUE } from '@/core/catalogue';
 import type { Colour } from '@/core/colour';
 import { selectVisibleColours } from '@/db/selectors/colours';
 import { selectStockCounts } from '@/db/selectors/stock';
+import { selectBrands, selectOwnBrands } from '@/db/selectors/stockEntries';
 import { useColourLookup, useColourSearch } from '@/hooks/useColours';
 import { useTables } from '@/hooks/useDatabase';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -30,13 +30,16 @@ interface ColourPickerSheetProps {
   suggestedColourIds?: readonly string[];
   /** The badge of a suggested colour. */
   suggestionLabel?: string;
-  /** Defaults to the brand of the first suggestion. */
+  /** Defaults to the brand of the first suggestion, or else the first of `selectBrands`. */
   initialBrand?: string;
   onSelect: (colour: Colour) => void;
   onClose: () => void;
 }
 
-/** Chooses one built-in or custom colour, then closes. */
+/**
+ * Chooses one built-in or custom colour, then closes. A search and the stock filter cover the
+ * selected brand, then the user's own brands.
+ */
 export function ColourPickerSheet(props: ColourPickerSheetProps) {
   const { t } = useTranslation();
   const { title, suggestionLabel = t('colours.picker.suggested'), onSelect, onClose } = props;
@@ -44,23 +47,32 @@ export function ColourPickerSheet(props: ColourPickerSheetProps) {
   const getColour = useColourLookup();
   const allColours = useTables(selectVisibleColours);
   const stockCounts = useTables(selectStockCounts);
+  const brands = useTables(selectBrands);
+  const ownBrands = useTables(selectOwnBrands);
   const [suggestions] = useState(() => (props.suggestedColourIds ?? []).map(getColour));
-  const [initialBrand] = useState(
-    props.initialBrand ?? suggestions.at(0)?.brand ?? DEFAULT_CATALOGUE.brand,
-  );
+  const [initialBrand] = useState(props.initialBrand ?? suggestions.at(0)?.brand ?? brands[0]);
   const [brand, setBrand] = useState(initialBrand);
   const [isStockedOnly, setIsStockedOnly] = useState(false);
   const [query, setQuery] = useState('');
 
-  const brands = useMemo(
-    () => uniq([initialBrand, ...allColours.map((colour) => colour.brand)]),
-    [initialBrand, allColours],
-  );
+  const includesOwnBrands = isStockedOnly || query.trim() !== '';
   const candidates = useMemo(() => {
-    const brandColours = allColours.filter((colour) => colour.brand === brand);
+    const listedBrands = includesOwnBrands ? uniq([brand, ...ownBrands]) : [brand];
+    const brandColours = listedBrands.flatMap((name) =>
+      allColours.filter((colour) => colour.brand === name),
+    );
     const colours = brand === initialBrand ? uniq([...suggestions, ...brandColours]) : brandColours;
     return isStockedOnly ? colours.filter((colour) => colour.id in stockCounts) : colours;
-  }, [allColours, brand, initialBrand, suggestions, isStockedOnly, stockCounts]);
+  }, [
+    allColours,
+    brand,
+    ownBrands,
+    includesOwnBrands,
+    initialBrand,
+    suggestions,
+    isStockedOnly,
+    stockCounts,
+  ]);
   const colours = useColourSearch(candidates, query);
 
   function selectColour(colour: Colour) {
@@ -83,7 +95,7 @@ export function ColourPickerSheet(props: ColourPickerSheetProps) {
             isSelected={isStockedOnly}
             onPress={() => setIsStockedOnly(!isStockedOnly)}
           />
-          {brands.map((name) => (
+          {uniq([initialBrand, ...brands]).map((name) => (
             <Chip
               key={name}
               label={name}
