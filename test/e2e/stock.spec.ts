@@ -203,3 +203,45 @@ test('imports a CSV file after a preview, and exports the result', async ({ page
     'MARD,C3,,2400,#A0E2FB,solid,2.6\r\nMARD,K1,,500,#55AA77,solid,2.6',
   );
 });
+
+test('offers the catalogue above custom colours until one colour is stocked', async ({ page }) => {
+  const account = await createTestAccount('free', (database) =>
+    addCustomColour(database, CUSTOM_COLOUR, 0),
+  );
+  await openSignedIn(page, account);
+  await expect(page.getByTestId('stock-row')).toHaveText([/^K1/]);
+
+  await getButton(page, 'Start from catalogue').click();
+
+  await expect(page.getByRole('checkbox', { name: '221', exact: true })).toBeVisible();
+});
+
+test('the colour picker opens on an owned brand, and searches and filters all of them', async ({
+  page,
+}) => {
+  const account = await createTestAccount();
+  const { database } = account;
+  addCustomColour(database, CUSTOM_COLOUR, 30);
+  const counts = { [getColourId('80-19001', 'Perler')]: 5, [getColourId('80-15181', 'Perler')]: 5 };
+  changeStockCounts(database, counts, 'add');
+  const projectId = createTestProject(database);
+  await account.syncDatabase();
+  await openSignedIn(page, account, `/project/${projectId}/complete`);
+  await getButton(page, /^Add .*colour/).click();
+  const picker = page.getByRole('dialog');
+  await expect(picker.getByRole('checkbox')).toContainText([
+    'In stock',
+    'Perler',
+    'Corner Shop',
+    'MARD',
+  ]);
+  await expect(picker.getByRole('checkbox', { name: 'Perler' })).toBeChecked();
+
+  await picker.getByPlaceholder('Code or name').fill('K1');
+  await expect(picker.getByText('Corner Shop · Moss')).toBeVisible();
+
+  await picker.getByPlaceholder('Code or name').clear();
+  await picker.getByRole('checkbox', { name: 'In stock' }).click();
+  await expect(picker.getByText(/^Perler · /)).toHaveCount(2);
+  await expect(picker.getByText('Corner Shop · Moss')).toBeVisible();
+});

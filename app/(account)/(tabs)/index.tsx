@@ -8,7 +8,7 @@ import { StockList } from '@/ui/stock/StockList';
 
 export default function StockScreen() {
   const view = useStockView();
-  const isEmpty = useTables(selectOwnEntries).length === 0;
+  const isEmpty = !useTables(selectOwnEntries).some((entry) => entry.wasStocked);
   return (
     <Screen
       isTab

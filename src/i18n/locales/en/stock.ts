@@ -8,6 +8,7 @@ export const stock = {
     message:
       'Pick the colours you own and how many of each. Pegwise then tells you which patterns you can make.',
     start: 'Start from catalogue',
+    ownColours: 'Your colours with no count yet',
   },
   menu: {
     title: 'Add beads',

@@ -10,6 +10,7 @@ export const stock: Translation<typeof en.stock> = {
     title: '手持ちの色の個数を登録しましょう',
     message: '持っている色と個数を登録すると、どの図案を作れるかがわかります。',
     start: 'カタログから始める',
+    ownColours: '個数が未登録の色',
   },
   menu: {
     title: 'ビーズを追加',

@@ -10,6 +10,7 @@ export const stock: Translation<typeof en.stock> = {
     title: '가진 색상의 수량을 입력하세요',
     message: '가진 색상과 수량을 입력하면 어떤 도안을 만들 수 있는지 알려 드려요.',
     start: '색상표에서 시작',
+    ownColours: '아직 수량을 입력하지 않은 색상',
   },
   menu: {
     title: '비즈 추가',

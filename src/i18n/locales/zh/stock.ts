@@ -10,6 +10,7 @@ export const stock: Translation<typeof en.stock> = {
     title: '录入你的豆子数量',
     message: '选出你有的颜色并填上数量，Pegwise 就能告诉你哪些图纸可以直接开拼。',
     start: '从色卡开始',
+    ownColours: '还没录入数量的颜色',
   },
   menu: {
     title: '添加豆子',
