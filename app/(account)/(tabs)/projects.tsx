@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +10,7 @@ import type { ProjectStatus } from '@/core/project';
 import { filterProjectsByStatus, searchProjects } from '@/core/projectList';
 import { selectProjects } from '@/db/selectors/projects';
 import { useTables } from '@/hooks/useDatabase';
+import { useNewProjectEffect } from '@/hooks/useNewProjectEffect';
 import { GUTTER, spacing } from '@/theme/tokens';
 import { Button } from '@/ui/components/Button';
 import { EmptyState } from '@/ui/components/EmptyState';
@@ -37,6 +38,12 @@ export default function ProjectsScreen() {
         ? filterProjectsByStatus(allProjects, status)
         : searchProjects(allProjects, query),
     [allProjects, status, query],
+  );
+  useNewProjectEffect(
+    useCallback(() => {
+      setStatus('inProgress');
+      setQuery(null);
+    }, []),
   );
 
   const header = (
