@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { addTestStock, createTestProject, createTestUsage } from '../factories';
-import { createTestAccount, expect, openSignedIn, test } from './fixtures';
+import { getButton, pressButton, pressButtonTwice } from './controls';
+import {
+  createAccountAtProjectLimit,
+  createTestAccount,
+  expect,
+  openSignedIn,
+  test,
+} from './fixtures';
 
 type CountsByCode = Record<string, number>;
 
@@ -110,4 +117,42 @@ test('a typed colour list becomes a project once every line can be read', async 
   await listField.fill('a1 120\nB7 30');
   await page.getByRole('button', { name: 'Create project' }).click();
   await expect(page.getByRole('button', { name: 'Plan check 2 colours short' })).toBeVisible();
+});
+
+test('a double press records one purchase and closes one screen', async ({ page }) => {
+  await openPlanCheck(page, { A1: 100 }, { A1: 124 });
+  await pressButton(page, 'Add shortages to list');
+  await pressButton(page, 'Mark bought');
+
+  await pressButtonTwice(page, 'Add 24 beads to stock');
+
+  await expect(page).toHaveURL('/shopping');
+  await page.getByRole('tab', { name: 'Stock' }).click();
+  await expect(page.getByTestId('stock-row')).toHaveText([/^A1MARD.*124$/]);
+});
+
+test('a double press creates one colour list project', async ({ page }) => {
+  await openSignedIn(page, await createTestAccount(), '/project/new-list');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Party favours');
+  await page.getByRole('textbox', { name: 'Colours and counts' }).fill('A1 120');
+
+  await pressButtonTwice(page, 'Create project');
+
+  await expect(getButton(page, /^Plan check/)).toBeVisible();
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Projects' }).click();
+  await expect(page.getByText('1 in progress')).toBeVisible();
+});
+
+test('a form submits again after its paywall was dismissed', async ({ page }) => {
+  await openSignedIn(page, await createAccountAtProjectLimit(), '/project/new-list');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Party favours');
+  await page.getByRole('textbox', { name: 'Colours and counts' }).fill('A1 120');
+  await pressButtonTwice(page, 'Create project');
+  await pressButton(page, 'Close');
+  await expect(page).toHaveURL('/project/new-list');
+
+  await pressButton(page, 'Create project');
+
+  await expect(page).toHaveURL('/paywall');
 });
