@@ -2,6 +2,8 @@ import type { Project } from '@/core/project';
 import type { CompletionData } from '@/core/records';
 import type { Database } from '@/db/database';
 
+import { buildProjectUpdate } from './projects';
+import { buildStaleCheckboxResets } from './shopping';
 import { getStockChangeTime } from './stockChanges';
 import { buildTimerStop } from './timer';
 import { writeWithUndo, type Undo } from './undo';
@@ -29,5 +31,15 @@ export function completeProject(
   return writeWithUndo(database, [
     ...buildTimerStop(database, project.id),
     { type: 'completion', id: project.id, data: createCompletion(database, project, input) },
+  ]);
+}
+
+/** Deletes the completion, and with it the stock deductions and statistics that derive from it. */
+export function reopenProject(database: Database, projectId: string): Undo {
+  const isPaused = database.getTables().project.get(projectId)?.paused;
+  return writeWithUndo(database, [
+    ...buildStaleCheckboxResets(database),
+    ...(isPaused ? buildProjectUpdate(database, projectId, { paused: false }) : []),
+    { type: 'completion', id: projectId, data: null },
   ]);
 }

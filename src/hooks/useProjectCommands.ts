@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { reopenProject } from '@/actions/completion';
 import { deleteProject, duplicateProject, pauseProject } from '@/actions/projectLifecycle';
 import { updateProject } from '@/actions/projects';
 import { MAX_TITLE_LENGTH } from '@/core/limits';
@@ -33,6 +34,14 @@ export function useProjectCommands(project: Project) {
     });
   }
 
+  function markUnfinished() {
+    runWithinProjectLimit(() => {
+      const onUndo = reopenProject(database, id);
+      const outcome = project.completion?.deductsStock ? 'reopened' : 'resumed';
+      showToast({ message: t(`projects.detail.${outcome}`), onUndo });
+    });
+  }
+
   /** Resolves with whether the project was deleted. */
   async function confirmAndDelete(): Promise<boolean> {
     const isConfirmed = await requestConfirmation({
@@ -47,5 +56,5 @@ export function useProjectCommands(project: Project) {
     return true;
   }
 
-  return { togglePaused, createCopy, confirmAndDelete };
+  return { togglePaused, createCopy, markUnfinished, confirmAndDelete };
 }

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { completeProject } from '@/actions/completion';
@@ -5,18 +6,19 @@ import { pauseProject } from '@/actions/projectLifecycle';
 import type { NewProject } from '@/actions/projects';
 import type { Tier } from '@/core/entitlement';
 import { selectProject } from '@/db/selectors/projects';
-import { selectLedgers } from '@/db/selectors/stock';
+import { selectLedgers, selectStockCounts } from '@/db/selectors/stock';
 import { i18n } from '@/i18n';
 
 import { drawGrid } from '../../dev/sampleData/drawing';
 import { addTestStock, createTestProject, createTestUsage, getColourId } from '../factories';
-import { getButton } from './controls';
+import { getButton, pressButtonTwice } from './controls';
 import {
   createAccountAtProjectLimit,
   createTestAccount,
   expect,
   openSignedIn,
   test,
+  type TestAccount,
 } from './fixtures';
 import { addPhoto, createTestPhoto } from './photos';
 
@@ -259,4 +261,56 @@ test('a long stats period leads a VIP to the paywall', async ({ page }) => {
   await page.getByRole('radio', { name: '90 days' }).click();
   await getButton(page, 'Unlock with SVIP').click();
   await expect(page).toHaveURL('/paywall');
+});
+
+test.describe('marking a project as not finished', () => {
+  async function reopenCompletedProject(page: Page, account: TestAccount) {
+    const { database } = account;
+    addTestStock(database, { A1: 100 });
+    const id = createTestProject(database, { title: 'Coaster' });
+    const input = { actualUsage: createTestUsage({ A1: 90 }), deductsStock: true };
+    completeProject(database, { id, title: 'Coaster' }, input);
+    await account.syncDatabase();
+    await openSignedIn(page, account, `/project/${id}`);
+    await getButton(page, 'More options').click();
+    await getButton(page, /^Mark as not finished/).click();
+  }
+
+  test('returns its beads on every device', async ({ page }) => {
+    const account = await createTestAccount();
+    await reopenCompletedProject(page, account);
+
+    await expect(getButton(page, 'Complete')).toBeVisible();
+    await expect
+      .poll(async () => {
+        await account.syncDatabase();
+        return selectStockCounts(account.database.getTables());
+      })
+      .toEqual(createTestUsage({ A1: 100 }));
+  });
+
+  test('opens the paywall at the project limit', async ({ page }) => {
+    await reopenCompletedProject(page, await createAccountAtProjectLimit());
+
+    await expect(page).toHaveURL('/paywall');
+  });
+});
+
+test('a double press creates one pattern, which the tab switches from Completed to show', async ({
+  page,
+}) => {
+  await openSignedIn(page, await createTestAccount(), '/projects');
+  await page.getByRole('radio', { name: 'Completed' }).click();
+  await getButton(page, 'New project').click();
+  await getButton(page, /^Blank pattern/).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Coaster');
+
+  await pressButtonTwice(page, 'Create pattern');
+
+  await expect(page).toHaveURL(/pattern$/);
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Complete')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('radio', { name: 'In progress' })).toBeChecked();
+  await expect(page.getByText('1 in progress')).toBeVisible();
 });

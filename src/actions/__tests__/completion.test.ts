@@ -4,7 +4,7 @@ import { selectLedgers } from '@/db/selectors/stock';
 import { addTestStock, createTestProject, createTestUsage, getColourId } from '@test/factories';
 import { copyNewerRecords, createClockedDevice } from '@test/clockedDevice';
 
-import { completeProject, createCompletion } from '../completion';
+import { completeProject, createCompletion, reopenProject } from '../completion';
 import { deleteProject } from '../projectLifecycle';
 import { updateProject } from '../projects';
 import { startTimer } from '../timer';
@@ -146,4 +146,27 @@ test('a deleted project keeps its last title in the statistics', async () => {
   deleteProject(database, project.id);
 
   expect(getStats().completions[0].projectTitle).toBe('Renamed');
+});
+
+test('reopening restores the stock and the statistics, and resumes a paused project', async () => {
+  const { database, project, getProject, getLastEntry, getStats } = await setUpDevice();
+  updateProject(database, project.id, { paused: true });
+  completeProject(database, project, createInput(120));
+
+  reopenProject(database, project.id);
+
+  expect(getProject(project.id).status).toBe('inProgress');
+  expect(getLastEntry()?.countAfter).toBe(100);
+  expect(getStats().beadCount).toBe(0);
+});
+
+test('undoing a reopening restores the completion', async () => {
+  const { database, project, getProject } = await setUpDevice();
+  completeProject(database, project, createInput(40));
+  const expectedCompletion = getProject(project.id).completion;
+
+  const undo = reopenProject(database, project.id);
+  undo();
+
+  expect(getProject(project.id).completion).toEqual(expectedCompletion);
 });

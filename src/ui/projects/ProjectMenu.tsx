@@ -1,6 +1,7 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -23,7 +24,7 @@ import { TimeCorrectionSheet } from './TimeCorrectionSheet';
 export function ProjectMenu({ project }: { project: Project }) {
   const { t } = useTranslation();
   const database = useDatabase();
-  const { createCopy, confirmAndDelete } = useProjectCommands(project);
+  const { createCopy, markUnfinished, confirmAndDelete } = useProjectCommands(project);
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | 'time' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -33,10 +34,17 @@ export function ProjectMenu({ project }: { project: Project }) {
     icon: CopyPlus,
     onPress: createCopy,
   };
+  const reopenItem: MenuItem = {
+    label: t('projects.detail.reopen'),
+    description: project.completion?.deductsStock ? t('projects.detail.reopenHint') : undefined,
+    icon: RotateCcw,
+    onPress: markUnfinished,
+  };
   const items: MenuItem[] = [
     { label: t('projects.detail.rename'), icon: Pencil, onPress: () => setOpenSheet('rename') },
     { label: t('projects.timer.correct'), icon: Timer, onPress: () => setOpenSheet('time') },
     ...(isPatternPending(project) ? [] : [copyItem]),
+    ...(project.completion ? [reopenItem] : []),
     {
       label: t('projects.delete.action'),
       icon: Trash,

@@ -88,6 +88,9 @@ export const projects = {
     makeAgain: 'Make again',
     makeAgainHint: 'A copy with no progress, time or photos',
     copyTitle: '{{title}} (copy)',
+    reopen: 'Mark as not finished',
+    reopenHint: 'Its beads go back into your stock',
+    reopened: 'Moved to In progress. Its beads are back in stock.',
     copied: 'Here is your fresh copy',
   },
   delete: {

@@ -90,6 +90,9 @@ export const projects: Translation<typeof en.projects> = {
     makeAgain: 'また作る',
     makeAgainHint: '進み具合・時間・写真を除いて複製します',
     copyTitle: '{{title}}（コピー）',
+    reopen: '未完成に戻す',
+    reopenHint: '使ったビーズを在庫に戻します',
+    reopened: '「制作中」に移動し、ビーズを在庫に戻しました。',
     copied: 'コピーを作成しました',
   },
   delete: {

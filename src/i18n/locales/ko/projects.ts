@@ -91,6 +91,9 @@ export const projects: Translation<typeof en.projects> = {
     makeAgain: '또 만들기',
     makeAgainHint: '진행 상황, 시간, 사진 없이 복사해요',
     copyTitle: '{{title}} (사본)',
+    reopen: '미완성으로 되돌리기',
+    reopenHint: '사용한 비즈를 재고로 되돌려요',
+    reopened: '‘진행 중’으로 옮기고 비즈를 재고로 되돌렸어요.',
     copied: '새 사본을 만들었어요',
   },
   delete: {

@@ -88,6 +88,9 @@ export const projects: Translation<typeof en.projects> = {
     makeAgain: '再拼一个',
     makeAgainHint: '复制一份，不含进度、用时和照片',
     copyTitle: '{{title}}（副本）',
+    reopen: '标记为未完成',
+    reopenHint: '用掉的豆子会退回库存',
+    reopened: '已移到“进行中”，豆子已退回库存。',
     copied: '已创建新的副本',
   },
   delete: {
