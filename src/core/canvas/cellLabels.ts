@@ -1,5 +1,6 @@
-import { memoize, uniqBy } from 'es-toolkit';
+import { countBy, memoize, partition, uniqBy } from 'es-toolkit';
 
+import { findCatalogues } from '../catalogue';
 import { sortColours, type Colour } from '../colour';
 import { buildTextPath, hasOutlines, measureText } from './textPaths';
 
@@ -12,24 +13,39 @@ const MAX_LABEL_WIDTH = 0.76;
 const SINGLE_LINE_FONT_SIZE = 0.44;
 const TWO_LINE_FONT_SIZE = 0.36;
 
+/** Returns the code without its catalogue's optional prefix, such as Perler's `80-`. */
+export function shortenCode({ brand, code, builtIn }: Colour): string {
+  const prefix = builtIn ? findCatalogues(brand)[0].optionalCodePrefix : '';
+  return code.startsWith(prefix) ? code.slice(prefix.length) : code;
+}
+
 /**
- * Returns the text of each colour's cells, by colour id. It is the code, or an alias such as `#1`
- * if the code is too long, has a character without an outline, or is that of an earlier colour.
+ * Returns the text of each colour's cells, by colour id. It is the short code, or an alias such as
+ * `#1` if that is too long, has a character without an outline, is shared or fails `fitsCell`.
+ * Aliases due to `fitsCell` are numbered last, so that the others match on screen and in print.
  */
-export function assignCellLabels(paletteColours: readonly Colour[]): ReadonlyMap<string, string> {
+export function assignCellLabels(
+  paletteColours: readonly Colour[],
+  fitsCell: (code: string) => boolean = () => true,
+): ReadonlyMap<string, string> {
   const colours = sortColours(uniqBy(paletteColours, ({ id }) => id));
-  const codes = colours.map(({ code }) => code);
+  const labels = new Map(colours.map((colour) => [colour.id, shortenCode(colour)]));
+  const codeCounts = countBy([...labels.values()], (code) => code.toUpperCase());
+  const [usableEntries, unusableEntries] = partition(
+    [...labels],
+    ([, code]) =>
+      code.length <= 2 * MAX_LINE_LENGTH &&
+      hasOutlines(code) &&
+      codeCounts[code.toUpperCase()] === 1,
+  );
+  const oversizedEntries = usableEntries.filter(([, code]) => !fitsCell(code));
   let aliasNumber = 0;
   function createAlias(): string {
     const alias = `#${++aliasNumber}`;
-    return codes.includes(alias) ? createAlias() : alias;
+    return alias in codeCounts ? createAlias() : alias;
   }
-  return new Map(
-    colours.map(({ id, code }, index) => {
-      const isDrawable = code.length <= 2 * MAX_LINE_LENGTH && hasOutlines(code);
-      return [id, isDrawable && codes.indexOf(code) === index ? code : createAlias()];
-    }),
-  );
+  for (const [id] of [...unusableEntries, ...oversizedEntries]) labels.set(id, createAlias());
+  return labels;
 }
 
 /** Breaks a long label after a separator if both lines then fit, else in the middle. */

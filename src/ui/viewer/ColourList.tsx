@@ -5,7 +5,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { assignCellLabels } from '@/core/canvas/cellLabels';
+import { assignCellLabels, shortenCode } from '@/core/canvas/cellLabels';
 import { sortColours, type Colour } from '@/core/colour';
 import { useColourLookup } from '@/hooks/useColours';
 import type { AreaUsage } from '@/hooks/viewer/useAreaUsage';
@@ -92,9 +92,9 @@ export function ColourList({ viewer, tools, usage, isVertical, onPress }: Colour
     return remaining === 0 ? t('viewer.colourDone') : t('viewer.remaining', { remaining });
   }
 
-  function getTitle({ id, code }: Colour): string {
-    const label = labels.get(id);
-    return label === code ? code : `${label} ${code}`;
+  function getTitle(colour: Colour): string {
+    const label = labels.get(colour.id);
+    return label === shortenCode(colour) ? colour.code : `${label} ${colour.code}`;
   }
 
   return (

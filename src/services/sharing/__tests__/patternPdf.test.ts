@@ -134,21 +134,21 @@ test('continues long colour counts on further pages', () => {
 test.each(['MARD', 'Perler', 'Hama'])('fits every %s code in a cell of true size', (brand) => {
   const [{ colours, beadSizeMm }] = findCatalogues(brand);
 
-  const keyedColours = labelColours(colours, beadSizeMm).filter(
+  const aliasedColours = labelColours(colours, beadSizeMm).filter(
     ({ code, label }) => !code.endsWith(label),
   );
 
-  expect(keyedColours.map(({ code }) => code)).toEqual([]);
+  expect(aliasedColours.map(({ code }) => code)).toEqual([]);
 });
 
-test('gives key letters to codes that are too long or that two brands share', () => {
+test('gives aliases to codes that are too long or that two brands share', () => {
   const colours = ['SPARKLE-1', 'A1', 'A'].map((code) =>
     createCustomColour({ ...CUSTOM_COLOUR, code }, code),
   );
 
   const labelledColours = labelColours([...colours, getColour(getColourId('A1'))], 2.6);
 
-  expect(labelledColours.map(({ label }) => label)).toEqual(['b', 'c', 'A', 'd']);
+  expect(labelledColours.map(({ label }) => label)).toEqual(['#3', '#2', 'A', '#1']);
 });
 
 test('refuses an empty pattern', () => {
