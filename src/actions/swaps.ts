@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { computeDeltaE } from '@/core/colourSpace';
 import { getUnswappedColourIds, type Project } from '@/core/project';
 import { deriveSwapId } from '@/core/recordIds';
@@ -5,8 +7,10 @@ import type { SwapData } from '@/core/records';
 import { getSwappedColourId } from '@/core/usage';
 import type { Database } from '@/db/database';
 import { selectColourLookup } from '@/db/selectors/colours';
+import { selectPatternProgress } from '@/db/selectors/patterns';
 import type { RecordChange } from '@/db/tables';
 
+import { buildProgressUpdate } from './patternProgress';
 import { writeWithUndo, type Undo } from './undo';
 
 type SwapIdentity = Pick<SwapData, 'projectId' | 'fromColourId'>;
@@ -17,6 +21,29 @@ export function buildSwapWrite(data: SwapData): RecordChange {
 
 export function buildSwapRemoval({ projectId, fromColourId }: SwapIdentity): RecordChange {
   return { type: 'swap', id: deriveSwapId(projectId, fromColourId), data: null };
+}
+
+/** Returns the project's own colours that its swaps show as `shownColourId`. */
+function findSourceColourIds(project: Project, shownColourId: string): string[] {
+  return getUnswappedColourIds(project).filter(
+    (colourId) => getSwappedColourId(colourId, project.swaps) === shownColourId,
+  );
+}
+
+/** Highlights hold colour ids as shown, so they must change with the swaps. */
+function buildHighlightChanges(
+  database: Database,
+  { patternId }: Project,
+  shownColourId: string,
+  toColourId: string,
+): RecordChange[] {
+  if (patternId === null) return [];
+  const progress = selectPatternProgress(database.getTables(), patternId);
+  if (!progress.highlights.includes(shownColourId)) return [];
+  const highlights = uniq(
+    progress.highlights.map((id) => (id === shownColourId ? toColourId : id)),
+  );
+  return [buildProgressUpdate(database, patternId, { highlights })];
 }
 
 /**
@@ -31,16 +58,20 @@ export function swapColour(
 ): Undo {
   const getColour = selectColourLookup(database.getTables());
   const projectId = project.id;
-  const changes = getUnswappedColourIds(project)
-    .filter((colourId) => getSwappedColourId(colourId, project.swaps) === shownColourId)
-    .map((fromColourId) => {
-      if (fromColourId === toColourId) return buildSwapRemoval({ projectId, fromColourId });
-      const deltaE = computeDeltaE(getColour(fromColourId).lab, getColour(toColourId).lab);
-      return buildSwapWrite({ projectId, fromColourId, toColourId, deltaE });
-    });
-  return writeWithUndo(database, changes);
+  const changes = findSourceColourIds(project, shownColourId).map((fromColourId) => {
+    if (fromColourId === toColourId) return buildSwapRemoval({ projectId, fromColourId });
+    const deltaE = computeDeltaE(getColour(fromColourId).lab, getColour(toColourId).lab);
+    return buildSwapWrite({ projectId, fromColourId, toColourId, deltaE });
+  });
+  const highlightChanges = buildHighlightChanges(database, project, shownColourId, toColourId);
+  return writeWithUndo(database, [...changes, ...highlightChanges]);
 }
 
-export function removeSwap(database: Database, swap: SwapIdentity): Undo {
-  return writeWithUndo(database, [buildSwapRemoval(swap)]);
+/** The substitute's highlight moves to the restored colour, unless other beads still show it. */
+export function removeSwap(database: Database, project: Project, swap: SwapData): Undo {
+  const isSubstituteShared = findSourceColourIds(project, swap.toColourId).length > 1;
+  const highlightChanges = isSubstituteShared
+    ? []
+    : buildHighlightChanges(database, project, swap.toColourId, swap.fromColourId);
+  return writeWithUndo(database, [buildSwapRemoval(swap), ...highlightChanges]);
 }

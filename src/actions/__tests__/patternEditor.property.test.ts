@@ -58,7 +58,7 @@ const COMMANDS = {
   removeSwap: ({ database, getProject }) =>
     getProject()
       .swaps.slice(0, 1)
-      .map((swap) => removeSwap(database, swap)),
+      .map((swap) => removeSwap(database, getProject(), swap)),
   paintRemotely: ({ otherEditor }, { cells, to }) => otherEditor.paintCells(cells, to),
 } satisfies Record<string, (fixture: Fixture, values: Arguments) => unknown>;
 

@@ -1,3 +1,4 @@
+import { selectPatternProgress } from '@/db/selectors/patterns';
 import { selectProjects } from '@/db/selectors/projects';
 import {
   createTestDatabase,
@@ -7,6 +8,7 @@ import {
   getColourId,
 } from '@test/factories';
 
+import { updatePatternProgress } from '../patternProgress';
 import { removeSwap, swapColour } from '../swaps';
 
 async function createFixture() {
@@ -42,9 +44,50 @@ test('removing a swap can be undone', async () => {
   const { database, getProject, swapCodes } = await createFixture();
   swapCodes('A1', 'A3');
 
-  const undo = removeSwap(database, getProject().swaps[0]);
+  const undo = removeSwap(database, getProject(), getProject().swaps[0]);
   expect(getProject().plannedUsage).toEqual(createTestUsage({ A1: 2, A2: 1 }));
 
   undo();
   expect(getProject().plannedUsage).toEqual(createTestUsage({ A3: 2, A2: 1 }));
+});
+
+describe('highlights', () => {
+  async function createHighlightedFixture(codes: string[]) {
+    const fixture = await createFixture();
+    const { database } = fixture;
+    const [patternId] = database.getTables().pattern.keys();
+    updatePatternProgress(database, patternId, {
+      highlights: codes.map((code) => getColourId(code)),
+    });
+    const getHighlights = () => selectPatternProgress(database.getTables(), patternId).highlights;
+    return { ...fixture, getHighlights };
+  }
+
+  test('follow successive swaps', async () => {
+    const { swapCodes, getHighlights } = await createHighlightedFixture(['A1']);
+    swapCodes('A1', 'A3');
+    swapCodes('A3', 'A4');
+    expect(getHighlights()).toEqual([getColourId('A4')]);
+  });
+
+  test('merge with that of the substitute until the swap is undone', async () => {
+    const { swapCodes, getHighlights } = await createHighlightedFixture(['A1', 'A2']);
+    const undo = swapCodes('A1', 'A2');
+    expect(getHighlights()).toEqual([getColourId('A2')]);
+
+    undo();
+    expect(getHighlights()).toEqual([getColourId('A1'), getColourId('A2')]);
+  });
+
+  test.each([
+    ['return to the original colour', 'A3', 'A1'],
+    ['stay on a substitute that is still used', 'A2', 'A2'],
+  ])('%s when the swap is removed', async (_, substituteCode, expectedCode) => {
+    const { database, getProject, swapCodes, getHighlights } = await createHighlightedFixture([
+      'A1',
+    ]);
+    swapCodes('A1', substituteCode);
+    removeSwap(database, getProject(), getProject().swaps[0]);
+    expect(getHighlights()).toEqual([getColourId(expectedCode)]);
+  });
 });

@@ -17,7 +17,7 @@ import { ListRow } from '../components/ListRow';
 import { Section } from '../components/Section';
 import { HStack } from '../components/Stack';
 
-function SwapRow({ swap, isRemovable }: { swap: SwapData; isRemovable: boolean }) {
+function SwapRow({ project, swap }: { project: Project; swap: SwapData }) {
   const { t } = useTranslation();
   const database = useDatabase();
   const getColour = useColourLookup();
@@ -25,7 +25,7 @@ function SwapRow({ swap, isRemovable }: { swap: SwapData; isRemovable: boolean }
   const toColour = getColour(swap.toColourId);
 
   function restoreColour() {
-    const onUndo = removeSwap(database, swap);
+    const onUndo = removeSwap(database, project, swap);
     showToast({ message: t('plan.swaps.removed', { code: fromColour.code }), onUndo });
   }
 
@@ -41,7 +41,7 @@ function SwapRow({ swap, isRemovable }: { swap: SwapData; isRemovable: boolean }
       title={t('plan.swaps.description', { from: fromColour.code, to: toColour.code })}
       subtitle={t('plan.deltaE', { value: swap.deltaE.toFixed(1) })}
       control={
-        isRemovable && (
+        isActiveProject(project) && (
           <IconButton
             icon={X}
             label={t('plan.swaps.remove', { code: fromColour.code })}
@@ -61,7 +61,7 @@ export function SwapList({ project }: { project: Project }) {
     <Section title={t('plan.swaps.title')}>
       <RowGroup>
         {project.swaps.map((swap) => (
-          <SwapRow key={swap.fromColourId} swap={swap} isRemovable={isActiveProject(project)} />
+          <SwapRow key={swap.fromColourId} project={project} swap={swap} />
         ))}
       </RowGroup>
     </Section>

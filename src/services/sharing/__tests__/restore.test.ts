@@ -70,7 +70,7 @@ test.each(['older', 'newer'])(
   async (last) => {
     const { source, target, project, bytes } = await createScenario();
     saveProjectNotes(source.database, project.id, 'Later notes');
-    removeSwap(source.database, project.swaps[0]);
+    removeSwap(source.database, project, project.swaps[0]);
     const files = [bytes, await createExportBytes(source)];
 
     for (const file of last === 'newer' ? files : files.reverse()) await restoreBytes(target, file);
