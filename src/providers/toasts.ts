@@ -14,6 +14,8 @@ export interface Toast {
 const PLAIN_DURATION_MS = 4000;
 /** Also the time within which an action can be undone. */
 const INTERACTIVE_DURATION_MS = 10_000;
+/** A screen that loses focus within this time was closed by the action that raised the toast. */
+const SCREEN_BINDING_DELAY_MS = 750;
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
@@ -32,4 +34,17 @@ export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
   playHaptic(toast.tone ?? 'success');
   AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+/**
+ * Called by the screen that starts to draw `toast`. The returned function, called when that screen
+ * loses focus, hides the toast, or leaves it for the next screen if it has only just appeared.
+ */
+export function bindToastToScreen(toast: Toast): () => void {
+  let isBound = false;
+  const bindingTimeout = setTimeout(() => (isBound = true), SCREEN_BINDING_DELAY_MS);
+  return () => {
+    clearTimeout(bindingTimeout);
+    if (isBound && useToastStore.getState().toast === toast) hideToast();
+  };
 }

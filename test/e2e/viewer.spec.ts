@@ -53,6 +53,20 @@ test('replacing a colour moves its planned usage', { tag: '@acceptance' }, async
     .toEqual(createTestUsage({ B3: 50 }));
 });
 
+test('a toast lies above the canvas buttons', async ({ page }) => {
+  await openViewer(page, SIX_COLOURS, { currentCell: 0 });
+  const getBounds = (element: Element) => element.getBoundingClientRect().toJSON();
+  const buttonBounds = await getButton(page, 'Go to current cell').evaluate(getBounds);
+
+  for (const name of ['A1', 'A2', 'A3', 'A4', 'A5', 'A6'])
+    await page.getByRole('checkbox', { name }).click();
+
+  const toast = page.getByRole('status').filter({ hasText: 'Up to 5 colours' });
+  await expect
+    .poll(async () => (await toast.evaluate(getBounds)).bottom)
+    .toBeLessThan(buttonBounds.top);
+});
+
 test('a sixth highlight is refused', { tag: '@acceptance' }, async ({ page }) => {
   await openViewer(page, SIX_COLOURS);
 

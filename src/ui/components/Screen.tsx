@@ -36,6 +36,8 @@ interface ScreenProps {
   width?: keyof typeof MAX_WIDTHS;
   /** The tab bar lies below a tab's screen and pads the bottom inset. */
   isTab?: boolean;
+  /** Raises the toast above controls that float at the bottom of the body. */
+  toastOffset?: number;
 }
 
 /** The frame of every route. Its child is usually a `ScrollBody` or a `ListBody`. */
@@ -44,6 +46,7 @@ export function Screen({
   footer,
   width = 'form',
   isTab = false,
+  toastOffset = 0,
   children,
 }: PropsWithChildren<ScreenProps>) {
   const styles = useStyles();
@@ -78,7 +81,10 @@ export function Screen({
       </KeyboardStickyView>
       <KeyboardStickyView
         offset={keyboardOffset}
-        style={[styles.toastArea, { bottom: footerHeight + bottomPadding + spacing.md }]}
+        style={[
+          styles.toastArea,
+          { bottom: footerHeight + bottomPadding + toastOffset + spacing.md },
+        ]}
       >
         <ToastView />
       </KeyboardStickyView>

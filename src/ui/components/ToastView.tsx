@@ -1,8 +1,9 @@
 import { useIsFocused } from 'expo-router';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { hideToast, useToastStore } from '@/providers/toasts';
+import { bindToastToScreen, hideToast, useToastStore } from '@/providers/toasts';
 import { playHaptic } from '@/services/device/haptics';
 import { FORM_MAX_WIDTH, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
@@ -16,6 +17,11 @@ export function ToastView() {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const toast = useToastStore((state) => state.toast);
+  // A layout effect, so that the next screen never paints a toast that is being hidden.
+  useLayoutEffect(
+    () => (toast && isFocused ? bindToastToScreen(toast) : undefined),
+    [toast, isFocused],
+  );
   if (!toast || !isFocused) return null;
 
   const action = toast.onUndo ? { label: t('common.undo'), onPress: toast.onUndo } : toast.action;

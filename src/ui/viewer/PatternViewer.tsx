@@ -17,7 +17,7 @@ import { Screen } from '../components/Screen';
 import { HStack } from '../components/Stack';
 import { BoardBar } from './BoardBar';
 import { CanvasButton } from './canvas/CanvasButton';
-import { PatternCanvas } from './canvas/PatternCanvas';
+import { BUTTON_AREA_HEIGHT, PatternCanvas } from './canvas/PatternCanvas';
 import { ColourList } from './ColourList';
 import { TimerButton } from './TimerButton';
 import { Toolbar } from './Toolbar';
@@ -71,6 +71,7 @@ export function PatternViewer({ project }: { project: PatternProject }) {
     <Screen
       width="full"
       footer={footer}
+      toastOffset={BUTTON_AREA_HEIGHT}
       header={
         <ViewerHeader
           viewer={viewer}

@@ -13,7 +13,7 @@ import { useColourLookup } from '@/hooks/useColours';
 import type { ToolActions } from '@/hooks/viewer/useToolActions';
 import type { ToolState } from '@/hooks/viewer/useToolState';
 import type { Viewer } from '@/hooks/viewer/useViewer';
-import { spacing } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useThemeColors } from '@/theme/useTheme';
 
 import { HStack } from '../../components/Stack';
@@ -34,6 +34,9 @@ import { useCellGestures } from './useCellGestures';
 
 /** The points of the overview's bitmap for each cell that it draws. */
 const OVERVIEW_CELL_SIZE = 4;
+const BUTTON_MARGIN = spacing.md;
+/** From the bottom of the canvas to the top of its buttons. */
+export const BUTTON_AREA_HEIGHT = BUTTON_MARGIN + MIN_TOUCH_SIZE;
 
 interface PatternCanvasProps {
   viewer: Viewer;
@@ -168,5 +171,5 @@ export function PatternCanvas(props: PatternCanvasProps) {
 const styles = StyleSheet.create({
   viewport: { flex: 1, marginLeft: RULER_THICKNESS.row, marginTop: RULER_THICKNESS.col },
   canvas: { flex: 1, overflow: 'hidden' },
-  buttons: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+  buttons: { position: 'absolute', right: BUTTON_MARGIN, bottom: BUTTON_MARGIN },
 });
