@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { addTestStock, createTestProject, createTestUsage } from '../factories';
+import { addEditableProject } from '../createTestEditor';
+import { addTestStock, createTestGrid, createTestProject, createTestUsage } from '../factories';
 import { getButton, pressButton, pressButtonTwice } from './controls';
 import {
   createAccountAtProjectLimit,
@@ -89,6 +90,56 @@ test('using a similar colour covers the project until the swap is removed', asyn
 
   await page.getByRole('button', { name: 'Go back to C5' }).click();
   await expect(page.getByTestId('plan-row')).toHaveText([/^C5 .*Missing/]);
+});
+
+test.describe('using a similar colour for a partly placed one', () => {
+  test.beforeEach(async ({ page }) => {
+    const account = await createTestAccount();
+    addTestStock(account.database, { C5: 6, C3: 300 });
+    const grid = createTestGrid(['C5 C5 C5', 'C5 C5 C5', 'C5 C5 C5']);
+    const { editor, projectId } = addEditableProject(account.database, grid);
+    editor.markCells([0, 1, 2, 3, 4, 5], true);
+    await account.syncDatabase();
+    await openSignedIn(page, account, `/project/${projectId}/plan`);
+    await getButton(page, /Find similar/).click();
+    await getButton(page, 'Use C3').click();
+  });
+
+  test('can replace only the unplaced beads, with Undo', async ({ page }) => {
+    const rows = page.getByTestId('plan-row');
+
+    await getButton(page, /^Only the 3 not placed/).click();
+    await expect(rows.filter({ hasText: /^C5 / })).toContainText('Need 6');
+    await expect(rows.filter({ hasText: /^C3 / })).toContainText('Need 3');
+
+    await getButton(page, 'Undo').click();
+    await expect(rows).toHaveText([/^C5 .*Need 9/]);
+  });
+
+  test('can swap all the beads', async ({ page }) => {
+    await getButton(page, /^All 9/).click();
+
+    await expect(page.getByTestId('plan-row')).toHaveText([/^C3 .*Need 9/]);
+    await expect(getButton(page, 'Go back to C5')).toBeVisible();
+  });
+});
+
+test('a toast outlives the form that raised it, but not the screen that follows', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await openPlanCheck(page, { C3: 300 }, { C5: 40 });
+  await getButton(page, /Find similar/).click();
+  await getButton(page, 'Use C3').click();
+  await expect(page.getByText('You have every colour')).toBeVisible();
+  await page.clock.runFor(1000);
+  await expect(getButton(page, 'Undo')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /^Plan check/)).toBeVisible();
+  // A retrying assertion would also pass when the toast times out.
+  expect(await getButton(page, 'Undo').count()).toBe(0);
 });
 
 test('a purchase rounds up to bags, and buying too few leaves the rest', async ({ page }) => {

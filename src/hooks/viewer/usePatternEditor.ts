@@ -11,7 +11,10 @@ import { playHaptic } from '@/services/device/haptics';
 import { useDatabase } from '../useDatabase';
 
 /** Runs one edit and reports it. `message` is shown with an Undo button if the edit applies. */
-export type RunEdit = (edit: (editor: PatternEditor) => EditOutcome, message?: string) => void;
+export type RunEdit = (
+  edit: (editor: PatternEditor) => EditOutcome,
+  message?: string,
+) => EditOutcome;
 
 export function usePatternEditor({ id, patternId }: PatternProject) {
   const { t } = useTranslation();
@@ -41,6 +44,7 @@ export function usePatternEditor({ id, patternId }: PatternProject) {
       if (message) showToast({ message, onUndo: () => replayStep('undo') });
       else confirmStep();
     }
+    return outcome;
   };
 
   return { runEdit, replayStep, canUndo: undoSteps.length > 0, canRedo: redoSteps.length > 0 };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { swapColour } from '@/actions/swaps';
 import type { Colour } from '@/core/colour';
-import type { Project } from '@/core/project';
+import { hasPattern, type Project } from '@/core/project';
 import { selectSimilarColours } from '@/db/selectors/similarColours';
 import { useColourLookup } from '@/hooks/useColours';
 import { useDatabase, useTables } from '@/hooks/useDatabase';
@@ -21,6 +21,7 @@ import { Section } from '../components/Section';
 import { closeScreen } from '../navigation';
 import { SimilarColourRow } from './SimilarColourRow';
 import { SwapPreview } from './SwapPreview';
+import { SwapScopeSheet } from './SwapScopeSheet';
 
 function NoSuggestions(props: { title: string; message: string }) {
   const { t } = useTranslation();
@@ -36,6 +37,7 @@ function Suggestions({ project, target }: { project: Project; target: Colour }) 
   const database = useDatabase();
   const suggestions = useTables((tables) => selectSimilarColours(tables, project, target.id));
   const [previewedId, setPreviewedId] = useState<string | null>(null);
+  const [pendingSubstitute, setPendingSubstitute] = useState<Colour | null>(null);
   const [isClosing, setIsClosing] = useState(false);
   const needed = project.plannedUsage[target.id];
 
@@ -58,14 +60,24 @@ function Suggestions({ project, target }: { project: Project; target: Colour }) 
     );
   }
 
-  function applySwap(substitute: Colour) {
-    const onUndo = swapColour(database, project, target.id, substitute.id);
+  function closeSuggestions() {
     setIsClosing(true);
     closeScreen();
+  }
+
+  function applySwap(substitute: Colour) {
+    const onUndo = swapColour(database, project, target.id, substitute.id);
+    closeSuggestions();
     showToast({
       message: t('plan.swaps.written', { from: target.code, to: substitute.code }),
       onUndo,
     });
+  }
+
+  function selectSubstitute(substitute: Colour) {
+    const placedCount = project.placedUsage[target.id] ?? 0;
+    if (placedCount > 0 && placedCount < needed) setPendingSubstitute(substitute);
+    else applySwap(substitute);
   }
 
   const previewed = suggestions.find(({ colour }) => colour.id === previewedId) ?? suggestions[0];
@@ -84,11 +96,21 @@ function Suggestions({ project, target }: { project: Project; target: Colour }) 
                 playHaptic('selection');
                 setPreviewedId(suggestion.colour.id);
               }}
-              onUse={() => applySwap(suggestion.colour)}
+              onUse={() => selectSubstitute(suggestion.colour)}
             />
           ))}
         </RowGroup>
       </Section>
+      {pendingSubstitute && hasPattern(project) && (
+        <SwapScopeSheet
+          project={project}
+          target={target}
+          substitute={pendingSubstitute}
+          onSwapAll={() => applySwap(pendingSubstitute)}
+          onReplaced={closeSuggestions}
+          onClose={() => setPendingSubstitute(null)}
+        />
+      )}
     </>
   );
 }

@@ -58,6 +58,13 @@ export const plan = {
     unusedTitle: 'This project no longer uses {{code}}',
     unusedMessage: 'Choose another colour in Plan check.',
   },
+  swapScope: {
+    title: 'Which beads change to {{to}}?',
+    unplaced: 'Only the {{remaining, number}} not placed',
+    unplacedDescription: 'Edits the pattern. Placed beads stay {{from}}.',
+    all: 'All {{total, number}}',
+    allDescription: 'Swaps the colour. Placed beads count as {{to}} too.',
+  },
   colourList: {
     newTitle: 'New colour list',
     editTitle: 'Edit colour list',

@@ -61,6 +61,13 @@ export const plan: Translation<typeof en.plan> = {
     unusedTitle: 'この作品では{{code}}を使っていません',
     unusedMessage: '在庫チェックで別の色を選んでください。',
   },
+  swapScope: {
+    title: 'どのビーズを{{to}}にしますか？',
+    unplaced: 'まだ置いていない{{remaining, number}}個だけ',
+    unplacedDescription: '図案を書き換えます。置いたビーズは{{from}}のままです。',
+    all: '{{total, number}}個すべて',
+    allDescription: '色を置き換えます。置いたビーズも{{to}}として数えます。',
+  },
   colourList: {
     newTitle: '新しい色リスト',
     editTitle: '色リストを編集',

@@ -61,6 +61,13 @@ export const plan: Translation<typeof en.plan> = {
     unusedTitle: '이 작품은 더 이상 {{code}} 색상을 쓰지 않아요',
     unusedMessage: '계획 점검에서 다른 색상을 선택해 주세요.',
   },
+  swapScope: {
+    title: '어떤 비즈를 {{to}} 색으로 바꿀까요?',
+    unplaced: '아직 놓지 않은 {{remaining, number}}개만',
+    unplacedDescription: '도안을 수정해요. 이미 놓은 비즈는 {{from}} 그대로예요.',
+    all: '{{total, number}}개 모두',
+    allDescription: '색상을 대체해요. 이미 놓은 비즈도 {{to}} 색으로 계산해요.',
+  },
   colourList: {
     newTitle: '새 색상 목록',
     editTitle: '색상 목록 편집',

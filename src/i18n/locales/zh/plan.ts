@@ -61,6 +61,13 @@ export const plan: Translation<typeof en.plan> = {
     unusedTitle: '这个作品已不再使用 {{code}}',
     unusedMessage: '请在备料检查中选择其他颜色。',
   },
+  swapScope: {
+    title: '哪些豆子换成 {{to}}？',
+    unplaced: '只换还没拼的 {{remaining, number}} 颗',
+    unplacedDescription: '会修改图纸，已拼的豆子仍是 {{from}}。',
+    all: '全部 {{total, number}} 颗',
+    allDescription: '替换整个颜色，已拼的豆子也按 {{to}} 计算。',
+  },
   colourList: {
     newTitle: '新建用色清单',
     editTitle: '编辑用色清单',
