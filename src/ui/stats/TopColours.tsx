@@ -11,6 +11,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 import { Bead } from '../colours/Bead';
 import { Card } from '../components/Card';
 import { Section } from '../components/Section';
+import { HStack, VStack } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 
@@ -33,15 +34,17 @@ function ColourBar({ colourId, count, maxCount }: ColourBarProps) {
       onPress={() => router.push(`/colour/${colourId}`)}
     >
       <Bead colour={colour} size={28} />
-      <Text variant="bodyStrong" style={styles.code}>
-        {colour.code}
-      </Text>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width, backgroundColor: colour.hex }]} />
-      </View>
-      <Text variant="label" align="right" style={styles.count}>
-        {formatNumber(count)}
-      </Text>
+      <VStack fill gap="xs">
+        <HStack gap="md" justify="space-between">
+          <Text variant="bodyStrong" style={styles.code}>
+            {colour.code}
+          </Text>
+          <Text variant="label">{formatNumber(count)}</Text>
+        </HStack>
+        <View testID="top-colour-track" style={styles.track}>
+          <View style={[styles.bar, { width, backgroundColor: colour.hex }]} />
+        </View>
+      </VStack>
     </Touchable>
   );
 }
@@ -62,10 +65,16 @@ export function TopColours({ topColours }: Pick<Stats, 'topColours'>) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 0, paddingVertical: spacing.xs },
-  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  code: { minWidth: 44, maxWidth: '35%' },
-  count: { minWidth: 48 },
-  track: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.background },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  code: { flexShrink: 1 },
+  // On its own line, so that its length does not depend on the width of the code or count.
+  track: { borderRadius: radius.pill, backgroundColor: colors.background },
   bar: {
     height: 10,
     minWidth: 10,
