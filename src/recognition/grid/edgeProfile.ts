@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { spreadIndices } from '../statistics';
 import { measureContrast, transposeRaster, type Raster } from './raster';
 import type { Steps } from './steps';
 
@@ -12,17 +13,8 @@ export interface EdgeProfiles {
 
 const SCANLINE_COUNT = 160;
 const SCANLINES_PER_SLICE = 8;
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 /** The square root keeps faint grid lines significant beside black text and bold lines. */
 const STRENGTH_BY_CONTRAST = Float64Array.from(range(256), Math.sqrt);
-
-/** Returns up to `count` indices below `length`, spread evenly but with no period to alias with. */
-export function spreadIndices(length: number, count: number): number[] {
-  if (length <= count) return range(length);
-  return range(count).map((index) =>
-    Math.floor(((index + ((index * GOLDEN_RATIO) % 1)) * length) / count),
-  );
-}
 
 /** Averages the edges that the horizontal lines at the y coordinates `scanlines` cross. */
 export function* measureEdgeProfile(raster: Raster, scanlines: number[]): Steps<EdgeProfile> {

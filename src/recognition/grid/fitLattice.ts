@@ -1,5 +1,6 @@
 import { median, range, sumBy } from 'es-toolkit';
-import { measureEdgeProfile, spreadIndices, type EdgeProfile } from './edgeProfile';
+import { spreadIndices } from '../statistics';
+import { measureEdgeProfile, type EdgeProfile } from './edgeProfile';
 import {
   getPosition,
   getRangeLength,

@@ -1,5 +1,5 @@
 import { range, sumBy } from 'es-toolkit';
-import { spreadIndices } from './edgeProfile';
+import { spreadIndices } from '../statistics';
 import { countCells, getPosition, type Lattice } from './lattice';
 import { measureContrast, type Raster } from './raster';
 

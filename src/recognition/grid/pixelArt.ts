@@ -1,7 +1,8 @@
 import { mean, range, sumBy } from 'es-toolkit';
 import { createRectangleCorners } from '@/core/homography';
+import { spreadIndices } from '../statistics';
 import type { Grid } from '../types';
-import { spreadIndices, type EdgeProfile, type EdgeProfiles } from './edgeProfile';
+import type { EdgeProfile, EdgeProfiles } from './edgeProfile';
 import { isValidGridSize } from './lattice';
 import type { Raster } from './raster';
 

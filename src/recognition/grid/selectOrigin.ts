@@ -1,6 +1,7 @@
 import { maxBy, range } from 'es-toolkit';
+import { spreadIndices } from '../statistics';
 import { hasVerticalEdge } from './cellEdges';
-import { spreadIndices, type EdgeProfile } from './edgeProfile';
+import type { EdgeProfile } from './edgeProfile';
 import {
   countCells,
   getPosition,

@@ -6,7 +6,8 @@ import {
   projectPoint,
   type Corners,
 } from '@/core/homography';
-import { measureEdgeProfile, spreadIndices, type EdgeProfile } from './edgeProfile';
+import { spreadIndices } from '../statistics';
+import { measureEdgeProfile, type EdgeProfile } from './edgeProfile';
 import { rectifyRaster, transposeRaster, type Raster } from './raster';
 import type { Steps } from './steps';
 
