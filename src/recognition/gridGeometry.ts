@@ -48,7 +48,8 @@ export function createManualGrid({ width, height }: ImageBounds): Grid {
   return { cols: size, rows: size, corners };
 }
 
-function isConvex(corners: Corners): boolean {
+/** False for corners that are folded, anticlockwise or nearly collinear. */
+export function isConvex(corners: Corners): boolean {
   const points = CORNER_NAMES.map((name) => corners[name]);
   const edges = points.map(({ x, y }, index) => {
     const next = points[(index + 1) % points.length];

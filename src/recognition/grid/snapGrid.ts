@@ -1,4 +1,5 @@
 import { computeHomography, mapCorners, projectPoint, type Corners } from '@/core/homography';
+import { isConvex } from '../gridGeometry';
 import type { Grid, RgbaImage } from '../types';
 import { measureEdgeProfiles } from './edgeProfile';
 import { fitLattice } from './fitLattice';
@@ -10,13 +11,16 @@ import { straightenCorners } from './straightenCorners';
 
 const MIN_SIDE_PIXELS = 16;
 
+/** `detectGridSize` and `refineGrid` are called in turn with the same image and corners. */
+const lastResults = new WeakMap<RgbaImage, { corners: Corners; grid: Grid | null }>();
+
 /** Returns the cells between the boundaries nearest to the positions 0 and `length`. */
 function findNearestRange({ origin, pitch }: LatticeAxis, length: number): CellRange {
   return { start: Math.round(-origin / pitch), end: Math.round((length - origin) / pitch) };
 }
 
-/** Returns the grid whose outline is nearest to `roughCorners`, or null if they hold no lattice. */
-export function* snapGrid(image: RgbaImage, roughCorners: Corners): Steps<Grid | null> {
+function* findNearestGrid(image: RgbaImage, roughCorners: Corners): Steps<Grid | null> {
+  if (!isConvex(roughCorners)) return null;
   const source = createRaster(image);
   const roughSize = rectifyRaster(source, roughCorners);
   if (Math.min(roughSize.width, roughSize.height) < MIN_SIDE_PIXELS) return null;
@@ -37,4 +41,13 @@ export function* snapGrid(image: RgbaImage, roughCorners: Corners): Steps<Grid |
       projectPoint(homography, x / raster.width, y / raster.height),
     ),
   };
+}
+
+/** Returns the grid nearest to `corners`, or null if they are not convex or hold no lattice. */
+export function* snapGrid(image: RgbaImage, corners: Corners): Steps<Grid | null> {
+  const lastResult = lastResults.get(image);
+  if (lastResult?.corners === corners) return lastResult.grid;
+  const grid = yield* findNearestGrid(image, corners);
+  lastResults.set(image, { corners, grid });
+  return grid;
 }

@@ -48,6 +48,13 @@ describe('detectGridSize', () => {
     expect(runTaskSync(detectGridSize(image, ROUGH_CORNERS))).toBeNull();
   });
 
+  test('returns null for a folded quadrilateral', () => {
+    const corners = createRectangleCorners(30, 30, 300, 250);
+    const folded = { ...corners, bottomLeft: corners.bottomRight, bottomRight: corners.bottomLeft };
+
+    expect(runTaskSync(detectGridSize(PHOTO, folded))).toBeNull();
+  });
+
   test('returns null for corners that enclose nothing', () => {
     expect(runTaskSync(detectGridSize(PHOTO, createRectangleCorners(50, 50, 50, 50)))).toBeNull();
   });
