@@ -1,3 +1,5 @@
+import { spreadIndices } from '../statistics';
+import { countCells, getPosition, type Lattice } from './lattice';
 import { computePixelLuma, type Raster } from './raster';
 
 /** Offsets along a side from its middle, in cells, that are clear of codes and crossing lines. */
@@ -7,6 +9,7 @@ const EDGE_OUTER_OFFSET = 0.36;
 const EDGE_CLEARANCE_CELLS = 0.1;
 const MIN_EDGE_CLEARANCE_PIXELS = 2;
 const MIN_LINE_CONTRAST = 3;
+const MIN_CHECKERBOARD_CONTRAST = 12;
 /** The contrast at one end of a line is at most this multiple of that at the other end. */
 const MAX_LINE_CONTRAST_RATIO = 3;
 
@@ -39,12 +42,31 @@ export function hasVerticalEdge(
   const lowerLeft = readEndLuma(raster, x - clearance, y, height);
   const upperRight = readEndLuma(raster, x + clearance, y, -height);
   const lowerRight = readEndLuma(raster, x + clearance, y, height);
+  let lineTotal = 0;
   // A line of one pixel may lie on either side of the boundary.
   for (let offset = -0.5; offset <= 0.5; offset++) {
     const upper = readEndLuma(raster, x + offset, y, -height);
     const lower = readEndLuma(raster, x + offset, y, height);
     if (isConsistentContrast(upper - upperLeft, lower - lowerLeft)) return true;
     if (isConsistentContrast(upper - upperRight, lower - lowerRight)) return true;
+    lineTotal += upper + lower;
   }
-  return false;
+  // On a checkerboard the sides swap their shades, so a line shows only in the mean of both ends.
+  const isCheckerboard =
+    Math.abs(upperLeft - upperRight) >= MIN_CHECKERBOARD_CONTRAST &&
+    isConsistentContrast(upperLeft - upperRight, lowerRight - lowerLeft);
+  const sideTotal = upperLeft + upperRight + lowerLeft + lowerRight;
+  return isCheckerboard && Math.abs(lineTotal - sideTotal) / 4 >= MIN_LINE_CONTRAST;
+}
+
+/** Returns the share of the raster's cells that have an edge on their left side. */
+export function measureEdgeShare(raster: Raster, { x, y }: Lattice, sampleCount: number): number {
+  const colCount = countCells(x, raster.width);
+  const cellIndices = spreadIndices(colCount * countCells(y, raster.height), sampleCount);
+  const edgeIndices = cellIndices.filter((index) => {
+    const left = getPosition(x, index % colCount);
+    const middle = getPosition(y, Math.floor(index / colCount) + 0.5);
+    return hasVerticalEdge(raster, left, middle, x.pitch, y.pitch);
+  });
+  return edgeIndices.length / (cellIndices.length || 1);
 }

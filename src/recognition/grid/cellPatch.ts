@@ -1,4 +1,5 @@
 import { mean, median, range } from 'es-toolkit';
+import { createGreyImage, type GreyImage } from '../sampling/greyImage';
 import { getPosition, type Lattice } from './lattice';
 import { computePixelLuma, type Raster } from './raster';
 
@@ -15,7 +16,8 @@ export interface CellPatch {
 /** Sample positions along each axis of a cell, clear of its lines. */
 const PATCH_OFFSETS = range(10).map((index) => 0.2 + (0.6 * index) / 9);
 const MARGIN_OFFSETS = [0.17, 0.83];
-const MIN_TEXT_CONTRAST = 30;
+export const MIN_TEXT_CONTRAST = 30;
+const CELL_IMAGE_SIZE = 32;
 
 function interpolateLuma({ readPixel }: Raster, x: number, y: number): number {
   const left = Math.floor(x - 0.5);
@@ -28,13 +30,31 @@ function interpolateLuma({ readPixel }: Raster, x: number, y: number): number {
   return readRow(top) * (1 - weightY) + readRow(top + 1) * weightY;
 }
 
-export function readPatch(raster: Raster, { x, y }: Lattice, col: number, row: number): CellPatch {
-  const readLumas = (colOffsets: number[], rowOffsets: number[]) =>
-    rowOffsets.flatMap((rowOffset) =>
-      colOffsets.map((offset) =>
-        interpolateLuma(raster, getPosition(x, col + offset), getPosition(y, row + rowOffset)),
-      ),
-    );
+/** Returns a function that samples a cell, row-major, at offsets from 0 to 1 along each axis. */
+function createLumaReader(raster: Raster, { x, y }: Lattice, col: number, row: number) {
+  return (colOffsets: number[], rowOffsets: number[]) => {
+    const positionsX = colOffsets.map((offset) => getPosition(x, col + offset));
+    return rowOffsets.flatMap((offset) => {
+      const positionY = getPosition(y, row + offset);
+      return positionsX.map((positionX) => interpolateLuma(raster, positionX, positionY));
+    });
+  };
+}
+
+export function readCellImage(
+  raster: Raster,
+  lattice: Lattice,
+  col: number,
+  row: number,
+): GreyImage {
+  const image = createGreyImage(CELL_IMAGE_SIZE, CELL_IMAGE_SIZE);
+  const offsets = range(CELL_IMAGE_SIZE).map((index) => (index + 0.5) / CELL_IMAGE_SIZE);
+  image.data.set(createLumaReader(raster, lattice, col, row)(offsets, offsets));
+  return image;
+}
+
+export function readPatch(raster: Raster, lattice: Lattice, col: number, row: number): CellPatch {
+  const readLumas = createLumaReader(raster, lattice, col, row);
   const lumas = readLumas(PATCH_OFFSETS, PATCH_OFFSETS);
   // Wide text reaches two of the margins and draws them towards the mean, so the other two count.
   const rowMargin = median(readLumas(PATCH_OFFSETS, MARGIN_OFFSETS));

@@ -6,7 +6,7 @@ import { extendToFrame } from './extendToFrame';
 import { findExtent } from './findExtent';
 import { fitLattice } from './fitLattice';
 import { createGrid } from './lattice';
-import { detectBlockGrid, detectSpriteGrid } from './pixelArt';
+import { detectBlockGrid, detectDefaultGrid, detectSpriteGrid } from './pixelArt';
 import { createRaster, type Raster } from './raster';
 import { selectLattice } from './selectLattice';
 import { reportProgress, type Steps } from './steps';
@@ -26,6 +26,7 @@ function* detectAnyGrid(raster: Raster): Steps<Grid | null> {
   return (
     detectBlockGrid(raster, profiles) ??
     (yield* detectChartGrid(raster, profiles)) ??
+    detectDefaultGrid(raster, profiles) ??
     detectSpriteGrid(raster, profiles)
   );
 }

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { spreadIndices } from '../statistics';
+import { getPosition, getRangeLength, type CellRange, type LatticeAxis } from './lattice';
 import { measureContrast, transposeRaster, type Raster } from './raster';
 import type { Steps } from './steps';
 
@@ -13,6 +14,8 @@ export interface EdgeProfiles {
 
 const SCANLINE_COUNT = 160;
 const SCANLINES_PER_SLICE = 8;
+/** Positions within a cell that pass either side of its code. */
+const MARGIN_OFFSETS = [0.18, 0.82];
 /** The square root keeps faint grid lines significant beside black text and bold lines. */
 const STRENGTH_BY_CONTRAST = Float64Array.from(range(256), Math.sqrt);
 
@@ -30,6 +33,19 @@ export function* measureEdgeProfile(raster: Raster, scanlines: number[]): Steps<
     if (index % SCANLINES_PER_SLICE === 0) yield;
   }
   return profile.map((total) => total / scanlines.length);
+}
+
+/** Averages the edges along `count` lines that pass above and below the codes of `rows`. */
+export function measureMarginProfile(
+  raster: Raster,
+  axis: LatticeAxis,
+  rows: CellRange,
+  count: number,
+): Steps<EdgeProfile> {
+  const scanlines = spreadIndices(2 * getRangeLength(rows), count).map((index) =>
+    getPosition(axis, rows.start + Math.floor(index / 2) + MARGIN_OFFSETS[index % 2]),
+  );
+  return measureEdgeProfile(raster, scanlines);
 }
 
 export function* measureEdgeProfiles(raster: Raster): Steps<EdgeProfiles> {

@@ -1,10 +1,13 @@
-import { sum } from 'es-toolkit';
 import type { CellFeatures } from './cellFeatures';
 import type { CellRange, Extent } from './lattice';
-import { measureContrast } from './raster';
+import {
+  measureLineVisibility,
+  STRIPS_PER_SLICE,
+  type EdgeName,
+  type LineVisibility,
+} from './lineVisibility';
 import type { Steps } from './steps';
-
-type EdgeName = 'hasLeftEdge' | 'hasTopEdge';
+import { trimLegend } from './trimLegend';
 
 /**
  * Returns the evidence that a cell is in the grid, judged by the named edge. Negative is against.
@@ -21,42 +24,8 @@ const MIN_LINE_SHARE = 0.45;
 const CELL_COST = 0.01;
 const MISALIGNED_COST = 1;
 const MARK_SCORE = 0.4;
-const MAX_SAME_FILL_CONTRAST = 8;
 /** An edge or mark beside misaligned text is probably more of that text. */
 const DOUBTFUL_WEIGHT = 0.4;
-const FILL_BIN_COUNT = 64;
-/** A fill with fewer pairs of cells than this takes most of its line visibility from the mean. */
-const PRIOR_PAIR_COUNT = 3;
-const STRIPS_PER_SLICE = 32;
-
-/** Keeps the top two bits of each channel. */
-function getFillBin(fill: number): number {
-  return ((fill >> 18) & 0x30) | ((fill >> 12) & 0x0c) | ((fill >> 6) & 0x03);
-}
-
-/**
- * Returns, by fill bin, the share of neighbouring inner cells of that fill with a line between
- * them. It is low in a gridless chart, and for a fill that has the colour of the lines.
- */
-function* measureLineVisibility(cells: CellFeatures[][], { cols, rows }: Extent): Steps<number[]> {
-  const pairCounts = new Array<number>(FILL_BIN_COUNT).fill(0);
-  const lineCounts = new Array<number>(FILL_BIN_COUNT).fill(0);
-  for (let row = rows.start + 1; row < rows.end - 1; row++) {
-    for (let col = cols.start + 2; col < cols.end - 1; col++) {
-      const { fill, content, hasLeftEdge } = cells[row][col];
-      const contrast = measureContrast(fill, cells[row][col - 1].fill);
-      if (content === 'roundBead' || contrast > MAX_SAME_FILL_CONTRAST) continue;
-      const bin = getFillBin(fill);
-      pairCounts[bin]++;
-      if (hasLeftEdge) lineCounts[bin]++;
-    }
-    if (row % STRIPS_PER_SLICE === 0) yield;
-  }
-  const priorLineCount = (PRIOR_PAIR_COUNT * sum(lineCounts)) / (sum(pairCounts) || 1);
-  return lineCounts.map(
-    (lineCount, bin) => (lineCount + priorLineCount) / (pairCounts[bin] + PRIOR_PAIR_COUNT),
-  );
-}
 
 /** Tests the two neighbours within the strip that is judged by the named edge. */
 function hasMisalignedNeighbour(
@@ -72,12 +41,12 @@ function hasMisalignedNeighbour(
 
 function createCellScorer(
   cells: CellFeatures[][],
-  lineVisibility: number[],
+  getVisibility: LineVisibility,
   markScore: number,
 ): CellScorer {
   return (row, col, edgeName) => {
     const cell = cells[row][col];
-    const visibility = lineVisibility[getFillBin(cell.fill)];
+    const visibility = getVisibility(cell.fill, edgeName);
     const cost = CELL_COST + MIN_LINE_SHARE * visibility;
     const outlineScore = cell[edgeName] || cell.content === 'roundBead' ? 1 : 0;
     if (cell.content === 'misaligned') return outlineScore - cost - MISALIGNED_COST;
@@ -134,15 +103,22 @@ function* findInitialExtent(cells: CellFeatures[][]): Steps<Extent> {
     : { cols, rows: yield* findRows(cells, cols, scoreCell) };
 }
 
+function* refineExtent(
+  cells: CellFeatures[][],
+  { cols }: Extent,
+  scoreCell: CellScorer,
+): Steps<Extent> {
+  const rows = yield* findRows(cells, cols, scoreCell);
+  return { rows, cols: yield* findCols(cells, rows, scoreCell) };
+}
+
 /** Returns the rectangle of cells that follow the lattice, which may still include rulers. */
 export function* findExtent(cells: CellFeatures[][]): Steps<Extent> {
-  let { cols, rows } = yield* findInitialExtent(cells);
+  const initialExtent = yield* findInitialExtent(cells);
+  const scoreEdges = createCellScorer(cells, yield* measureLineVisibility(cells, initialExtent), 0);
+  const edgeExtent = yield* refineExtent(cells, initialExtent, scoreEdges);
   // Marks count only once the edges have shown where lines are visible.
-  for (const markScore of [0, MARK_SCORE]) {
-    const visibility = yield* measureLineVisibility(cells, { cols, rows });
-    const scoreCell = createCellScorer(cells, visibility, markScore);
-    rows = yield* findRows(cells, cols, scoreCell);
-    cols = yield* findCols(cells, rows, scoreCell);
-  }
-  return { cols, rows };
+  const getVisibility = yield* measureLineVisibility(cells, edgeExtent);
+  const scoreCell = createCellScorer(cells, getVisibility, MARK_SCORE);
+  return trimLegend(cells, yield* refineExtent(cells, edgeExtent, scoreCell), getVisibility);
 }

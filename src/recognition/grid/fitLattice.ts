@@ -1,9 +1,7 @@
 import { median, range, sumBy } from 'es-toolkit';
-import { spreadIndices } from '../statistics';
-import { measureEdgeProfile, type EdgeProfile } from './edgeProfile';
+import { measureMarginProfile, type EdgeProfile } from './edgeProfile';
 import {
   getPosition,
-  getRangeLength,
   transposeLattice,
   type CellRange,
   type Extent,
@@ -20,8 +18,6 @@ interface Boundary {
 }
 
 const SCANLINE_COUNT = 48;
-/** Positions within a cell that pass either side of its code. */
-const SCANLINE_OFFSETS = [0.18, 0.82];
 /** In cells. */
 const SEARCH_RADIUS = 0.25;
 /** In cells. A fit that moves further has followed the rims of round beads. */
@@ -70,10 +66,7 @@ function* fitColumns(
   rows: CellRange,
 ): Steps<LatticeAxis> {
   if (x.pitch < MIN_FITTED_PITCH) return x;
-  const scanlines = spreadIndices(2 * getRangeLength(rows), SCANLINE_COUNT).map((index) =>
-    getPosition(y, rows.start + Math.floor(index / 2) + SCANLINE_OFFSETS[index % 2]),
-  );
-  const profile = yield* measureEdgeProfile(raster, scanlines);
+  const profile = yield* measureMarginProfile(raster, y, rows, SCANLINE_COUNT);
   let axis = x;
   for (let pass = 0; pass < OUTLIER_PASS_COUNT; pass++) {
     const boundaries = range(cols.start, cols.end + 1)

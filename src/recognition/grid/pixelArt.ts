@@ -4,6 +4,7 @@ import { spreadIndices } from '../statistics';
 import type { Grid } from '../types';
 import type { EdgeProfile, EdgeProfiles } from './edgeProfile';
 import { isValidGridSize } from './lattice';
+import { measureFlatCellChanges } from './latticeEvidence';
 import type { Raster } from './raster';
 
 const MIN_BLOCK_SIZE = 2;
@@ -14,6 +15,9 @@ const MAX_MEAN_EDGE_GAP = 2;
 /** With so few edges on each axis, as in a flag or a frame, many cell sizes fit equally well. */
 const MAX_AMBIGUOUS_EDGE_COUNT = 2;
 const DEFAULT_COL_COUNT = 10;
+const MIN_COMPRESSED_BLOCK_SIZE = 8;
+/** An edge below this share of the strongest is the ringing of compression. */
+const BLOCK_NOISE_SHARE = 0.7;
 /** Share of the pixel boundaries at which a sprite changes colour somewhere. */
 const MIN_SPRITE_EDGE_SHARE = 0.25;
 /** An edge below this share of the strongest is compression noise. */
@@ -35,12 +39,17 @@ function listGaps(positions: number[]): number[] {
   return positions.slice(1).map((position, index) => position - positions[index]);
 }
 
+/** Returns the signed distance from the nearest multiple of `pitch`. */
+function computeResidual(position: number, pitch: number): number {
+  return position - Math.round(position / pitch) * pitch;
+}
+
 /** Tests whether the positions are multiples of `pitch`, all rounded to pixels in the same way. */
 function areMultiples(positions: number[], pitch: number): boolean {
   let minResidual = 0;
   let maxResidual = 0;
   return positions.every((position) => {
-    const residual = position - Math.round(position / pitch) * pitch;
+    const residual = computeResidual(position, pitch);
     minResidual = Math.min(minResidual, residual);
     maxResidual = Math.max(maxResidual, residual);
     return maxResidual - minResidual < 1;
@@ -65,6 +74,22 @@ export function detectBlockGrid(raster: Raster, profiles: EdgeProfiles): Grid | 
   const colCounts = isAmbiguous ? [DEFAULT_COL_COUNT] : range(1, Math.floor(width / minPitch) + 1);
   const cols = colCounts.find(tilesFrame);
   return cols ? createFullFrameGrid(raster, cols, countRows(cols)) : null;
+}
+
+/** Gives the default size to a compressed image of flat areas, which has no period to measure. */
+export function detectDefaultGrid(raster: Raster, profiles: EdgeProfiles): Grid | null {
+  const axis = { origin: 0, pitch: raster.width / DEFAULT_COL_COUNT };
+  if (axis.pitch < MIN_COMPRESSED_BLOCK_SIZE) return null;
+  const noiseLevel = BLOCK_NOISE_SHARE * Math.max(...profiles.x, ...profiles.y);
+  const edges = [profiles.x, profiles.y].flatMap((profile) =>
+    listEdgePositions(profile, noiseLevel),
+  );
+  const isAligned = [...edges, raster.height].every(
+    (position) => Math.abs(computeResidual(position, axis.pitch)) <= 1,
+  );
+  return isAligned && measureFlatCellChanges(raster, { x: axis, y: axis }) > 0
+    ? createFullFrameGrid(raster, DEFAULT_COL_COUNT, Math.round(raster.height / axis.pitch))
+    : null;
 }
 
 /** Detects pixel art at one pixel per cell. */

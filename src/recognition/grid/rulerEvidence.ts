@@ -9,6 +9,11 @@ import {
 
 export type RulerEvidence = 'strong' | 'moderate' | 'weak' | 'none';
 
+export interface RulerAssessment {
+  evidence: RulerEvidence;
+  fillLuma: number;
+}
+
 const MAX_FILL_DEVIATION = 8;
 /** Share of its ink by which a small label darkens the fill around it. */
 const INK_BLUR_SHARE = 0.35;

@@ -6,9 +6,10 @@ import {
   measureFlatCellChanges,
   measureSelfSimilarity,
 } from './latticeEvidence';
+import { mergeHalfCells } from './mergeHalfCells';
 import { findPitchCandidates, isOblongCell, type PitchCandidate } from './pitchCandidates';
 import { transposeRaster, type Raster } from './raster';
-import { findSymmetryAxes, selectOrigin } from './selectOrigin';
+import { findSymmetryAxes, refineOrigin, selectOrigin } from './selectOrigin';
 import type { Steps } from './steps';
 
 interface LatticeCandidate {
@@ -106,6 +107,24 @@ function* findBestCandidate(
   return bestCandidate;
 }
 
+/** Moves each origin to a cell boundary. */
+function* alignLattice(
+  raster: Raster,
+  profiles: EdgeProfiles,
+  { x, y }: Lattice,
+): Steps<{ lattice: Lattice; alignment: number }> {
+  const axesX = findSymmetryAxes(profiles.x, x.pitch);
+  const axesY = findSymmetryAxes(profiles.y, y.pitch);
+  // Each origin is measured along the cells of the other axis, so the first is measured again.
+  const roughCols = yield* selectOrigin(raster, { x, y }, axesX);
+  const rows = yield* refineOrigin(transposeRaster(raster), { x: y, y: roughCols.axis }, axesY);
+  const cols = yield* refineOrigin(raster, { x, y: rows.axis }, axesX);
+  return {
+    lattice: { x: cols.axis, y: rows.axis },
+    alignment: (cols.alignment + rows.alignment) / 2,
+  };
+}
+
 /** Returns the periodic lattice that best explains the raster, or null if none does. */
 export function* selectLattice(raster: Raster, profiles: EdgeProfiles): Steps<Lattice | null> {
   const candidates = [];
@@ -121,16 +140,8 @@ export function* selectLattice(raster: Raster, profiles: EdgeProfiles): Steps<La
     (yield* findBestCandidate(raster, flatCandidates, scoreFlatCells)) ??
     (yield* findBestCandidate(raster, pruneCoarseCandidates(candidates, likeliest), scoreCells));
   if (!best) return null;
-  // Each origin is measured along the cells of the other axis, so the first is measured again.
-  const roughCols = yield* selectOrigin(raster, best.lattice, profiles.x);
-  const rows = yield* selectOrigin(
-    transposeRaster(raster),
-    { x: best.lattice.y, y: roughCols.axis },
-    profiles.y,
-  );
-  const cols = yield* selectOrigin(raster, { x: roughCols.axis, y: rows.axis }, profiles.x);
-  const alignment = (cols.alignment + rows.alignment) / 2;
+  const { lattice, alignment } = yield* alignLattice(raster, profiles, best.lattice);
   if (alignment < MIN_ALIGNMENT && measureSimilarity(raster, best.lattice) < MIN_SIMILARITY)
     return null;
-  return { x: cols.axis, y: rows.axis };
+  return mergeHalfCells(raster, lattice);
 }

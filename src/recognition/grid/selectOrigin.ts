@@ -1,14 +1,7 @@
-import { maxBy, range } from 'es-toolkit';
-import { spreadIndices } from '../statistics';
-import { hasVerticalEdge } from './cellEdges';
-import type { EdgeProfile } from './edgeProfile';
-import {
-  countCells,
-  getPosition,
-  normaliseOrigin,
-  type Lattice,
-  type LatticeAxis,
-} from './lattice';
+import { maxBy, range, uniqWith } from 'es-toolkit';
+import { measureEdgeShare } from './cellEdges';
+import { measureMarginProfile, type EdgeProfile } from './edgeProfile';
+import { countCells, normaliseOrigin, type Lattice, type LatticeAxis } from './lattice';
 import { measureFillSeparation } from './latticeEvidence';
 import type { Raster } from './raster';
 import { integrateValues, interpolateValue } from './signal';
@@ -21,9 +14,14 @@ interface OriginMatch {
 
 const BIN_COUNT = 48;
 const SEPARATION_SAMPLE_COUNT = 5000;
-const EDGE_SAMPLE_COUNT = 800;
+const EDGE_SAMPLE_COUNT = 500;
+const MARGIN_SCANLINE_COUNT = 20;
+/** In cells. `fitLattice` corrects a smaller error. */
+const AXIS_TOLERANCE = 0.04;
 /** Weights of the other evidence for an origin, relative to its alignment. */
 const EDGE_WEIGHT = 0.3;
+/** Many edges at only one origin are lines, which outweigh an alignment that wide codes distort. */
+const LINE_WEIGHT = 0.8;
 const SYMMETRY_WEIGHT = 0.15;
 
 /** Sums the periods of the profile. A single edge, such as that of app chrome, is left out. */
@@ -67,24 +65,20 @@ export function findSymmetryAxes(profile: EdgeProfile, pitch: number): [number, 
   return [first * halfBinSize, second * halfBinSize];
 }
 
-function countVerticalEdges(raster: Raster, { x, y }: Lattice): number {
-  const colCount = countCells(x, raster.width);
-  const cellIndices = spreadIndices(colCount * countCells(y, raster.height), EDGE_SAMPLE_COUNT);
-  return cellIndices.filter((index) => {
-    const left = getPosition(x, index % colCount);
-    const middle = getPosition(y, Math.floor(index / colCount) + 0.5);
-    return hasVerticalEdge(raster, left, middle, x.pitch, y.pitch);
-  }).length;
+/** Symmetry axes repeat every half cell. */
+function isSameAxis(first: number, second: number, pitch: number): boolean {
+  const halfCellCount = (2 * (first - second)) / pitch;
+  return Math.abs(halfCellCount - Math.round(halfCellCount)) / 2 <= AXIS_TOLERANCE;
 }
 
-/** Selects the symmetry axis of the columns at which fills change and lines run. */
+/** Selects the symmetry axis at which fills change and lines run. The first of `axes` wins ties. */
 export function* selectOrigin(
   raster: Raster,
   { x: { pitch }, y }: Lattice,
-  profile: EdgeProfile,
+  axes: number[],
 ): Steps<OriginMatch> {
   const matches = [];
-  for (const [rank, origin] of findSymmetryAxes(profile, pitch).entries()) {
+  for (const origin of uniqWith(axes, (first, second) => isSameAxis(first, second, pitch))) {
     const separation = measureFillSeparation(
       raster,
       { x: { origin, pitch }, y },
@@ -97,16 +91,36 @@ export function* selectOrigin(
       matches.push({
         axis,
         alignment,
-        rank,
-        edgeCount: countVerticalEdges(raster, { x: axis, y }),
+        penalty: origin === axes[0] ? 0 : SYMMETRY_WEIGHT,
+        edgeShare: measureEdgeShare(raster, { x: axis, y }, EDGE_SAMPLE_COUNT),
       });
     }
     yield;
   }
-  const maxEdgeCount = Math.max(1, ...matches.map(({ edgeCount }) => edgeCount));
+  const [maxEdgeShare, runnerUpShare] = matches
+    .map(({ edgeShare }) => edgeShare)
+    .sort((first, second) => second - first);
   const scores = matches.map(
-    ({ alignment, rank, edgeCount }) =>
-      alignment + (EDGE_WEIGHT * edgeCount) / maxEdgeCount - SYMMETRY_WEIGHT * rank,
+    ({ alignment, penalty, edgeShare }) =>
+      alignment +
+      (EDGE_WEIGHT * edgeShare) / (maxEdgeShare || 1) +
+      LINE_WEIGHT * Math.max(0, edgeShare - runnerUpShare) -
+      penalty,
   );
   return matches[scores.indexOf(Math.max(...scores))];
+}
+
+/**
+ * Like `selectOrigin`, but also tries the symmetry axis of the cells' margins, which a wide or
+ * off-centre code cannot shift. `lattice.y` must start at a cell boundary.
+ */
+export function* refineOrigin(
+  raster: Raster,
+  lattice: Lattice,
+  axes: number[],
+): Steps<OriginMatch> {
+  const rows = { start: 0, end: countCells(lattice.y, raster.height) };
+  const profile = yield* measureMarginProfile(raster, lattice.y, rows, MARGIN_SCANLINE_COUNT);
+  const [marginAxis] = findSymmetryAxes(profile, lattice.x.pitch);
+  return yield* selectOrigin(raster, lattice, [axes[0], marginAxis, ...axes.slice(1)]);
 }

@@ -8,13 +8,9 @@ import {
   type Lattice,
 } from './lattice';
 import { transposeRaster, type Raster } from './raster';
-import { assessRuler, type RulerEvidence } from './rulerEvidence';
+import { assessRuler, type RulerAssessment, type RulerEvidence } from './rulerEvidence';
+import { assessLabels, type Strip } from './rulerLabels';
 import type { Steps } from './steps';
-
-interface OuterStrip {
-  evidence: RulerEvidence;
-  fillLuma: number;
-}
 
 /** Cells examined at each end of a strip. */
 const STRIP_END_LENGTH = 20;
@@ -24,7 +20,7 @@ const MAX_RULER_FILL_DIFFERENCE = 30;
 const EVIDENCE_SCORES: Record<RulerEvidence, number> = { none: 0, weak: 1, moderate: 2, strong: 3 };
 
 /** Skips whole label periods in the middle of a long row, so that the labels keep their phase. */
-function readRow(raster: Raster, lattice: Lattice, cols: CellRange, row: number): CellPatch[] {
+function readRow({ raster, lattice, cols, row }: Strip): CellPatch[] {
   const middleLength = Math.max(0, getRangeLength(cols) - 2 * STRIP_END_LENGTH);
   const skipCount = middleLength - (middleLength % LABEL_PERIOD);
   return range(getRangeLength(cols) - skipCount).map((index) =>
@@ -37,28 +33,32 @@ function readRow(raster: Raster, lattice: Lattice, cols: CellRange, row: number)
   );
 }
 
+/** Judges a strip whose labels are illegible by its fill and the distribution of its ink. */
+function* assessPatches(strip: Strip, innerRow: number): Steps<RulerAssessment> {
+  const patches = readRow(strip);
+  yield;
+  const evidence = assessRuler(patches, readRow({ ...strip, row: innerRow }));
+  yield;
+  return { evidence, fillLuma: computeMedianFill(patches) };
+}
+
 function* assessOuterRows(
-  raster: Raster,
-  lattice: Lattice,
-  cols: CellRange,
+  view: Omit<Strip, 'row'>,
   { start, end }: CellRange,
-): Steps<OuterStrip[]> {
-  const strips = [];
+): Steps<RulerAssessment[]> {
+  const assessments = [];
   for (const [row, innerRow] of [
     [start, start + 1],
     [end - 1, end - 2],
   ]) {
-    const patches = readRow(raster, lattice, cols, row);
-    yield;
-    const evidence = assessRuler(patches, readRow(raster, lattice, cols, innerRow));
-    yield;
-    strips.push({ evidence, fillLuma: computeMedianFill(patches) });
+    const strip = { ...view, row };
+    assessments.push((yield* assessLabels(strip)) ?? (yield* assessPatches(strip, innerRow)));
   }
-  return strips;
+  return assessments;
 }
 
 /** A watermark or a row of beads can pass for one ruler, but rulers come alike on both axes. */
-function isRuler({ evidence, fillLuma }: OuterStrip, crossStrips: OuterStrip[]): boolean {
+function isRuler({ evidence, fillLuma }: RulerAssessment, crossStrips: RulerAssessment[]): boolean {
   const crossScores = crossStrips
     .filter((strip) => Math.abs(strip.fillLuma - fillLuma) <= MAX_RULER_FILL_DIFFERENCE)
     .map((strip) => EVIDENCE_SCORES[strip.evidence]);
@@ -70,8 +70,8 @@ function isRuler({ evidence, fillLuma }: OuterStrip, crossStrips: OuterStrip[]):
 
 function trimRange(
   { start, end }: CellRange,
-  [first, last]: OuterStrip[],
-  crossStrips: OuterStrip[],
+  [first, last]: RulerAssessment[],
+  crossStrips: RulerAssessment[],
 ): CellRange {
   return {
     start: isRuler(first, crossStrips) ? start + 1 : start,
@@ -87,11 +87,14 @@ export function* trimRulers(
   lattice: Lattice,
   { cols, rows }: Extent,
 ): Steps<Extent> {
-  const outerRows = yield* assessOuterRows(raster, lattice, cols, rows);
+  const outerRows = yield* assessOuterRows({ raster, lattice, isTransposed: false, cols }, rows);
   const outerCols = yield* assessOuterRows(
-    transposeRaster(raster),
-    transposeLattice(lattice),
-    rows,
+    {
+      raster: transposeRaster(raster),
+      lattice: transposeLattice(lattice),
+      isTransposed: true,
+      cols: rows,
+    },
     cols,
   );
   return {

@@ -32,6 +32,7 @@ const CHARTS: Record<string, Partial<ChartOptions>> = {
   'two colours without lines': TWO_COLOUR_CHART,
   'rulers that look like cells': { rulers: CELL_RULERS },
   'rulers numbered every five cells': { rulers: { ...CELL_RULERS, labelInterval: 5 } },
+  'rulers of one digit': { cols: 6, rows: 7, pitch: 60, rulers: CELL_RULERS },
   'a frame of beads that is no ruler': { frameWidth: 1 },
   'a title and a legend': { title: true, legend: LEGEND },
   'a legend beside the cells': { legend: { ...LEGEND, position: 'beside' } },
@@ -75,6 +76,35 @@ test('counts every square of a checkerboard pattern', () => {
   });
 });
 
+test('leaves out a column of legend swatches that touches the cells', () => {
+  const swatchFills = [0xe03030, 0x30a0e0, 0xf0e060, 0x40b050, 0xa060d0, 0xf09030, 0xf0a0c0];
+  const image = createImage(300, 240, (pixelX, pixelY) => {
+    const [x, y] = [pixelX - 20, pixelY - 20];
+    const [col, row] = [Math.floor(x / 20), Math.floor(y / 20)];
+    const isSwatch = col === 12 && row < swatchFills.length;
+    if (x < 0 || y < 0 || y > 200 || (x > 240 && !isSwatch)) return 0xffffff;
+    if (x % 20 === 0 || y % 20 === 0) return 0x000000;
+    if (isSwatch) return swatchFills[row];
+    return col > row ? swatchFills[0] : 0xffffff;
+  });
+
+  expect(runTaskSync(detectGrid(image))).toMatchObject({ cols: 12, rows: 10 });
+});
+
+test('keeps empty cells whose checkerboard is nearly as dark as the lines', () => {
+  const image = createImage(360, 320, (pixelX, pixelY) => {
+    const [x, y] = [pixelX - 25, pixelY - 25];
+    if (x < 0 || y < 0 || x > 320 || y > 280) return 0xffffff;
+    if (x % 20 === 0 || y % 20 === 0) return 0xc8c8c8;
+    const [col, row] = [Math.floor(x / 20), Math.floor(y / 20)];
+    if (Math.hypot(col - 8, row - 7) < 5)
+      return createRandom(16 * row + col).pickItem([0xe03030, 0x3050c0]);
+    return (Math.floor(x / 10) + Math.floor(y / 10)) % 2 ? 0xffffff : 0xd4d4d4;
+  });
+
+  expect(runTaskSync(detectGrid(image))).toMatchObject({ cols: 16, rows: 14 });
+});
+
 test('accepts 300 columns and refuses 301', () => {
   expect(runTaskSync(detectGrid(createRuledCheckerboard(300, 6, 8)))?.cols).toBe(300);
   expect(runTaskSync(detectGrid(createRuledCheckerboard(301, 6, 8)))).toBeNull();
@@ -87,6 +117,16 @@ test('defaults to ten columns when two plain halves show no cell size', () => {
 });
 
 const random = createRandom(1);
+
+test('defaults to ten columns when the two halves have compression noise', () => {
+  const image = createImage(
+    400,
+    400,
+    (x) => (x < 200 ? 0xf00000 : 0x0000f0) + random.nextInt(0, 3),
+  );
+
+  expect(runTaskSync(detectGrid(image))).toMatchObject({ cols: 10, rows: 10 });
+});
 
 test.each([
   ['a blank image', createImage(200, 200, () => 0xffffff)],
