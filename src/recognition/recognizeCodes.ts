@@ -4,12 +4,12 @@ import type { Lab } from '@/core/colourSpace';
 
 import type { ChartAnalysis } from './analyseChart';
 import { hasSmallText } from './classifyMarks';
-import type { CellGroup } from './clustering/cellGroup';
+import { countGroupCells, type CellGroup } from './clustering/cellGroup';
 import { selectLegendCounts } from './legend/legendCounts';
 import { assignCodes, type CodedChart } from './matching/assignCodes';
 import type { ChartEvidence } from './matching/codeWeights';
 import { findLikelyColour, fitFillModel, listFillTables } from './matching/fillModel';
-import { readGroups, type GroupReading } from './reading/readGroup';
+import { hasText, readGroups, type GroupReading } from './reading/readGroup';
 import { hasPageColour } from './sampling/sampleFill';
 import { computeQuantile } from './statistics';
 import { summariseClusters } from './summariseClusters';
@@ -27,6 +27,14 @@ const MIN_LEGIBILITY = 0.3;
 
 function hasFaintCode(group: CellGroup): boolean {
   return group.ink.contrast > MIN_FAINT_CONTRAST && !hasPageColour(group);
+}
+
+/** Returns the fills of empty cells, which are blank or all carry one symbol. */
+function listBackgrounds(readings: GroupReading[], blankGroups: CellGroup[]): Lab[] {
+  const groups = blankGroups.slice(0, BACKGROUND_GROUP_COUNT);
+  const symbolGroups = readings.filter((reading) => !hasText(reading)).map(({ group }) => group);
+  if (countGroupCells(symbolGroups) > countGroupCells(groups)) groups.push(symbolGroups[0]);
+  return [WHITE, ...groups.map(({ fill }) => fill.lab)];
 }
 
 function collectEvidence(
@@ -50,10 +58,7 @@ function collectEvidence(
       observations.map(({ contrast }) => contrast),
       0.5,
     ),
-    backgrounds: [
-      WHITE,
-      ...blankGroups.slice(0, BACKGROUND_GROUP_COUNT).map(({ fill }) => fill.lab),
-    ],
+    backgrounds: listBackgrounds(readings, blankGroups),
   };
 }
 
@@ -61,9 +66,8 @@ function listWarnings(
   { chart, probeReadings }: ChartAnalysis,
   { fillModel }: ChartEvidence,
 ): RecognitionWarning[] {
-  const legibility = meanBy(
-    probeReadings.filter((reading) => reading.noTextProbability < 0.5),
-    ({ codes }) => Math.max(0, ...codes.values()),
+  const legibility = meanBy(probeReadings.filter(hasText), ({ codes }) =>
+    Math.max(0, ...codes.values()),
   );
   if (hasSmallText(chart) && legibility < MIN_LEGIBILITY) return ['tooSmallToRead'];
   return fillModel.medianError > MAX_MEDIAN_FILL_ERROR ? ['otherBrand'] : [];

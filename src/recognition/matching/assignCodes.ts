@@ -9,8 +9,10 @@ import {
   computeColourWeight,
   computeEmptyWeight,
   computeUnknownCodeWeight,
+  hasBeadFill,
   type ChartEvidence,
 } from './codeWeights';
+import { markDoubtful } from './confidence';
 import { rankColours } from './rankColours';
 
 export interface CodedChart {
@@ -30,6 +32,7 @@ const NEIGHBOURHOOD_CELL_COUNT = 16;
 const MIN_NEIGHBOUR_SUPPORT = 0.05;
 /** Weighs down a colour for which the legend leaves too few beads. */
 const EXCESS_COUNT_FACTOR = 0.05;
+const MIN_LEGIBLE_PROBABILITY = 0.2;
 
 /** Returns a function that tells how common a colour, or null for empty, is around `group`. */
 function measureNeighbourSupport(
@@ -51,6 +54,17 @@ function measureNeighbourSupport(
   return (colour) => MIN_NEIGHBOUR_SUPPORT + (shares.get(colour) ?? 0);
 }
 
+/** A colour that no group spells with some probability rests on its fill, which is unreliable. */
+function findLegibleColours(readings: GroupReading[]): Set<Colour> {
+  return new Set(
+    readings.flatMap(({ codes }) =>
+      [...codes].flatMap(([colour, probability]) =>
+        probability >= MIN_LEGIBLE_PROBABILITY ? [colour] : [],
+      ),
+    ),
+  );
+}
+
 /** Gives each group its most probable colour, or drops it as empty. */
 export function* assignCodes(
   { grid, colours, readings, blankGroups, evidence }: CodedChart,
@@ -59,6 +73,7 @@ export function* assignCodes(
   const cellColours: CellColours = new Array(grid.cols * grid.rows);
   for (const { cells } of blankGroups) for (const cell of cells) cellColours[cell.cellIndex] = null;
   const usages = new Map<Colour, { reference: CellGroup; count: number }>();
+  const legibleColours = findLegibleColours(readings);
   const clusters: CellCluster[] = [];
 
   for (const [index, reading] of readings.entries()) {
@@ -78,19 +93,25 @@ export function* assignCodes(
         );
       },
     );
-    const emptyWeight = computeEmptyWeight(reading, getSupport(null), evidence);
+    // The limit keeps the group as beads, with a confidence of at most 0.5.
+    const maxEmptyWeight = hasBeadFill(group, evidence) ? totalWeight : Infinity;
+    const emptyWeight = Math.min(
+      maxEmptyWeight,
+      computeEmptyWeight(reading, getSupport(null), evidence),
+    );
     const isEmpty = emptyWeight > totalWeight;
     for (const { cellIndex } of group.cells) cellColours[cellIndex] = isEmpty ? null : colour;
     if (isEmpty) continue;
 
     const { reference, count } = usages.get(colour) ?? { reference: group, count: 0 };
     usages.set(colour, { reference, count: count + group.cells.length });
-    clusters.push({
+    const cluster = {
       colourId: colour.id,
       confidence: weight / (totalWeight + emptyWeight + computeUnknownCodeWeight(reading)),
       alternativeColourIds,
       cellIndices: listCellIndices(group),
-    });
+    };
+    clusters.push(legibleColours.has(colour) ? cluster : markDoubtful(cluster));
   }
   return clusters;
 }

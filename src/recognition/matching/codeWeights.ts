@@ -53,6 +53,9 @@ const STRAY_TEXT_PROBABILITY = 0.05;
 const STRAY_CODE_PROBABILITY = 0.01;
 /** Ink of half the usual contrast is 2 to this power times as likely to be no code. */
 const FAINTNESS_EXPONENT = 4;
+/** A watermark seldom makes this many empty cells alike, or shifts their fill this far. */
+const MIN_BEAD_FILL_CELL_COUNT = 8;
+const MIN_BEAD_FILL_DELTA_E = 25;
 
 const UNKNOWN_CODE_WEIGHT = 2e-10;
 
@@ -126,12 +129,24 @@ export function computeColourWeight(
   return weight * ((codes.get(colour) ?? 0) + minProbability) ** READING_EXPONENT;
 }
 
+function measureBackgroundDistance(group: CellGroup, backgrounds: Lab[]): number {
+  return Math.min(...backgrounds.map((lab) => computeDeltaE(group.fill.lab, lab)));
+}
+
+/** Many inked cells of a fill that no empty cell has are beads, even if their ink is illegible. */
+export function hasBeadFill(group: CellGroup, { backgrounds }: ChartEvidence): boolean {
+  return (
+    group.cells.length >= MIN_BEAD_FILL_CELL_COUNT &&
+    measureBackgroundDistance(group, backgrounds) >= MIN_BEAD_FILL_DELTA_E
+  );
+}
+
 export function computeEmptyWeight(
   { group, codeProbability, noTextProbability }: GroupReading,
   neighbourSupport: number,
   { backgrounds, fillNoise, codeContrast }: ChartEvidence,
 ): number {
-  const deltaE = Math.min(...backgrounds.map((lab) => computeDeltaE(group.fill.lab, lab)));
+  const deltaE = measureBackgroundDistance(group, backgrounds);
   const strayLikelihood = STRAY_TEXT_PROBABILITY * (1 - codeProbability + STRAY_CODE_PROBABILITY);
   return (
     EMPTY_PRIOR *

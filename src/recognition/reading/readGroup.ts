@@ -43,6 +43,11 @@ const MAX_STROKE_RADIUS = 0.15;
 const MIN_ACCEPTED_PROBABILITY = 0.5;
 const MIN_RETRY_GAIN = 0.15;
 
+/** False for a blank cell, and for a symbol such as a dot or a cross. */
+export function hasText(reading: GroupReading): boolean {
+  return reading.noTextProbability < MIN_ACCEPTED_PROBABILITY;
+}
+
 function averageCellImages(chart: SampledChart, group: CellGroup): GreyImage {
   const size = clamp(Math.round(UPSAMPLING_FACTOR * chart.pitch), MIN_IMAGE_SIZE, MAX_IMAGE_SIZE);
   const image = createGreyImage(size, size);
@@ -104,6 +109,8 @@ export function* readGroups(
       const strokes = isolateStrokes(image, radius, polarity);
       const region = findTextRegion(chart, strokes, 0, polarity);
       const retry = readRegion(group, strokes, region, lexicon);
+      // The ringing around the dot of an empty cell can read as one character.
+      if (retry.text.length < 2 && !hasText(reading)) continue;
       if (retry.codeProbability > reading.codeProbability + MIN_RETRY_GAIN) reading = retry;
     }
     readings.push(reading);
