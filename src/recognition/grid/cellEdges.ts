@@ -10,6 +10,8 @@ const EDGE_CLEARANCE_CELLS = 0.1;
 const MIN_EDGE_CLEARANCE_PIXELS = 2;
 const MIN_LINE_CONTRAST = 3;
 const MIN_CHECKERBOARD_CONTRAST = 12;
+/** Opposite squares of a checkerboard agree within this share of its contrast. */
+const MAX_DIAGONAL_ERROR_RATIO = 0.25;
 /** The contrast at one end of a line is at most this multiple of that at the other end. */
 const MAX_LINE_CONTRAST_RATIO = 3;
 
@@ -52,9 +54,11 @@ export function hasVerticalEdge(
     lineTotal += upper + lower;
   }
   // On a checkerboard the sides swap their shades, so a line shows only in the mean of both ends.
+  const shadeContrast = Math.abs(upperLeft - upperRight);
+  const diagonalError = Math.abs(upperLeft - lowerRight) + Math.abs(upperRight - lowerLeft);
   const isCheckerboard =
-    Math.abs(upperLeft - upperRight) >= MIN_CHECKERBOARD_CONTRAST &&
-    isConsistentContrast(upperLeft - upperRight, lowerRight - lowerLeft);
+    shadeContrast >= MIN_CHECKERBOARD_CONTRAST &&
+    diagonalError <= MAX_DIAGONAL_ERROR_RATIO * shadeContrast;
   const sideTotal = upperLeft + upperRight + lowerLeft + lowerRight;
   return isCheckerboard && Math.abs(lineTotal - sideTotal) / 4 >= MIN_LINE_CONTRAST;
 }
