@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { hideToast, showToast } from '@/providers/toasts';
-import { refineGrid } from '@/recognition/grid/refineGrid';
+import { refineGrid } from '@/recognition/grid/snapGrid';
 import { recognizeCells } from '@/recognition/recognizeCells';
 import type { Review } from '@/recognition/review';
 import { runTask, type Task } from '@/recognition/task';

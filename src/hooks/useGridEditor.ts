@@ -1,22 +1,15 @@
 import { useState } from 'react';
 
 import type { Corners, Point } from '@/core/homography';
-import { detectGridSize } from '@/recognition/grid/detectGridSize';
-import { refineGrid } from '@/recognition/grid/refineGrid';
+import { snapGrid } from '@/recognition/grid/snapGrid';
 import { createManualGrid, moveCorner, type CornerMode } from '@/recognition/gridGeometry';
-import { runTask, type Task } from '@/recognition/task';
-import type { Grid, RgbaImage } from '@/recognition/types';
+import { runTask } from '@/recognition/task';
+import type { Grid } from '@/recognition/types';
 import type { Chart } from '@/services/images/loadChart';
 
 import { useRecognitionJob } from './useRecognitionJob';
 
 type GridStatus = 'detected' | 'notFound' | 'fitting' | 'manual';
-
-/** Counts the cells within `corners` and snaps to them. Returns null if they hold no lattice. */
-function* fitGrid(image: RgbaImage, corners: Corners): Task<Grid | null> {
-  const size = yield* detectGridSize(image, corners);
-  return size && (yield* refineGrid(image, { ...size, corners }));
-}
 
 export type GridEditor = ReturnType<typeof useGridEditor>;
 
@@ -55,7 +48,7 @@ export function useGridEditor({ pixels, detectedGrid }: Chart) {
     setStatus('fitting');
     startJob({
       firstStage: 'grid',
-      run: (signal, onProgress) => runTask(fitGrid(pixels, corners), signal, onProgress),
+      run: (signal, onProgress) => runTask(snapGrid(pixels, corners), signal, onProgress),
       onSuccess(fittedGrid) {
         if (fittedGrid) setGrid(fittedGrid);
         setStatus(fittedGrid ? 'detected' : 'manual');

@@ -1,18 +1,16 @@
 import { computeHomography, mapCorners, projectPoint, type Corners } from '@/core/homography';
 import { isConvex } from '../gridGeometry';
+import type { Task } from '../task';
 import type { Grid, RgbaImage } from '../types';
 import { measureEdgeProfiles } from './edgeProfile';
 import { fitLattice } from './fitLattice';
 import { createGrid, type CellRange, type LatticeAxis } from './lattice';
 import { createRaster, rectifyRaster } from './raster';
 import { selectLattice } from './selectLattice';
-import type { Steps } from './steps';
+import { reportProgress, type Steps } from './steps';
 import { straightenCorners } from './straightenCorners';
 
 const MIN_SIDE_PIXELS = 16;
-
-/** `detectGridSize` and `refineGrid` are called in turn with the same image and corners. */
-const lastResults = new WeakMap<RgbaImage, { corners: Corners; grid: Grid | null }>();
 
 /** Returns the cells between the boundaries nearest to the positions 0 and `length`. */
 function findNearestRange({ origin, pitch }: LatticeAxis, length: number): CellRange {
@@ -44,10 +42,12 @@ function* findNearestGrid(image: RgbaImage, roughCorners: Corners): Steps<Grid |
 }
 
 /** Returns the grid nearest to `corners`, or null if they are not convex or hold no lattice. */
-export function* snapGrid(image: RgbaImage, corners: Corners): Steps<Grid | null> {
-  const lastResult = lastResults.get(image);
-  if (lastResult?.corners === corners) return lastResult.grid;
-  const grid = yield* findNearestGrid(image, corners);
-  lastResults.set(image, { corners, grid });
-  return grid;
+export function snapGrid(image: RgbaImage, corners: Corners): Task<Grid | null> {
+  return reportProgress(findNearestGrid(image, corners));
+}
+
+/** Snaps only the corners. Returns `grid` if no lattice of its size is there. */
+export function* refineGrid(image: RgbaImage, grid: Grid): Task<Grid> {
+  const snapped = yield* snapGrid(image, grid.corners);
+  return snapped?.cols === grid.cols && snapped.rows === grid.rows ? snapped : grid;
 }

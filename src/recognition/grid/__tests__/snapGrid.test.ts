@@ -3,8 +3,7 @@ import { measureCornerError } from '@test/charts/cornerError';
 import { createImage } from '@test/charts/images';
 import { createRandom } from '@test/charts/random';
 import { runTaskSync } from '../../task';
-import { detectGridSize } from '../detectGridSize';
-import { refineGrid } from '../refineGrid';
+import { refineGrid, snapGrid } from '../snapGrid';
 
 const SIZE = { cols: 18, rows: 14 };
 const PITCH = 20;
@@ -37,26 +36,26 @@ const ROUGH_CORNERS = mapCorners(EXACT_CORNERS, ({ x, y }) => ({
   y: y + random.pickItem([-3, 3]),
 }));
 
-describe('detectGridSize', () => {
+describe('snapGrid', () => {
   test('counts the beads of a photo in perspective from rough corners', () => {
-    expect(runTaskSync(detectGridSize(PHOTO, ROUGH_CORNERS))).toEqual(SIZE);
+    expect(runTaskSync(snapGrid(PHOTO, ROUGH_CORNERS))).toMatchObject(SIZE);
   });
 
   test('returns null for a blank area', () => {
     const image = createImage(370, 310, () => BACKGROUND);
 
-    expect(runTaskSync(detectGridSize(image, ROUGH_CORNERS))).toBeNull();
+    expect(runTaskSync(snapGrid(image, ROUGH_CORNERS))).toBeNull();
   });
 
   test('returns null for a folded quadrilateral', () => {
     const corners = createRectangleCorners(30, 30, 300, 250);
     const folded = { ...corners, bottomLeft: corners.bottomRight, bottomRight: corners.bottomLeft };
 
-    expect(runTaskSync(detectGridSize(PHOTO, folded))).toBeNull();
+    expect(runTaskSync(snapGrid(PHOTO, folded))).toBeNull();
   });
 
   test('returns null for corners that enclose nothing', () => {
-    expect(runTaskSync(detectGridSize(PHOTO, createRectangleCorners(50, 50, 50, 50)))).toBeNull();
+    expect(runTaskSync(snapGrid(PHOTO, createRectangleCorners(50, 50, 50, 50)))).toBeNull();
   });
 });
 
