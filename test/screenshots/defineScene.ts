@@ -19,6 +19,7 @@ function registerScene(name: string, tag: string[], openScene: OpenScene) {
   test(name, { tag }, async ({ page, locale }, { project }) => {
     await openScene(page, i18n.getFixedT(findSupportedLanguage([locale?.slice(0, 2) ?? null])));
     await page.getByRole('heading').first().waitFor();
+    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
 

@@ -31,7 +31,9 @@ function useContentPadding() {
 export function ScrollBody({ children }: PropsWithChildren) {
   const contentStyle = { ...useContentPadding(), flexGrow: 1, gap: spacing.md };
   return (
-    <FieldAwareScrollView contentContainerStyle={contentStyle}>{children}</FieldAwareScrollView>
+    <FieldAwareScrollView tabIndex={0} contentContainerStyle={contentStyle}>
+      {children}
+    </FieldAwareScrollView>
   );
 }
 

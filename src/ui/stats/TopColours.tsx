@@ -22,17 +22,12 @@ interface ColourBarProps {
 }
 
 function ColourBar({ colourId, count, maxCount }: ColourBarProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber } = useFormatters();
   const colour = useColourLookup()(colourId);
   const width = `${(100 * count) / maxCount}%` as const;
   return (
-    <Touchable
-      aria-label={`${colour.brand} ${colour.code}, ${t('common.beadCount', { count })}`}
-      style={styles.row}
-      onPress={() => router.push(`/colour/${colourId}`)}
-    >
+    <Touchable style={styles.row} onPress={() => router.push(`/colour/${colourId}`)}>
       <Bead colour={colour} size={28} />
       <VStack fill gap="xs">
         <HStack gap="md" justify="space-between">
