@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,7 +24,9 @@ const REFRESH_INTERVAL_MS = 60_000;
 export default function StatsScreen() {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const [period, setPeriod] = useState<StatsPeriod>(30);
+  const [selectedPeriod, setSelectedPeriod] = useState<StatsPeriod>(30);
+  // The control responds first, and the report follows in a later render.
+  const period = useDeferredValue(selectedPeriod);
   const isUnlocked = isWithinLimit(useTier(), 'statsDays', period);
   const now = useCurrentTime(REFRESH_INTERVAL_MS);
   const stats = useTables((tables) => selectStats(tables, period, now));
@@ -39,8 +41,8 @@ export default function StatsScreen() {
         <SegmentedControl
           label={t('stats.periodLabel')}
           options={STATS_PERIODS.map((value) => ({ value, label: t(`stats.periods.${value}`) }))}
-          value={period}
-          onChange={setPeriod}
+          value={selectedPeriod}
+          onChange={setSelectedPeriod}
         />
       </View>
       {isUnlocked ? (

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -42,7 +43,7 @@ function NoCompletionsState() {
   );
 }
 
-export function StatsReport({ stats }: { stats: Stats }) {
+export const StatsReport = memo(function StatsReport({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useFormatters();
   const { completions, topColours, timerSeconds } = stats;
@@ -71,7 +72,7 @@ export function StatsReport({ stats }: { stats: Stats }) {
       )}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   totalCard: { flex: 1, gap: 0, paddingVertical: spacing.md, paddingRight: spacing.sm },
