@@ -16,12 +16,7 @@ import { CameraLayer } from '../zoom/CameraLayer';
 import { useSettleReaction } from '../zoom/useSettleReaction';
 import { TOUCH_SLOP, useZoomGesture, type Zoom } from '../zoom/useZoomGesture';
 import { Viewport } from '../zoom/Viewport';
-import {
-  getContentPoint,
-  getFitTransform,
-  type Size,
-  type ZoomLimits,
-} from '../zoom/zoomTransform';
+import { getContentPoint, getFitTransform, type Size } from '../zoom/zoomTransform';
 
 /** At the greatest zoom, the image's longer side measures this many points. */
 const MAX_IMAGE_LENGTH = 9000;
