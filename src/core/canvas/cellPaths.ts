@@ -87,12 +87,12 @@ function buildPlacedRuns({ grid, placedMask }: { grid: CellGrid; placedMask: num
 export function buildCellPaths(
   { grid, placedMask }: ViewCells,
   styles: readonly CellStyle[],
-  window: CellRect,
+  cellWindow: CellRect,
   hasLabels: boolean,
 ): CellPaths {
   const windowCells = {
-    grid: cropGrid(grid, window),
-    placedMask: cropCells(placedMask, grid.cols, window),
+    grid: cropGrid(grid, cellWindow),
+    placedMask: cropCells(placedMask, grid.cols, cellWindow),
   };
   const symbolPaths = hasLabels
     ? buildSymbolPaths(windowCells, styles)

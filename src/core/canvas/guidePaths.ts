@@ -44,17 +44,17 @@ function getLineWeight(area: ViewArea, axis: Axis, viewEdge: number, scale: numb
 /** Returns path data in cells from the top left of `window`. Lines count from the board's edge. */
 export function buildGridLines(
   area: ViewArea,
-  window: CellRect,
+  cellWindow: CellRect,
   scale: number,
 ): Record<LineWeight, string> {
   const paths = { cell: '', minor: '', major: '', board: '' };
-  for (let col = 0; col <= window.cols; col++) {
-    const weight = getLineWeight(area, 'col', window.col + col, scale);
-    if (weight) paths[weight] += `M${col} 0V${window.rows}`;
+  for (let col = 0; col <= cellWindow.cols; col++) {
+    const weight = getLineWeight(area, 'col', cellWindow.col + col, scale);
+    if (weight) paths[weight] += `M${col} 0V${cellWindow.rows}`;
   }
-  for (let row = 0; row <= window.rows; row++) {
-    const weight = getLineWeight(area, 'row', window.row + row, scale);
-    if (weight) paths[weight] += `M0 ${row}H${window.cols}`;
+  for (let row = 0; row <= cellWindow.rows; row++) {
+    const weight = getLineWeight(area, 'row', cellWindow.row + row, scale);
+    if (weight) paths[weight] += `M0 ${row}H${cellWindow.cols}`;
   }
   return paths;
 }
@@ -75,13 +75,13 @@ export function getNumberLength(area: ViewArea, axis: Axis): number {
 export function listNumberedIndices(
   area: ViewArea,
   axis: Axis,
-  window: CellRect,
+  cellWindow: CellRect,
   scale: number,
 ): number[] {
   const numberLength = getNumberLength(area, axis);
   const interval =
     RULER_INTERVALS.find((candidate) => candidate * scale >= numberLength) ?? MAX_RULER_INTERVAL;
-  return range(window[axis], window[axis] + window[LENGTH_KEYS[axis]]).filter(
+  return range(cellWindow[axis], cellWindow[axis] + cellWindow[LENGTH_KEYS[axis]]).filter(
     (viewIndex) => getRulerNumber(area, axis, viewIndex) % interval === 0,
   );
 }

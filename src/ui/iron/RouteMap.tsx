@@ -28,9 +28,12 @@ interface RouteMapProps extends RouteProps {
 export const RouteMap = memo(function RouteMap(props: RouteMapProps) {
   const { grid, route, currentIndex, variant = 'small' } = props;
   const styles = useStyles();
-  const window = useWindowDimensions();
-  const maxWidth = Math.min(window.width, FORM_MAX_WIDTH) - 2 * (GUTTER + spacing.sm);
-  const size = Math.max(MIN_SIZE, Math.min(maxWidth, window.height * HEIGHT_FRACTIONS[variant]));
+  const windowSize = useWindowDimensions();
+  const maxWidth = Math.min(windowSize.width, FORM_MAX_WIDTH) - 2 * (GUTTER + spacing.sm);
+  const size = Math.max(
+    MIN_SIZE,
+    Math.min(maxWidth, windowSize.height * HEIGHT_FRACTIONS[variant]),
+  );
   const hasCurrentZone = currentIndex >= 0 && currentIndex < route.zones.length;
   const rect = hasCurrentZone ? getVisibleRect(route, currentIndex) : route.bounds;
   return (

@@ -33,21 +33,21 @@ interface ResultShapesProps extends CellRect {
 }
 
 const ResultShapes = memo(function ResultShapes(props: ResultShapesProps) {
-  const { grid, pattern, scale, opacity, ...window } = props;
+  const { grid, pattern, scale, opacity, ...cellWindow } = props;
   const colors = useThemeColors();
   const getColour = useColourLookup();
   const styles = computeCellStyles(pattern.palette.map(getColour), [], colors.border);
   // Over a visible original, two sets of codes would be illegible.
   const hasLabels = opacity === 1 && computeCellPitch(grid) * scale >= MIN_LABELLED_CELL_SIZE;
-  const labels = hasLabels && buildCellLabels(grid, pattern, window, styles);
+  const labels = hasLabels && buildCellLabels(grid, pattern, cellWindow, styles);
   return (
     <G fillOpacity={opacity}>
       <Path
-        d={createOutlineBuilder(grid)(window)}
+        d={createOutlineBuilder(grid)(cellWindow)}
         fill={colors.border}
         fillOpacity={opacity === 1 ? 1 : 0}
       />
-      {buildCellFills(grid, pattern, window).map(
+      {buildCellFills(grid, pattern, cellWindow).map(
         (path, index) => path !== '' && <Path key={index} d={path} fill={styles[index].fill} />,
       )}
       {labels && (

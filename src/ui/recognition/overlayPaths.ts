@@ -46,16 +46,16 @@ export function buildGridLines(grid: Grid, interval: number): string {
 }
 
 /** Returns the cells of `window`, as one filled path for each palette entry. */
-export function buildCellFills(grid: Grid, pattern: CellGrid, window: CellRect): string[] {
-  if (window.cols === 0 || window.rows === 0) return [];
+export function buildCellFills(grid: Grid, pattern: CellGrid, cellWindow: CellRect): string[] {
+  if (cellWindow.cols === 0 || cellWindow.rows === 0) return [];
   const buildOutline = createOutlineBuilder(grid);
-  const drawnCells = downsampleGrid(cropGrid(pattern, window), MAX_DRAWN_SIZE);
-  const colScale = window.cols / drawnCells.cols;
-  const rowScale = window.rows / drawnCells.rows;
+  const drawnCells = downsampleGrid(cropGrid(pattern, cellWindow), MAX_DRAWN_SIZE);
+  const colScale = cellWindow.cols / drawnCells.cols;
+  const rowScale = cellWindow.rows / drawnCells.rows;
   return buildRunPaths(drawnCells, (row, startCol, endCol) =>
     buildOutline({
-      col: window.col + startCol * colScale,
-      row: window.row + row * rowScale,
+      col: cellWindow.col + startCol * colScale,
+      row: cellWindow.row + row * rowScale,
       cols: (endCol - startCol) * colScale,
       rows: rowScale,
     }),
@@ -66,17 +66,17 @@ export function buildCellFills(grid: Grid, pattern: CellGrid, window: CellRect):
 export function buildCellLabels(
   grid: Grid,
   pattern: CellGrid,
-  window: CellRect,
+  cellWindow: CellRect,
   styles: readonly CellStyle[],
 ) {
   const scale = computeCellPitch(grid) / LABEL_UNITS;
   const formatPoint = createPointFormatter(grid, scale);
   const paths = { dark: '', light: '', dimmed: '' };
-  cropGrid(pattern, window).cells.forEach((paletteIndex, cellIndex) => {
+  cropGrid(pattern, cellWindow).cells.forEach((paletteIndex, cellIndex) => {
     if (paletteIndex === EMPTY_CELL) return;
-    const { col, row } = getCellPosition(window, cellIndex);
+    const { col, row } = getCellPosition(cellWindow, cellIndex);
     const { label, labelTone } = styles[paletteIndex];
-    const centre = formatPoint(window.col + col + 0.5, window.row + row + 0.5);
+    const centre = formatPoint(cellWindow.col + col + 0.5, cellWindow.row + row + 0.5);
     paths[labelTone] += `M${centre}${getLabelPath(label)}`;
   });
   return { ...paths, scale };

@@ -38,11 +38,11 @@ export const CellLayer = memo(function CellLayer(props: CellLayerProps) {
   const { grid, placedMask, area, cellStyles, viewport, drawnTransform } = props;
   const { scale } = drawnTransform;
   const colors = useThemeColors();
-  const window = getCellWindow(area, drawnTransform, viewport, CELL_LAYER_MARGIN);
-  const { col, row, cols, rows } = window;
-  const hasLabels = canShowLabels(window, scale);
-  const lines = buildGridLines(area, window, scale);
-  const { left, top, width, height } = getLayerBox(drawnTransform, window);
+  const cellWindow = getCellWindow(area, drawnTransform, viewport, CELL_LAYER_MARGIN);
+  const { col, row, cols, rows } = cellWindow;
+  const hasLabels = canShowLabels(cellWindow, scale);
+  const lines = buildGridLines(area, cellWindow, scale);
+  const { left, top, width, height } = getLayerBox(drawnTransform, cellWindow);
   const paths = useMemo(
     () => buildCellPaths({ grid, placedMask }, cellStyles, { col, row, cols, rows }, hasLabels),
     [grid, placedMask, cellStyles, col, row, cols, rows, hasLabels],
