@@ -12,7 +12,7 @@ async function requestCode(page: Page, t: TFunction) {
   await page.goto('/sign-in');
   await page.getByLabel(t('account.emailLabel')).fill('robin@example.com');
   await page.getByRole('button', { name: t('account.sendCode') }).click();
-  await page.getByText(t('account.code.title')).waitFor();
+  await page.getByRole('heading', { name: t('account.code.title') }).waitFor();
 }
 
 async function openSettings(page: Page, t: TFunction) {
