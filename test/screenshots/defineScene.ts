@@ -19,7 +19,9 @@ function registerScene(name: string, tag: string[], openScene: OpenScene) {
   test(name, { tag }, async ({ page, locale }, { project }) => {
     await openScene(page, i18n.getFixedT(findSupportedLanguage([locale?.slice(0, 2) ?? null])));
     await page.getByRole('heading').first().waitFor();
-    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+    await page.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 5000 })),
+    );
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
 
