@@ -44,7 +44,8 @@ export default function PaywallScreen() {
           onPress={() => paywall.purchaseOffer(selectedOffer)}
         />
       ) : (
-        restoreButton
+        // Not while loading: the purchase button would then replace it under the user's finger.
+        !paywall.isLoadingOffers && restoreButton
       )}
     </>
   );
