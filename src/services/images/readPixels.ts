@@ -2,7 +2,6 @@ import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipula
 
 import { TaskCancelledError } from '@/recognition/task';
 import type { RgbaImage } from '@/recognition/types';
-import { computeWorkingSize } from '@/recognition/workingSize';
 
 import type { FileService } from '../device/types';
 import { decodePng } from './decodePng';
@@ -13,8 +12,7 @@ import { openImage, renderImage, saveImage } from './renderImage';
 const STRIP_PIXEL_COUNT = 500_000;
 
 export interface ReadPixelsOptions {
-  /** Defaults to the working size of recognition. */
-  maxSize?: ImageSize;
+  maxSize: ImageSize;
   signal?: AbortSignal;
   onProgress?: (fraction: number) => void;
 }
@@ -33,9 +31,8 @@ async function readStrip(files: FileService, bitmap: ImageRef, top: number, heig
 export function readPixels(
   files: FileService,
   image: ImageFile,
-  options: ReadPixelsOptions = {},
+  { maxSize, signal, onProgress }: ReadPixelsOptions,
 ): Promise<RgbaImage> {
-  const { maxSize = computeWorkingSize(image.width, image.height), signal, onProgress } = options;
   return renderImage(openImage(image.uri, maxSize), async (bitmap) => {
     const { width, height } = bitmap;
     const data = new Uint8Array(4 * width * height);
