@@ -15,7 +15,8 @@ function buildReversal(
 ): RecordChange[] {
   // A StockChange is never edited: another device may already have counted on from it.
   if (change.type === 'stockChange' && change.data) {
-    return buildStockChanges(database, { [change.data.colourId]: -change.data.delta }, 'manual');
+    const { colourId, delta, reason } = change.data;
+    return buildStockChanges(database, { [colourId]: -delta }, reason);
   }
   const previousData = previousTables[change.type].get(change.id) ?? null;
   return [{ ...change, data: previousData } as RecordChange];

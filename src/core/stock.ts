@@ -11,6 +11,8 @@ export interface LedgerEntry {
   countAfter: number;
   /** The part of a deduction that exceeded the count. */
   deficit: number;
+  /** The change undoes that of the previous entry. */
+  isReversal: boolean;
 }
 
 export interface StockItem {
@@ -33,19 +35,20 @@ export function applyCountMode(mode: CountMode, stockCount: number, enteredCount
   return Math.min(MAX_BEAD_COUNT, mode === 'add' ? stockCount + enteredCount : enteredCount);
 }
 
-function isReversal(change: StockChange, nextChange: StockChange | undefined): boolean {
+/** Undo writes the opposite delta with the same reason. Typing the old count again is the same. */
+function isReversalOf(change: StockChange, previousEntry: LedgerEntry): boolean {
+  const { delta, reason, at } = previousEntry.change;
   return (
-    nextChange?.reason === 'manual' &&
-    nextChange.delta === -change.delta &&
-    Date.parse(nextChange.at) - Date.parse(change.at) <= MAX_REVERSAL_DELAY_MS
+    change.delta === -delta &&
+    !previousEntry.isReversal &&
+    [reason, 'manual'].includes(change.reason) &&
+    Date.parse(change.at) - Date.parse(at) <= MAX_REVERSAL_DELAY_MS
   );
 }
 
 /** Ignores additions that were undone, so that undoing a kit leaves none of its colours low. */
 export function hasLastingAddition(ledger: readonly LedgerEntry[]): boolean {
-  return ledger.some(
-    ({ change }, index) => change.delta > 0 && !isReversal(change, ledger.at(index + 1)?.change),
-  );
+  return ledger.some(({ change }, index) => change.delta > 0 && !ledger.at(index + 1)?.isReversal);
 }
 
 /** Applies the changes of one colour in order of time, then id. The count stops at 0. */
@@ -53,11 +56,13 @@ export function computeLedger(changes: readonly StockChange[]): LedgerEntry[] {
   const orderedChanges = [...changes].sort(
     (first, second) => compareStrings(first.at, second.at) || compareStrings(first.id, second.id),
   );
-  let count = 0;
+  let previousEntry: LedgerEntry | undefined;
   return orderedChanges.map((change) => {
-    const sum = count + change.delta;
-    count = Math.max(0, sum);
-    return { change, countAfter: count, deficit: count - sum };
+    const sum = (previousEntry?.countAfter ?? 0) + change.delta;
+    const countAfter = Math.max(0, sum);
+    const isReversal = previousEntry !== undefined && isReversalOf(change, previousEntry);
+    previousEntry = { change, countAfter, deficit: countAfter - sum, isReversal };
+    return previousEntry;
   });
 }
 

@@ -5,7 +5,8 @@ import { DEFAULT_SETTINGS } from '@/core/settings';
 import type { Database } from '@/db/database';
 import { selectColourLookup, selectVisibleColours } from '@/db/selectors/colours';
 import { selectProjects } from '@/db/selectors/projects';
-import { selectStockCounts } from '@/db/selectors/stock';
+import { selectStats } from '@/db/selectors/stats';
+import { selectLedgers, selectStockCounts } from '@/db/selectors/stock';
 import { selectOwnEntries } from '@/db/selectors/stockEntries';
 import {
   addTestStock,
@@ -17,6 +18,7 @@ import {
 
 import { updateColourListProject } from '../colourLists';
 import { addCustomColour, deleteCustomColour, updateCustomColour } from '../customColours';
+import { recordPurchase } from '../shopping';
 import { changeStockCounts, importStock, updateStockItem } from '../stock';
 
 const COLOUR_DATA = {
@@ -75,6 +77,35 @@ describe('counts', () => {
     now = new Date('2026-03-02');
     changeStockCounts(database, createTestUsage({ A1: 0 }), 'set');
     expect(getOwnEntries(database)).toMatchObject([{ count: 0, isLow: true }]);
+  });
+});
+
+describe.each([
+  ['purchase', (database: Database) => recordPurchase(database, createTestUsage({ A1: 500 }))],
+  ['import', (database: Database) => importStock(database, parseText(database, 'A1 500'), 'add')],
+])('an undone %s', (reason, addStock) => {
+  async function createUndoneAddition() {
+    const database = await createTestDatabase();
+    const undo = addStock(database);
+    undo();
+    return database;
+  }
+
+  test('is reversed with the same reason', async () => {
+    const database = await createUndoneAddition();
+    expect(selectLedgers(database.getTables()).get(getColourId('A1'))).toMatchObject([
+      { change: { reason, delta: 500 }, isReversal: false },
+      { change: { reason, delta: -500 }, isReversal: true },
+    ]);
+  });
+
+  test('leaves no colour in the collection', async () => {
+    expect(getOwnEntries(await createUndoneAddition())).toEqual([]);
+  });
+
+  test('is not counted as consumption', async () => {
+    const database = await createUndoneAddition();
+    expect(selectStats(database.getTables(), 7, database.getNow()).beadCount).toBe(0);
   });
 });
 

@@ -30,3 +30,24 @@ test('records what a deduction could not take as its deficit', () => {
 test('a deficit does not reduce a later purchase', () => {
   expect(getCounts([createChange('a', 1, -20), createChange('b', 2, 50)])).toEqual([0, 50]);
 });
+
+describe('isReversal', () => {
+  const purchase: StockChange = { ...createChange('a', 1, 100), reason: 'purchase' };
+
+  test.each([
+    ['purchase', 1, -100, true],
+    ['manual', 1, -100, true],
+    ['projectComplete', 1, -100, false],
+    ['manual', 1, -99, false],
+    ['manual', 2, -100, false],
+  ] as const)('after a purchase, for %s on day %i of %i is %s', (reason, day, delta, expected) => {
+    const ledger = computeLedger([purchase, { ...createChange('b', day, delta), reason }]);
+    expect(ledger[1].isReversal).toBe(expected);
+  });
+
+  test('is false for a purchase that is repeated after its reversal', () => {
+    const reversal = { ...purchase, id: 'b', delta: -100 };
+    const ledger = computeLedger([purchase, reversal, { ...purchase, id: 'c' }]);
+    expect(ledger[2].isReversal).toBe(false);
+  });
+});
