@@ -40,16 +40,25 @@ function getPlanStatus(stockCount: number, shortfall: number): PlanStatus {
   return shortfall > 0 ? 'short' : 'ok';
 }
 
+/** The reserved count of a colour with `project` in the plan, whether or not it is in it now. */
+export function getReservedCountWith(
+  project: PlannedProject,
+  reservedCounts: Usage,
+  colourId: string,
+): number {
+  const addedCount = isReservingStock(project) ? 0 : (project.plannedUsage[colourId] ?? 0);
+  return (reservedCounts[colourId] ?? 0) + addedCount;
+}
+
 /** For a project that reserves no stock, the rows show what would happen if it joined the plan. */
 export function checkPlan(
   project: PlannedProject,
   reservedCounts: Usage,
   stockCounts: Usage,
 ): PlanRow[] {
-  const isReserving = isReservingStock(project);
   return sortUsage(project.plannedUsage).map(([colourId, neededCount]) => {
     const stockCount = stockCounts[colourId] ?? 0;
-    const reservedCount = (reservedCounts[colourId] ?? 0) + (isReserving ? 0 : neededCount);
+    const reservedCount = getReservedCountWith(project, reservedCounts, colourId);
     const shortfall = computeShortfall(reservedCount, stockCount);
     const status = getPlanStatus(stockCount, shortfall);
     return { colourId, neededCount, stockCount, reservedCount, shortfall, status };

@@ -1,6 +1,6 @@
 import type { Colour } from './colour';
 import { computeDeltaE } from './colourSpace';
-import { isReservingStock } from './plan';
+import { getReservedCountWith } from './plan';
 import type { Project } from './project';
 import type { Usage } from './usage';
 
@@ -12,7 +12,10 @@ export interface SimilarColour {
   stockCount: number;
   /** The stock that neither another project nor the rest of this one needs. */
   availableCount: number;
+  /** Too few for `countBeadsToReplace`. */
   hasTooFew: boolean;
+  /** Too few for a swap, which also counts the placed beads as this colour. */
+  hasTooFewForSwap: boolean;
   hasOtherFinish: boolean;
 }
 
@@ -22,13 +25,19 @@ interface StockState {
   getColour(colourId: string): Colour;
 }
 
+/** The beads of the colour that are not placed yet, or all of them if none is left to place. */
+export function countBeadsToReplace(project: Project, colourId: string): number {
+  const plannedCount = project.plannedUsage[colourId] ?? 0;
+  const unplacedCount = plannedCount - (project.placedUsage[colourId] ?? 0);
+  return unplacedCount > 0 ? unplacedCount : plannedCount;
+}
+
 /** Returns the nearest stocked colours of the same bead size, by ΔE and then by greater count. */
 export function findSimilarColours(
   target: Colour,
   project: Project,
   { stockCounts, reservedCounts, getColour }: StockState,
 ): SimilarColour[] {
-  const unreservedUsage = isReservingStock(project) ? {} : project.plannedUsage;
   return Object.keys(stockCounts)
     .map(getColour)
     .filter(
@@ -44,12 +53,13 @@ export function findSimilarColours(
     .slice(0, SUGGESTION_COUNT)
     .map((candidate) => {
       const { id, surfaceFinish } = candidate.colour;
-      const neededElsewhereCount = (reservedCounts[id] ?? 0) + (unreservedUsage[id] ?? 0);
-      const availableCount = Math.max(0, candidate.stockCount - neededElsewhereCount);
+      const reservedCount = getReservedCountWith(project, reservedCounts, id);
+      const availableCount = Math.max(0, candidate.stockCount - reservedCount);
       return {
         ...candidate,
         availableCount,
-        hasTooFew: availableCount < project.plannedUsage[target.id],
+        hasTooFew: availableCount < countBeadsToReplace(project, target.id),
+        hasTooFewForSwap: availableCount < project.plannedUsage[target.id],
         hasOtherFinish: surfaceFinish !== target.surfaceFinish,
       };
     });
