@@ -43,6 +43,8 @@ export interface MediaDependencies {
   computeSha256(bytes: Uint8Array): Promise<string>;
 }
 
+class DamagedDownloadError extends Error {}
+
 function getRefusal(error: unknown): UploadRefusal | null {
   const status = getResponseStatus(error);
   if (status === 415) return 'unsupportedMediaType';
@@ -62,7 +64,8 @@ export async function openMediaLibrary(dependencies: MediaDependencies): Promise
   /** Spares `downloadMissing` a file lookup for every image after every sync. */
   const localKeys = new Set<string>();
 
-  const findLocalUri = (key: string) => files.findUri(`${directory}/${key}`);
+  const getPath = (key: string) => `${directory}/${key}`;
+  const findLocalUri = (key: string) => files.findUri(getPath(key));
 
   async function saveUpload(upload: Upload): Promise<void> {
     await collection.write(upload.key, upload);
@@ -78,7 +81,7 @@ export async function openMediaLibrary(dependencies: MediaDependencies): Promise
 
   async function addImage(bytes: Uint8Array): Promise<string> {
     const key = await computeSha256(bytes);
-    if (!(await findLocalUri(key))) await files.write(`${directory}/${key}`, bytes);
+    if (!(await findLocalUri(key))) await files.write(getPath(key), bytes);
     await saveUpload({ key, refusal: null });
     return key;
   }
@@ -115,7 +118,12 @@ export async function openMediaLibrary(dependencies: MediaDependencies): Promise
       responseType: 'arraybuffer',
       timeout: TRANSFER_TIMEOUT_MS,
     });
-    return files.write(`${directory}/${key}`, new Uint8Array(response.data));
+    const bytes = new Uint8Array(response.data);
+    // A stored file is never fetched again, and a damaged one would make exports unreadable.
+    if ((await computeSha256(bytes)) !== key) {
+      throw new DamagedDownloadError(`the SHA-256 of the download is not its key ${key}`);
+    }
+    return files.write(getPath(key), bytes);
   }
 
   function getUri(key: string): Promise<string> {
@@ -132,7 +140,8 @@ export async function openMediaLibrary(dependencies: MediaDependencies): Promise
         localKeys.add(key);
       } catch (error) {
         // A 404 means that the other device has not uploaded the image yet.
-        if (getResponseStatus(error) !== 404) throw error;
+        if (getResponseStatus(error) !== 404 && !(error instanceof DamagedDownloadError))
+          throw error;
       }
     }
   }

@@ -99,3 +99,24 @@ test('skips an image that is not uploaded yet and downloads it next time', async
   api.isOffline = true;
   expect(await media.readBytes(key)).toEqual(IMAGE);
 });
+
+test('does not store a download whose SHA-256 is not its key', async () => {
+  const { api, media } = await createTestDevice();
+  const key = await computeSha256(IMAGE);
+  api.getAccount(TEST_EMAIL).media.set(key, IMAGE.slice(0, -1));
+  await expect(media.getUri(key)).rejects.toThrow('SHA-256');
+  api.getAccount(TEST_EMAIL).media.set(key, IMAGE);
+
+  expect(await media.readBytes(key)).toEqual(IMAGE);
+});
+
+test('does not let a damaged download block the others', async () => {
+  const { api, media } = await createTestDevice();
+  const [damagedKey, key] = await Promise.all([IMAGE, OTHER_IMAGE].map(computeSha256));
+  api.getAccount(TEST_EMAIL).media.set(damagedKey, IMAGE.slice(0, -1)).set(key, OTHER_IMAGE);
+
+  await media.downloadMissing([damagedKey, key]);
+
+  api.isOffline = true;
+  expect(await media.readBytes(key)).toEqual(OTHER_IMAGE);
+});
