@@ -3,7 +3,6 @@ import type { CompletionData } from '@/core/records';
 import type { Database } from '@/db/database';
 
 import { buildProjectUpdate } from './projects';
-import { buildStaleCheckboxResets } from './shopping';
 import { getStockChangeTime } from './stockChanges';
 import { buildTimerStop } from './timer';
 import { writeWithUndo, type Undo } from './undo';
@@ -38,7 +37,6 @@ export function completeProject(
 export function reopenProject(database: Database, projectId: string): Undo {
   const isPaused = database.getTables().project.get(projectId)?.paused;
   return writeWithUndo(database, [
-    ...buildStaleCheckboxResets(database),
     ...(isPaused ? buildProjectUpdate(database, projectId, { paused: false }) : []),
     { type: 'completion', id: projectId, data: null },
   ]);

@@ -2,7 +2,8 @@ import { pick } from 'es-toolkit';
 
 import type { Project } from '@/core/project';
 import type { Database } from '@/db/database';
-import type { RecordChange, Tables } from '@/db/tables';
+import { selectProjectRecords } from '@/db/selectors/projectRecords';
+import { buildRecordDeletion } from '@/db/tables';
 
 import { buildProjectUpdate, createProject } from './projects';
 import { buildTimerStop } from './timer';
@@ -22,23 +23,6 @@ export function duplicateProject(database: Database, project: Project, title: st
   });
 }
 
-function buildDeletions(tables: Tables, projectId: string, patternId: string | null) {
-  const patternIds = patternId === null ? [] : [patternId];
-  const swaps = [...tables.swap].filter(([, swap]) => swap.projectId === projectId);
-  const placedRows = [...tables.placedRow].filter(([, row]) => row.patternId === patternId);
-  const idsByType = [
-    ['project', [projectId]],
-    ['projectNotes', [projectId]],
-    ['swap', swaps.map(([id]) => id)],
-    ['pattern', patternIds],
-    ['patternProgress', patternIds],
-    ['placedRow', placedRows.map(([id]) => id)],
-  ] as const;
-  return idsByType.flatMap(([type, ids]) =>
-    ids.map((id): RecordChange => ({ type, id, data: null })),
-  );
-}
-
 /** Keeps the completion and the timer runs, so that stock and statistics do not change. */
 export function deleteProject(database: Database, projectId: string): void {
   const tables = database.getTables();
@@ -46,7 +30,7 @@ export function deleteProject(database: Database, projectId: string): void {
   if (!project) return;
   const changes = [
     ...buildTimerStop(database, projectId),
-    ...buildDeletions(tables, projectId, project.patternId),
+    ...selectProjectRecords(tables, projectId, project.patternId).map(buildRecordDeletion),
   ];
   const completion = tables.completion.get(projectId);
   if (completion && completion.projectTitle !== project.title) {

@@ -8,7 +8,6 @@ import type { Usage } from '@/core/usage';
 import type { Database } from '@/db/database';
 import type { RecordChange } from '@/db/tables';
 
-import { buildStaleCheckboxResets } from './shopping';
 import { buildSwapWrite } from './swaps';
 import type { Undo } from './undo';
 
@@ -33,7 +32,7 @@ export function createProject(
   const projectId = database.createId();
   const patternId = pattern ? database.createId() : null;
   const createdAt = database.getNow().toISOString();
-  const changes = [...otherChanges, ...buildStaleCheckboxResets(database)];
+  const changes = [...otherChanges];
   if (pattern && patternId) {
     const data = { sourceImageKey: null, sourceCorners: null, ...pattern };
     changes.push({ type: 'pattern', id: patternId, data });
@@ -52,12 +51,7 @@ export function buildProjectUpdate(
   values: Partial<ProjectData>,
 ): RecordChange[] {
   const data = database.getTables().project.get(projectId);
-  if (!data) return [];
-  const mayAddShortfalls = values.inPlan || values.manualUsage;
-  return [
-    ...(mayAddShortfalls ? buildStaleCheckboxResets(database) : []),
-    { type: 'project', id: projectId, data: { ...data, ...values } },
-  ];
+  return data ? [{ type: 'project', id: projectId, data: { ...data, ...values } }] : [];
 }
 
 export function updateProject(

@@ -49,15 +49,13 @@ export function stopTimer(database: Database, stopTime = database.getNow()): voi
 
 /**
  * Stops a timer whose project was paused, completed or deleted by a device that had not received
- * the run. The run ends at that change, or now if it started after the change. Call after a pull.
+ * the run. The run ends at that change, or now if it started after the change.
  */
 export function stopOrphanedTimer(database: Database): void {
   const tables = database.getTables();
   const run = selectActiveTimerRun(tables);
   if (!run || selectProject(tables, run.projectId)?.status === 'inProgress') return;
-  const projectRecord = database
-    .getAllRecords()
-    .find(({ type, id }) => type === 'project' && id === run.projectId);
+  const projectRecord = database.getRecord('project', run.projectId);
   // Without even a tombstone, the project has not arrived yet.
   if (!projectRecord) return;
   const changedAt = tables.completion.get(run.projectId)?.completedAt ?? projectRecord.updatedAt;

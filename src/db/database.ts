@@ -3,12 +3,13 @@ import { shallow } from 'zustand/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { FREE_ENTITLEMENT, type Entitlement } from '@/core/entitlement';
-import { getRecordKey, type StoredRecord, type SyncRecord } from '@/core/records';
+import { getRecordKey, type RecordType, type StoredRecord, type SyncRecord } from '@/core/records';
 import { getTimestampAfter } from '@/core/timestamps';
 
 import { migrateStore } from './migrations';
 import { SUPERSEDED, type PushOutcome, type Rejection } from './rejections';
 import { loadReplica } from './replica';
+import { buildStaleCheckboxResets } from './shoppingCheckboxes';
 import type { AccountStorage } from './storage';
 import { applyRecords, EMPTY_TABLES, type RecordChange, type Tables } from './tables';
 
@@ -46,11 +47,16 @@ export interface DatabaseDependencies {
 export interface Database extends Pick<DatabaseDependencies, 'createId' | 'getNow'> {
   store: StoreApi<DatabaseState>;
   getTables(): Tables;
+  /** Returns the record, even if it is a tombstone. */
+  getRecord(type: RecordType, id: string): SyncRecord | undefined;
   /** Returns every record, tombstones included. */
   getAllRecords(): SyncRecord[];
-  /** Applies one user action at once, then stores it as one queue entry. */
+  /**
+   * Applies one user action at once, then stores it as one queue entry. Shopping items that the
+   * action takes off the list are unchecked in a second entry.
+   */
   write(changes: readonly RecordChange[]): void;
-  /** Like `write`, but keeps each record's `updatedAt`. */
+  /** Applies and stores exactly `records`, each with its own `updatedAt`. */
   writeRecords(records: readonly SyncRecord[]): void;
   /** Resolves when all writes are stored or `hasStorageError` is set. */
   flush(): Promise<void>;
@@ -86,9 +92,11 @@ export async function openDatabase(dependencies: DatabaseDependencies): Promise<
     hasStorageError: false,
   }));
 
+  const getRecord = (type: RecordType, id: string) => replica.getRecord(getRecordKey({ type, id }));
+
   function publishRecords(affectedRecords: readonly SyncRecord[]): void {
     const currentRecords = affectedRecords.map(
-      (record) => replica.getRecord(getRecordKey(record)) ?? { ...record, data: null },
+      (record) => getRecord(record.type, record.id) ?? { ...record, data: null },
     );
     const rejections = replica.getRejections();
     store.setState((state) => ({
@@ -120,15 +128,20 @@ export async function openDatabase(dependencies: DatabaseDependencies): Promise<
   }
 
   function writeRecords(records: readonly SyncRecord[]): void {
+    if (records.length === 0) return;
     replica.queue.enqueue(records);
     publishRecords(records);
     void flush();
   }
 
   function createRecord({ type, id, data }: RecordChange): SyncRecord {
-    const previousRecord = replica.getRecord(getRecordKey({ type, id }));
-    const updatedAt = getTimestampAfter(getNow(), [previousRecord?.updatedAt]);
+    const updatedAt = getTimestampAfter(getNow(), [getRecord(type, id)?.updatedAt]);
     return { type, id, updatedAt, deleted: data === null, data } as SyncRecord;
+  }
+
+  function write(changes: readonly RecordChange[]): void {
+    writeRecords(changes.map(createRecord));
+    writeRecords(buildStaleCheckboxResets(store.getState().tables).map(createRecord));
   }
 
   function updateMetadata(values: Partial<Metadata>): Promise<void> {
@@ -173,8 +186,9 @@ export async function openDatabase(dependencies: DatabaseDependencies): Promise<
     createId,
     getNow,
     getTables: () => store.getState().tables,
+    getRecord,
     getAllRecords: replica.getAllRecords,
-    write: (changes) => writeRecords(changes.map(createRecord)),
+    write,
     writeRecords,
     flush,
     updateMetadata,

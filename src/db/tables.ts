@@ -25,6 +25,10 @@ export const EMPTY_TABLES: Tables = {
   settings: new Map(),
 };
 
+export function buildRecordDeletion({ type, id }: RecordChange): RecordChange {
+  return { type, id, data: null };
+}
+
 export function applyRecords(
   tables: Tables,
   records: readonly (RecordChange | SyncRecord)[],

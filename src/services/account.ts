@@ -1,7 +1,6 @@
 import { Mutex, once } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 
-import { stopOrphanedTimer } from '@/actions/timer';
 import { openDatabase, type Database } from '@/db/database';
 import { createAccountStorage, type AccountStorage } from '@/db/storage';
 
@@ -46,9 +45,6 @@ async function loadAccount(
   const database = await openDatabase({ storage, createId: randomUUID, getNow: () => new Date() });
   const media = await openMediaLibrary({ userId, storage, files, client, computeSha256 });
   const billing = services.createBilling(client);
-  database.store.subscribe((state, previousState) => {
-    if (state.lastSyncedAt !== previousState.lastSyncedAt) stopOrphanedTimer(database);
-  });
   const sync = startSyncEngine({
     database,
     client,

@@ -12,8 +12,8 @@ const START_TIME = Date.parse('2026-01-01T00:00:00Z');
 const MAX_STEP_DURATION_MS = 60_000;
 const DAY_MS = 86_400_000;
 const CLOCK_OFFSETS_MS = [-DAY_MS, 0, DAY_MS];
-/** The first round ends earlier syncs, the second pushes, and the third pulls the others' pushes. */
-const FINAL_SYNC_ROUND_COUNT = 3;
+/** One round ends earlier syncs, two push and pull, and two do so for the writes that reconcile. */
+const FINAL_SYNC_ROUND_COUNT = 5;
 
 type Step = (device: Device, random: Random) => unknown;
 

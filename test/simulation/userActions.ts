@@ -1,9 +1,10 @@
 import { completeProject } from '@/actions/completion';
 import { deleteProject, pauseProject } from '@/actions/projectLifecycle';
-import { createProject, updateProject } from '@/actions/projects';
+import { createProject, saveProjectNotes, updateProject } from '@/actions/projects';
 import { updateSettings } from '@/actions/settings';
+import { setItemChecked } from '@/actions/shopping';
 import { buildStockChanges } from '@/actions/stockChanges';
-import { correctTimer, startTimer, stopOrphanedTimer, stopTimer } from '@/actions/timer';
+import { correctTimer, startTimer, stopTimer } from '@/actions/timer';
 import { writeWithUndo, type Undo } from '@/actions/undo';
 import type { Project } from '@/core/project';
 import type { Database } from '@/db/database';
@@ -45,7 +46,7 @@ const ACCOUNT_ACTIONS: AccountAction[] = [
   (database) => latestUndos.get(database)?.(),
   (database) => createProject(database, { title: 'New', pattern: createTestGrid(['A1 B2']) }),
   (database) => stopTimer(database),
-  (database) => stopOrphanedTimer(database),
+  (database, random) => setItemChecked(database, random.pickItem(COLOUR_IDS), true),
   (database, random) => updateSettings(database, { defaultLowThreshold: random.nextInt(0, 999) }),
 ];
 
@@ -59,10 +60,7 @@ const PROJECT_ACTIONS: ProjectAction[] = [
   (database, { id }) => pauseProject(database, id),
   (database, { id }) => deleteProject(database, id),
   (database, { id }, random) => updateProject(database, id, { title: `${random.nextInt(0, 999)}` }),
-  (database, { id }, random) => {
-    const data = { projectId: id, notes: `${random.nextInt(0, 999)}` };
-    database.write([{ type: 'projectNotes', id, data }]);
-  },
+  (database, { id }, random) => saveProjectNotes(database, id, `${random.nextInt(0, 999)}`),
 ];
 
 export function runRandomAction(database: Database, random: Random): void {

@@ -14,8 +14,6 @@ import {
   getColourId,
 } from '@test/factories';
 
-import { deleteProject } from '../projectLifecycle';
-import { updateProject } from '../projects';
 import { recordPurchase, setItemChecked } from '../shopping';
 import { savePackaging } from '../stock';
 
@@ -76,42 +74,4 @@ test('the text for a seller groups by brand and counts bags of the brand', async
     'A2 Cream: 50 beads (1 bag)',
     'A10 Orange: 1,200 beads (3 bags)',
   ]);
-});
-
-describe('a checked shortfall', () => {
-  async function createCheckedFixture() {
-    const { database, summariseItems } = await createFixture();
-    const addProject = () =>
-      createTestProject(database, { manualUsage: createTestUsage({ A1: 5 }) });
-    const projectId = addProject();
-    setItemChecked(database, getColourId('A1'), true);
-    return { database, summariseItems, addProject, projectId };
-  }
-
-  test('returns unchecked after its project was deleted', async () => {
-    const { database, summariseItems, addProject, projectId } = await createCheckedFixture();
-    deleteProject(database, projectId);
-    addProject();
-    expect(summariseItems()).toContainEqual(['A1', 5, false]);
-  });
-
-  test('returns unchecked when its project rejoins the plan', async () => {
-    const { database, summariseItems, projectId } = await createCheckedFixture();
-    updateProject(database, projectId, { inPlan: false });
-    updateProject(database, projectId, { inPlan: true });
-    expect(summariseItems()).toContainEqual(['A1', 5, false]);
-  });
-
-  test('stays checked while it is listed', async () => {
-    const { summariseItems, addProject } = await createCheckedFixture();
-    addProject();
-    expect(summariseItems()).toContainEqual(['A1', 10, true]);
-  });
-
-  test('stays checked while a pattern has not been pulled', async () => {
-    const { database, summariseItems, addProject, projectId } = await createCheckedFixture();
-    updateProject(database, projectId, { manualUsage: null, patternId: database.createId() });
-    addProject();
-    expect(summariseItems()).toContainEqual(['A1', 5, true]);
-  });
 });

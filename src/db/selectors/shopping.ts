@@ -46,6 +46,10 @@ const selectReservedColours = createSelector(
 
 const selectCheckboxes = (tables: Tables) => tables.shoppingItem;
 
+export const selectCheckedColourIds = createSelector([selectCheckboxes], (checkboxes) =>
+  [...checkboxes.values()].filter(({ bought }) => bought).map(({ colourId }) => colourId),
+);
+
 /** The shortfalls, by brand and natural code order. */
 export const selectShortItems = createSelector(
   [

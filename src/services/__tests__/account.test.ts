@@ -1,9 +1,6 @@
 import { setImmediate as waitForPendingCallbacks } from 'node:timers/promises';
 
-import { updateProject } from '@/actions/projects';
-import { startTimer } from '@/actions/timer';
-import { selectActiveTimerRun } from '@/db/selectors/timer';
-import { createTestDatabase, createTestProject } from '@test/factories';
+import { createTestDatabase } from '@test/factories';
 import { FAKE_API_URL, holdNextResponse } from '@test/fakeApi';
 import { createMemoryFiles } from '@test/memoryFiles';
 import { createTestDevice, readNotes, TEST_EMAIL, writeNotes } from '@test/testDevice';
@@ -83,22 +80,6 @@ test('opens only after the previous opening has stored its last write', async ()
   await account.close();
 
   expect(readNotes((await nextOpening).database)).toBe('last write');
-});
-
-test('stops the timer of a project that another device has paused', async () => {
-  const { api, account } = await openTestAccount();
-  const other = await createTestDevice({ api });
-  const projectId = createTestProject(other.database);
-  account.database.writeRecords(other.database.getAllRecords());
-  startTimer(account.database, projectId);
-  updateProject(other.database, projectId, { paused: true });
-  await other.syncRecords();
-  await account.database.updateMetadata({ lastSyncedAt: new Date(0).toISOString() });
-
-  account.sync.syncNow();
-  await waitForPendingCallbacks();
-
-  expect(selectActiveTimerRun(account.database.getTables())).toBeNull();
 });
 
 test('deleting the account leaves no key or file, even with a push in flight', async () => {

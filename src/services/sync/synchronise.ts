@@ -1,3 +1,4 @@
+import { reconcileRecords } from '@/actions/reconciliation';
 import type { ApiSchemas, StoredRecord, SyncRecord } from '@/core/records';
 import type { Database } from '@/db/database';
 import type { PushOutcome } from '@/db/rejections';
@@ -55,7 +56,7 @@ async function pushQueue(database: Database, client: ApiClient): Promise<void> {
   }
 }
 
-/** Pushes the write queue in order, then pulls every page after the cursor. */
+/** Pushes the write queue in order, pulls every page after the cursor, and reconciles. */
 export async function synchronise(
   database: Database,
   client: ApiClient,
@@ -63,6 +64,7 @@ export async function synchronise(
 ): Promise<void> {
   // Retries a failed storage write. If it fails again, the push still saves the records.
   await database.flush();
+  const previousTables = database.getTables();
   await pushQueue(database, client);
   let hasMore = true;
   while (hasMore) {
@@ -73,5 +75,6 @@ export async function synchronise(
     onRecordsPulled?.(page.records.length);
     hasMore = page.hasMore;
   }
+  reconcileRecords(database, previousTables);
   await database.updateMetadata({ lastSyncedAt: database.getNow().toISOString() });
 }
