@@ -8,8 +8,9 @@ import { CELL_OUTSIDE_PALETTE } from '@/core/recordSchemas';
 
 import { ArchiveError, type ArchiveProblem } from './archiveError';
 import type { TransferContext } from './transfer';
+import { computeCrc32 } from './zip/crc32';
 import { readZipDirectory, type ZipEntry, type ZipSource } from './zip/zipDirectory';
-import { computeCrc32, readZipEntry } from './zip/zipEntry';
+import { readZipEntry } from './zip/zipEntry';
 
 export const ZIP_MIME_TYPE = 'application/zip';
 export const MANIFEST_NAME = 'manifest.json';

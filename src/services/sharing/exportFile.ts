@@ -17,7 +17,7 @@ import { createStepCounter, type TransferContext } from './transfer';
 import { createZipWriter } from './zip/zipWriter';
 
 const EXPORT_HEADER = { format: EXPORT_FORMAT, version: 1 } as const;
-/** A record file is compressed or validated in one step, between which the screen renders. */
+/** A record file is written or validated in one step, between which the screen renders. */
 const RECORD_FILE_LENGTH = 64 * 1024;
 
 const exportManifestSchema = z.strictObject({
@@ -81,7 +81,9 @@ export async function writeExport(
 
   let recordFileCount = 0;
   for (const lines of splitIntoRecordFiles(records)) {
-    await zip.addCompressedText(getRecordFileName(++recordFileCount), `[${lines.join(',\n')}]`);
+    const bytes = new TextEncoder().encode(`[${lines.join(',\n')}]`);
+    // Deflating would double the time of an export and of its restore, and images set its size.
+    await zip.addStoredBytes(getRecordFileName(++recordFileCount), bytes);
     await completeStep(lines.length / records.length);
   }
   for (const key of images) {

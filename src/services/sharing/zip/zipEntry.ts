@@ -1,10 +1,9 @@
-import { noop } from 'es-toolkit';
-import { Inflate, ZipPassThrough } from 'fflate';
+import { Inflate } from 'fflate';
 
 import { ArchiveError } from '../archiveError';
 import { findDataOffset, readZipBytes, type ZipEntry, type ZipSource } from './zipDirectory';
 
-const STORED = 0;
+export const STORED = 0;
 const DEFLATED = 8;
 /** DEFLATE expands at most 1,032 times, so a false size is noticed within 34 MB of output. */
 const INFLATE_CHUNK_BYTES = 32 * 1024;
@@ -41,12 +40,4 @@ export async function readZipEntry(source: ZipSource, entry: ZipEntry): Promise<
   if (compressionMethod === STORED) return readZipBytes(source, dataOffset, unpackedSize);
   if (compressionMethod === DEFLATED) return inflateEntry(source, entry, dataOffset);
   throw new ArchiveError('damaged', `${name} has compression method ${compressionMethod}`);
-}
-
-/** fflate checks no CRC when it reads, and offers its CRC-32 only through a zip input stream. */
-export function computeCrc32(bytes: Uint8Array): number {
-  const stream = new ZipPassThrough('');
-  stream.ondata = noop;
-  stream.push(bytes, true);
-  return stream.crc >>> 0;
 }

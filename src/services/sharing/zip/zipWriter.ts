@@ -1,6 +1,8 @@
-import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 
 import type { FileWriter } from '../../device/types';
+import { computeCrc32 } from './crc32';
+import { STORED } from './zipEntry';
 
 /** Bounds the time for which the CRC of a large image blocks the JavaScript thread. */
 const CHUNK_BYTES = 512 * 1024;
@@ -27,22 +29,31 @@ export function createZipWriter(file: FileWriter): ZipWriter {
     }
   }
 
-  async function addEntry(stream: ZipPassThrough | ZipDeflate, bytes: Uint8Array): Promise<void> {
-    zip.add(stream);
-    unpackedSize += bytes.length;
+  async function addCompressedText(name: string, text: string): Promise<void> {
+    const entry = new ZipDeflate(name, FASTEST_COMPRESSION);
+    zip.add(entry);
+    entry.push(new TextEncoder().encode(text), true);
+    unpackedSize += entry.size;
+    await flushOutput();
+  }
+
+  async function addStoredBytes(name: string, bytes: Uint8Array): Promise<void> {
+    const entry: ZipInputFile = { filename: name, size: bytes.length, crc: 0, compression: STORED };
+    zip.add(entry);
+    unpackedSize += entry.size;
     let offset = 0;
     do {
-      const endOffset = offset + CHUNK_BYTES;
-      stream.push(bytes.slice(offset, endOffset), endOffset >= bytes.length);
+      const chunk = bytes.slice(offset, offset + CHUNK_BYTES);
+      offset += chunk.length;
+      entry.crc = computeCrc32(chunk, entry.crc);
+      entry.ondata?.(null, chunk, offset === bytes.length);
       await flushOutput();
-      offset = endOffset;
     } while (offset < bytes.length);
   }
 
   return {
-    addCompressedText: (name, text) =>
-      addEntry(new ZipDeflate(name, FASTEST_COMPRESSION), new TextEncoder().encode(text)),
-    addStoredBytes: (name, bytes) => addEntry(new ZipPassThrough(name), bytes),
+    addCompressedText,
+    addStoredBytes,
     getUnpackedSize: () => unpackedSize,
     async close() {
       zip.end();
