@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 
 import { BUILT_IN_COLOURS, findCatalogues } from '@/core/catalogue';
 import { createCustomColour } from '@/core/colour';
-import { applySwapsToGrid } from '@/core/pattern';
+import { applySwapsToGrid, createCellGrid } from '@/core/pattern';
 import { createTestGrid, getColourId } from '@test/factories';
 import { CUSTOM_COLOUR } from '@test/transfers';
 
@@ -159,4 +159,15 @@ test('refuses more than 500 boards', () => {
   expect(planPrint(createOptions({ grid: createSquareGrid(23), boardSize: 1 }))).toBe(
     'tooManyBoards',
   );
+});
+
+test('takes the peg pitch from most beads, not from the most used colour', () => {
+  const [mini, midiBlack, midiWhite] = [
+    getColourId('A1'),
+    getColourId('H18', 'Hama'),
+    getColourId('H01', 'Hama'),
+  ];
+  const grid = createCellGrid(7, 1, [mini, mini, mini, midiBlack, midiBlack, midiWhite, midiWhite]);
+
+  expect(printPattern({ grid }).pegPitch).toBe(5);
 });

@@ -1,8 +1,9 @@
 import { computeBoards, countBoardCells, type Board, type BoardLayout } from '@/core/boards';
 import type { CellRect } from '@/core/cellRect';
 import type { Colour } from '@/core/colour';
+import { findMainBeadSize } from '@/core/ironing';
 import { countCells, type CellGrid } from '@/core/pattern';
-import { countBeads, sortUsage, type Usage } from '@/core/usage';
+import { countBeads, type Usage } from '@/core/usage';
 
 import {
   getFittedCellSize,
@@ -39,7 +40,7 @@ export interface PrintPlan extends PrintOptions {
   usage: Usage;
   boards: Board[];
   tiles: Tile[];
-  /** The bead size of the most used colour. */
+  /** The bead size that most beads have. */
   pegPitch: number;
   cellSize: number;
 }
@@ -53,8 +54,7 @@ export function planPrint(options: PrintOptions): PrintPlan | PrintProblem {
   if (boards.length > MAX_PRINTED_BOARD_COUNT) return 'tooManyBoards';
   const layout = getPageLayout(paper);
   const usage = countCells(grid);
-  const [[mostUsedColourId]] = sortUsage(usage);
-  const pegPitch = getColour(mostUsedColourId).beadSizeMm;
+  const pegPitch = findMainBeadSize(usage, getColour);
   const tiles = boards.flatMap((board) =>
     splitIntoTiles(board, layout, isTrueSize ? pegPitch : undefined)
       .map((rect) => ({ ...rect, board, usage: countBoardCells(grid, rect) }))
