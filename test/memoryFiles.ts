@@ -1,3 +1,5 @@
+import { basename } from 'node:path';
+
 import type { FileService } from '@/services/device/types';
 
 /** Files in `contents`, where a file's URI is its path. */
@@ -15,15 +17,20 @@ export function createMemoryFiles(contents = new Map<string, Uint8Array>()): Fil
     return path;
   }
 
-  async function removeDirectory(path: string) {
-    for (const uri of contents.keys()) if (uri.startsWith(`${path}/`)) contents.delete(uri);
+  async function pruneDirectory(path: string, keptNames: ReadonlySet<string>) {
+    for (const uri of contents.keys()) {
+      if (uri.startsWith(`${path}/`) && !keptNames.has(basename(uri))) contents.delete(uri);
+    }
   }
+
+  const removeDirectory = (path: string) => pruneDirectory(path, new Set());
 
   return {
     readBytes,
     write,
     findUri: async (path) => (contents.has(path) ? path : null),
     removeDirectory,
+    pruneDirectory,
     removeTemporaryFiles: () => removeDirectory('temporary'),
     getSize: async (uri) => getContent(uri).length,
     readRange: async (uri, offset, length) =>

@@ -1,7 +1,8 @@
-import { Mutex, once } from 'es-toolkit';
+import { Mutex, noop, once } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 
 import { openDatabase, type Database } from '@/db/database';
+import { selectMediaKeys } from '@/db/selectors/media';
 import { createAccountStorage, type AccountStorage } from '@/db/storage';
 
 import { createAuthorisedClient, type ApiClient } from './api/client';
@@ -44,6 +45,8 @@ async function loadAccount(
   );
   const database = await openDatabase({ storage, createId: randomUUID, getNow: () => new Date() });
   const media = await openMediaLibrary({ userId, storage, files, client, computeSha256 });
+  // Only now is no import or Undo about to refer to a file. A failure costs only disk space.
+  await media.removeUnreferencedFiles(selectMediaKeys(database.getTables())).catch(noop);
   const billing = services.createBilling(client);
   const sync = startSyncEngine({
     database,

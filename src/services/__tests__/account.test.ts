@@ -1,6 +1,7 @@
 import { setImmediate as waitForPendingCallbacks } from 'node:timers/promises';
 
-import { createTestDatabase } from '@test/factories';
+import { deleteProject } from '@/actions/projectLifecycle';
+import { createTestDatabase, createTestProject } from '@test/factories';
 import { FAKE_API_URL, holdNextResponse } from '@test/fakeApi';
 import { createMemoryFiles } from '@test/memoryFiles';
 import { createTestDevice, readNotes, TEST_EMAIL, writeNotes } from '@test/testDevice';
@@ -80,6 +81,46 @@ test('opens only after the previous opening has stored its last write', async ()
   await account.close();
 
   expect(readNotes((await nextOpening).database)).toBe('last write');
+});
+
+describe('opening the account', () => {
+  async function createPhotoFixture() {
+    const fixture = await openTestAccount();
+    const { account, openAndSync, fileContents } = fixture;
+    const photoKeys = [await account.media.addImage(Uint8Array.of(1))];
+    const projectId = createTestProject(account.database, { photoKeys });
+
+    async function countFilesAfterReopening() {
+      fixture.api.isOffline = true;
+      await account.close();
+      await openAndSync();
+      return fileContents.size;
+    }
+
+    return { ...account, projectId, countFilesAfterReopening };
+  }
+
+  test("removes the file of a deleted project's photo", async () => {
+    const { database, media, projectId, countFilesAfterReopening } = await createPhotoFixture();
+    await media.uploadPending();
+    deleteProject(database, projectId);
+
+    expect(await countFilesAfterReopening()).toBe(0);
+  });
+
+  test("keeps the file of a project's photo", async () => {
+    const { media, countFilesAfterReopening } = await createPhotoFixture();
+    await media.uploadPending();
+
+    expect(await countFilesAfterReopening()).toBe(1);
+  });
+
+  test('keeps a file that has not been uploaded', async () => {
+    const { database, projectId, countFilesAfterReopening } = await createPhotoFixture();
+    deleteProject(database, projectId);
+
+    expect(await countFilesAfterReopening()).toBe(1);
+  });
 });
 
 test('deleting the account leaves no key or file, even with a push in flight', async () => {

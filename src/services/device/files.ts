@@ -36,6 +36,12 @@ export const deviceFiles: FileService = {
     deleteIfPresent(new Directory(Paths.document, path));
   },
 
+  async pruneDirectory(path, keptNames) {
+    const directory = new Directory(Paths.document, path);
+    if (!directory.exists) return;
+    for (const file of directory.list()) if (!keptNames.has(file.name)) file.delete();
+  },
+
   getSize: async (uri) => new File(uri).size,
 
   readBytes: (uri) => new File(uri).bytes(),

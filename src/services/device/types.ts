@@ -10,6 +10,8 @@ export interface FileService {
   /** Leaves the whole file or none of it, and returns its URI. */
   write(path: string, bytes: Uint8Array): Promise<string>;
   removeDirectory(path: string): Promise<void>;
+  /** Removes the files of a directory, except those named in `keptNames`. */
+  pruneDirectory?(path: string, keptNames: ReadonlySet<string>): Promise<void>;
   getSize(uri: string): Promise<number>;
   readBytes(uri: string): Promise<Uint8Array>;
   readRange(uri: string, offset: number, length: number): Promise<Uint8Array>;

@@ -31,6 +31,8 @@ export interface MediaLibrary {
   retryUpload(key: string): Promise<void>;
   /** Gives up on the upload. The local file stays. */
   discardUpload(key: string): Promise<void>;
+  /** Removes the local files that are neither in `referencedKeys` nor waiting to be uploaded. */
+  removeUnreferencedFiles(referencedKeys: readonly string[]): Promise<void>;
   /** Also removes temporary files, which hold copies of the images and exports. */
   removeLocalFiles(): Promise<void>;
 }
@@ -155,6 +157,9 @@ export async function openMediaLibrary(dependencies: MediaDependencies): Promise
     downloadMissing,
     retryUpload: (key) => saveUpload({ key, refusal: null }),
     discardUpload: removeUpload,
+    async removeUnreferencedFiles(referencedKeys) {
+      await files.pruneDirectory?.(directory, new Set([...referencedKeys, ...uploads.keys()]));
+    },
     async removeLocalFiles() {
       await files.removeDirectory(directory);
       await files.removeTemporaryFiles();
