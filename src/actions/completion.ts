@@ -7,7 +7,7 @@ import { getStockChangeTime } from './stockChanges';
 import { buildTimerStop } from './timer';
 import { writeWithUndo, type Undo } from './undo';
 
-export type CompletionInput = Pick<CompletionData, 'actualUsage' | 'deductsStock'>;
+type CompletionInput = Pick<CompletionData, 'actualUsage' | 'deductsStock'>;
 
 /** A correction keeps the time of the completion, and so its day in the statistics. */
 export function createCompletion(

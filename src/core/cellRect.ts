@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import type { CellGrid } from './pattern';
 
 /** Zero-based. */
@@ -39,6 +41,20 @@ export function createCellRect(first: CellPosition, second: CellPosition): CellR
     cols: Math.abs(first.col - second.col) + 1,
     rows: Math.abs(first.row - second.row) + 1,
   };
+}
+
+function splitRange(start: number, length: number, maxLength: number) {
+  const partCount = Math.ceil(length / maxLength);
+  const getEdge = (index: number) => start + Math.round((index * length) / partCount);
+  return range(partCount).map((index) => [getEdge(index), getEdge(index + 1) - getEdge(index)]);
+}
+
+/** Returns the rows of the fewest tiles of at most `maxSize` a side. Sides differ by at most 1. */
+export function splitRect(rect: CellRect, maxSize: number): CellRect[][] {
+  const colRanges = splitRange(rect.col, rect.cols, maxSize);
+  return splitRange(rect.row, rect.rows, maxSize).map(([row, rows]) =>
+    colRanges.map(([col, cols]) => ({ col, row, cols, rows })),
+  );
 }
 
 /** Returns the part of the row-major `values` that lies in `rect`. */

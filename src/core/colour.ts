@@ -1,5 +1,6 @@
 import { convertHexToLab, type Lab } from './colourSpace';
 import { compareStrings } from './compareStrings';
+import { groupIntoMap } from './groupIntoMap';
 import { deriveId } from './ids';
 import type { ColourData } from './records';
 
@@ -70,6 +71,5 @@ export function sortColours(colours: readonly Colour[]): Colour[] {
 export function groupByBrand<Item extends { colour: Colour }>(
   items: readonly Item[],
 ): [brand: string, items: Item[]][] {
-  const brands = new Set(items.map(({ colour }) => colour.brand));
-  return [...brands].map((brand) => [brand, items.filter(({ colour }) => colour.brand === brand)]);
+  return [...groupIntoMap(items, ({ colour }) => colour.brand)];
 }

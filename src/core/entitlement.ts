@@ -10,7 +10,7 @@ export type BillingPeriod = Entitlement['period'];
 export const TIERS: readonly Tier[] = ['free', 'vip', 'svip'];
 const BILLING_PERIODS: readonly BillingPeriod[] = ['month', 'year', 'lifetime'];
 
-export interface TierLimits {
+interface TierLimits {
   activeProjects: number;
   dailyRecognitions: number;
   highlights: number;

@@ -1,7 +1,7 @@
 import { clamp, groupBy, isEqual, maxBy, range, sumBy } from 'es-toolkit';
 
 import { DEFAULT_CATALOGUE } from './catalogue';
-import type { CellRect } from './cellRect';
+import { splitRect, type CellRect } from './cellRect';
 import type { Colour } from './colour';
 import { EMPTY_CELL, type CellGrid } from './pattern';
 import type { Usage } from './usage';
@@ -19,7 +19,7 @@ const MIN_DWELL_FRACTION = 0.5;
 /** The route map shows at most this many zones along a side, so that their numbers are legible. */
 const MAX_VISIBLE_ZONES = 5;
 
-export interface IronZone extends CellRect {
+interface IronZone extends CellRect {
   beadCount: number;
   dwellSeconds: number;
 }
@@ -76,13 +76,6 @@ function countRectBeads(grid: CellGrid, rect: CellRect): number {
   return beadCount;
 }
 
-/** Splits a range into the fewest parts of at most `maxLength`; their lengths differ by at most 1. */
-function splitRange(start: number, length: number, maxLength: number) {
-  const partCount = Math.ceil(length / maxLength);
-  const getEdge = (index: number) => start + Math.round((index * length) / partCount);
-  return range(partCount).map((index) => [getEdge(index), getEdge(index + 1) - getEdge(index)]);
-}
-
 /** Tiles the beads with zones in serpentine order. Returns null for a pattern without beads. */
 export function planIronRoute(grid: CellGrid, beadSizeMm: number): IronRoute | null {
   const bounds = findBeadBounds(grid);
@@ -93,13 +86,8 @@ export function planIronRoute(grid: CellGrid, beadSizeMm: number): IronRoute | n
     const dwellSeconds = computeDwellSeconds(beadCount / (rect.cols * rect.rows), beadSizeMm);
     return { ...rect, beadCount, dwellSeconds };
   };
-  const colRanges = splitRange(bounds.col, bounds.cols, maxZoneSize);
-  const zones = splitRange(bounds.row, bounds.rows, maxZoneSize)
-    .map(([row, rows]) =>
-      colRanges
-        .map(([col, cols]) => createZone({ col, row, cols, rows }))
-        .filter((zone) => zone.beadCount > 0),
-    )
+  const zones = splitRect(bounds, maxZoneSize)
+    .map((rects) => rects.map(createZone).filter((zone) => zone.beadCount > 0))
     .filter((zoneRow) => zoneRow.length > 0)
     .flatMap((zoneRow, index) => (index % 2 === 0 ? zoneRow : zoneRow.reverse()));
   return { bounds, zones };

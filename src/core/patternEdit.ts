@@ -1,6 +1,7 @@
 import { isEqual, sumBy } from 'es-toolkit';
 
 import { blendCells, findColourCells } from './cellSelection';
+import { groupIntoMap } from './groupIntoMap';
 import {
   applySwapsToGrid,
   countCells,
@@ -61,14 +62,7 @@ export function invertEdit(edit: PatternEdit): PatternEdit {
 }
 
 function groupCellsByColour(grid: CellGrid, cellIndices: readonly number[]) {
-  const groups = new Map<string | null, number[]>();
-  for (const cellIndex of cellIndices) {
-    const colourId = getCellColourId(grid, cellIndex);
-    const group = groups.get(colourId);
-    if (group) group.push(cellIndex);
-    else groups.set(colourId, [cellIndex]);
-  }
-  return [...groups];
+  return [...groupIntoMap(cellIndices, (cellIndex) => getCellColourId(grid, cellIndex))];
 }
 
 function buildCellChanges(

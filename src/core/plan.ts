@@ -1,7 +1,7 @@
 import { isActiveProject, type Project } from './project';
 import { createUsage, sortUsage, sumUsages, type Usage } from './usage';
 
-export type PlanStatus = 'ok' | 'short' | 'missing';
+type PlanStatus = 'ok' | 'short' | 'missing';
 
 export interface PlanRow {
   colourId: string;

@@ -1,13 +1,13 @@
 import { getRecordKey, type SyncRecord } from './records';
 
-export interface DeletedProject {
+interface DeletedProject {
   id: string;
   title: string;
   /** The exported records that would bring the project back. */
   records: SyncRecord[];
 }
 
-export interface RestorePlan {
+interface RestorePlan {
   /** Absent from the account, or newer than its version. */
   newerRecords: SyncRecord[];
   /** In the export, but deleted in the account. */

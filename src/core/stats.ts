@@ -14,7 +14,7 @@ const DAYS_PER_WEEK = 7;
 export const STATS_PERIODS = [7, 30, 90, 365] as const;
 export type StatsPeriod = (typeof STATS_PERIODS)[number];
 
-export type BucketUnit = 'day' | 'week' | 'month';
+type BucketUnit = 'day' | 'week' | 'month';
 
 /** Longer periods are grouped, so that each point of the chart is wide enough to touch. */
 const BUCKET_UNITS: Record<StatsPeriod, BucketUnit> = {

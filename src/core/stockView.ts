@@ -1,8 +1,9 @@
 import { partition } from 'es-toolkit';
 
 import { CATALOGUES } from './catalogue';
-import type { Colour } from './colour';
+import { groupByBrand, type Colour } from './colour';
 import { computeHueAngle, isNeutralColour } from './colourDescription';
+import { groupIntoMap } from './groupIntoMap';
 import type { StockItem } from './stock';
 
 export interface StockEntry extends StockItem {
@@ -85,14 +86,8 @@ function getSeriesPrefix({ brand, code, builtIn }: Colour): string {
 }
 
 export function groupBySeries(entries: readonly StockEntry[]): Series[] {
-  const seriesByKey = new Map<string, Series>();
-  for (const entry of entries) {
-    const { brand } = entry.colour;
-    const prefix = getSeriesPrefix(entry.colour);
-    const key = `${brand}\n${prefix}`;
-    const series = seriesByKey.get(key) ?? { brand, prefix, entries: [] };
-    series.entries.push(entry);
-    seriesByKey.set(key, series);
-  }
-  return [...seriesByKey.values()];
+  return groupByBrand(entries).flatMap(([brand, brandEntries]) => {
+    const entriesByPrefix = groupIntoMap(brandEntries, ({ colour }) => getSeriesPrefix(colour));
+    return [...entriesByPrefix].map(([prefix, group]) => ({ brand, prefix, entries: group }));
+  });
 }

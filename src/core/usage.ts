@@ -1,10 +1,12 @@
+import { sum } from 'es-toolkit';
+
 import type { SwapData } from './records';
 
 /** Bead counts by colour id. */
 export type Usage = Readonly<Record<string, number>>;
 
 export function countBeads(usage: Usage): number {
-  return Object.values(usage).reduce((total, count) => total + count, 0);
+  return sum(Object.values(usage));
 }
 
 /** Adds up the counts of each colour id. Counts of 0 are omitted. */

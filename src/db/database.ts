@@ -14,7 +14,7 @@ import type { AccountStorage } from './storage';
 import { applyRecords, EMPTY_TABLES, type RecordChange, type Tables } from './tables';
 
 /** Values that belong to this device and are not synced. */
-export interface Metadata {
+interface Metadata {
   /** Every revision up to this one has been received. */
   cursor: number;
   /** Null until the first pull has ended. */
@@ -32,13 +32,13 @@ export interface DatabaseState extends Metadata {
   hasStorageError: boolean;
 }
 
-export interface PushBatch {
+interface PushBatch {
   records: SyncRecord[];
   /** Stores the server's answer to each of `records` and removes them from the queue. */
   complete(outcomes: readonly PushOutcome[]): Promise<void>;
 }
 
-export interface DatabaseDependencies {
+interface DatabaseDependencies {
   storage: AccountStorage;
   createId(): string;
   getNow(): Date;

@@ -1,7 +1,7 @@
 import type { AccountStorage } from './storage';
 
 /** Must be safe to repeat, since the app can be killed before the new version is stored. */
-export type Migration = (storage: AccountStorage) => Promise<void>;
+type Migration = (storage: AccountStorage) => Promise<void>;
 
 /** The migration at index 0 upgrades format version 1 to 2, and so on. */
 const MIGRATIONS: readonly Migration[] = [];

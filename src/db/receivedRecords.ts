@@ -9,7 +9,7 @@ const REVISIONS_PER_SEGMENT = 256;
 const MAX_SHARED_RECORD_LENGTH = 2048;
 
 /** The latest version of each record that the server has sent, tombstones included. */
-export interface ReceivedRecords {
+interface ReceivedRecords {
   get(recordKey: string): StoredRecord | undefined;
   getAll(): StoredRecord[];
   /** Stores the records whose revision is new. Calls must not overlap. */

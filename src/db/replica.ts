@@ -6,7 +6,7 @@ import type { AccountStorage } from './storage';
 import { loadWriteQueue, type QueueEntry, type WriteQueue } from './writeQueue';
 
 /** The device's copy of the records: those received, with unsent and rejected ones over them. */
-export interface Replica {
+interface Replica {
   queue: WriteQueue;
   /** Returns the version that the user sees, which may be a tombstone. */
   getRecord(recordKey: string): SyncRecord | undefined;

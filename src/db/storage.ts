@@ -11,7 +11,7 @@ export interface KeyValueStorage {
 }
 
 /** JSON values of one kind, stored under one key prefix. */
-export interface Collection<Value> {
+interface Collection<Value> {
   read(name: string): Promise<Value | null>;
   readAll(): Promise<Map<string, Value>>;
   write(name: string, value: Value): Promise<void>;

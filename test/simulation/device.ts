@@ -19,7 +19,7 @@ export interface WriteLogEntry {
   isAcknowledged: boolean;
 }
 
-export interface DeviceOptions {
+interface DeviceOptions {
   client: ApiClient;
   network: Network;
   random: Random;

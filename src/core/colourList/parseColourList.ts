@@ -16,7 +16,7 @@ import {
   type Refusal,
 } from './types';
 
-export interface ColourListOptions {
+interface ColourListOptions {
   /** The built-in and custom colours that the list may name. */
   colours: readonly Colour[];
   /** The brand of codes that are given without one. */

@@ -17,7 +17,7 @@ export interface Problem {
   value: string;
 }
 
-export interface LineSource {
+interface LineSource {
   /** Starts at 1. */
   lineNumber: number;
   text: string;

@@ -1,5 +1,7 @@
 import { createSelectorCreator, lruMemoize } from 'reselect';
 
+import { groupIntoMap } from '@/core/groupIntoMap';
+
 /** Caches only the latest result: screens read the current tables, and old results can be large. */
 export const createSelector = createSelectorCreator({
   memoize: lruMemoize,
@@ -19,13 +21,7 @@ export function createStableGrouper<Item>(
 ): (items: Iterable<Item>) => ReadonlyMap<string, readonly Item[]> {
   let previousGroups = new Map<string, Item[]>();
   return (items) => {
-    const groups = new Map<string, Item[]>();
-    for (const item of items) {
-      const key = getKey(item);
-      const group = groups.get(key);
-      if (group) group.push(item);
-      else groups.set(key, [item]);
-    }
+    const groups = groupIntoMap(items, getKey);
     for (const [key, group] of groups) {
       const previousGroup = previousGroups.get(key);
       if (previousGroup && hasSameItems(previousGroup, group)) groups.set(key, previousGroup);

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { CATALOGUES } from '@/core/catalogue';
+import { groupByBrand } from '@/core/colour';
 import type { StockEntry } from '@/core/stockView';
 
 import { selectVisibleColours } from './colours';
@@ -26,13 +27,11 @@ export const selectOwnEntries = createSelector([selectStockEntries], (entries) =
 );
 
 /** The brands of the user's own collection, the one with the most colours first. */
-export const selectOwnBrands = createSelector([selectOwnEntries], (entries) => {
-  const colourCounts = new Map<string, number>();
-  for (const { colour } of entries) {
-    colourCounts.set(colour.brand, (colourCounts.get(colour.brand) ?? 0) + 1);
-  }
-  return [...colourCounts].sort((first, second) => second[1] - first[1]).map(([brand]) => brand);
-});
+export const selectOwnBrands = createSelector([selectOwnEntries], (entries) =>
+  groupByBrand(entries)
+    .sort(([, first], [, second]) => second.length - first.length)
+    .map(([brand]) => brand),
+);
 
 /** The user's own brands, then the other built-in ones. The first is the default of any form. */
 export const selectBrands = createSelector([selectOwnBrands], (ownBrands) =>

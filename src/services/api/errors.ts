@@ -3,7 +3,7 @@ import { isAxiosError } from 'axios';
 import type { ApiSchemas } from '@/core/records';
 
 type ErrorResponse = ApiSchemas['ErrorResponse'];
-export type ErrorCode = ErrorResponse['code'];
+type ErrorCode = ErrorResponse['code'];
 
 /** Returns undefined when `error` is not an HTTP response. */
 export function getResponseStatus(error: unknown): number | undefined {

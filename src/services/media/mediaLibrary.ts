@@ -37,7 +37,7 @@ export interface MediaLibrary {
   removeLocalFiles(): Promise<void>;
 }
 
-export interface MediaDependencies {
+interface MediaDependencies {
   userId: string;
   storage: AccountStorage;
   files: FileService;

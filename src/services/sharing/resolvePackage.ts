@@ -13,7 +13,7 @@ import type { Tables } from '@/db/tables';
 import { resolveColourId, type PackageDesign, type PackageManifest } from './packageManifest';
 
 /** A package in terms of the recipient's colours. */
-export interface ResolvedPackage extends PackageDesign {
+interface ResolvedPackage extends PackageDesign {
   /** The colours that the recipient lacks or has deleted. */
   addedColours: Colour[];
   getColour(colourId: string): Colour;

@@ -6,7 +6,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 /** Keeps a mistaken `Retry-After` header from stopping sync until the next launch. */
 const MAX_RETRY_AFTER_MS = 3_600_000;
 
-export interface RetryingJob {
+interface RetryingJob {
   /** Runs the task now, or after the current run. It cuts a backoff short, but not a `Retry-After`. */
   runNow(): void;
   /** Runs the task after `delayMs`, unless a run or a retry is already scheduled. */

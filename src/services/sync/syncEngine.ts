@@ -31,7 +31,7 @@ export interface SyncEngine {
   stop(): void;
 }
 
-export interface SyncDependencies {
+interface SyncDependencies {
   database: Database;
   client: ApiClient;
   media: MediaLibrary;

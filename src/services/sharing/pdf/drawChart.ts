@@ -1,7 +1,7 @@
 import { escape, range, round } from 'es-toolkit';
 
 import type { Board } from '@/core/boards';
-import { cropGrid, type CellRect } from '@/core/cellRect';
+import { cropGrid, getGridRect, type CellRect } from '@/core/cellRect';
 import { EMPTY_CELL, type CellGrid } from '@/core/pattern';
 import { buildRunPaths } from '@/core/previewPaths';
 
@@ -137,7 +137,7 @@ function drawRect(rect: CellRect, cellSize: number, fill = 'none'): string {
 }
 
 function drawOutline({ grid, cellSize }: Chart): string {
-  return drawRect({ col: 0, row: 0, cols: grid.cols, rows: grid.rows }, cellSize);
+  return drawRect(getGridRect(grid), cellSize);
 }
 
 function drawBoardBadge(board: Board, cellSize: number): string {

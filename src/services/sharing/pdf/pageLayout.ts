@@ -1,8 +1,6 @@
 // Lengths in this directory are in millimetres, unless a name says otherwise.
 
-import { range } from 'es-toolkit';
-
-import type { CellRect } from '@/core/cellRect';
+import { splitRect, type CellRect } from '@/core/cellRect';
 
 /** Whole points, because Android's print options are integers. */
 export const PAPER_SIZES_IN_POINTS = {
@@ -45,21 +43,13 @@ export function getPageLayout(paper: PaperName): PageLayout {
   return { width, height, contentWidth, contentBottom, chartSize: contentWidth - 2 * RULER_SIZE };
 }
 
-function splitEvenly(start: number, length: number, maxLength: number) {
-  const step = Math.ceil(length / Math.ceil(length / maxLength));
-  return range(0, length, step).map((offset) => [start + offset, Math.min(step, length - offset)]);
-}
-
 /** Splits `board` into the fewest tiles that each fit on a page, in reading order. */
 export function splitIntoTiles(
   board: CellRect,
   layout: PageLayout,
   minCellSize = MIN_FITTED_CELL_SIZE,
 ): CellRect[] {
-  const maxLength = Math.floor(layout.chartSize / minCellSize);
-  return splitEvenly(board.row, board.rows, maxLength).flatMap(([row, rows]) =>
-    splitEvenly(board.col, board.cols, maxLength).map(([col, cols]) => ({ col, row, cols, rows })),
-  );
+  return splitRect(board, Math.floor(layout.chartSize / minCellSize)).flat();
 }
 
 /** One size for all `tiles`, so that printed pages can be joined. */

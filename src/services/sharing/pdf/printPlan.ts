@@ -45,7 +45,7 @@ export interface PrintPlan extends PrintOptions {
   cellSize: number;
 }
 
-export type PrintProblem = 'noBeads' | 'tooManyBoards';
+type PrintProblem = 'noBeads' | 'tooManyBoards';
 
 export function planPrint(options: PrintOptions): PrintPlan | PrintProblem {
   const { grid, boardLayout, getColour, paper, isTrueSize } = options;

@@ -8,7 +8,7 @@ import { STORED } from './zipEntry';
 const CHUNK_BYTES = 512 * 1024;
 const FASTEST_COMPRESSION = { level: 1 } as const;
 
-export interface ZipWriter {
+interface ZipWriter {
   addCompressedText(name: string, text: string): Promise<void>;
   addStoredBytes(name: string, bytes: Uint8Array): Promise<void>;
   getUnpackedSize(): number;
