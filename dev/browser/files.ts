@@ -17,6 +17,15 @@ async function readBlob(blob: Blob): Promise<Uint8Array> {
 /** Keeps files as blobs in IndexedDB. Their URIs are object URLs. */
 export function createBrowserFiles(): FileService {
   const store = createStore('pegwise-files', 'files');
+
+  async function pruneDirectory(path: string, keptNames: ReadonlySet<string>) {
+    const prefix = `${path}/`;
+    const removedPaths = (await keys<string>(store)).filter(
+      (key) => key.startsWith(prefix) && !keptNames.has(key.slice(prefix.length)),
+    );
+    await delMany(removedPaths, store);
+  }
+
   return {
     async findUri(path) {
       const blob = await get<Blob>(path, store);
@@ -27,10 +36,8 @@ export function createBrowserFiles(): FileService {
       await set(path, blob, store);
       return URL.createObjectURL(blob);
     },
-    async removeDirectory(path) {
-      const paths = (await keys<string>(store)).filter((key) => key.startsWith(`${path}/`));
-      await delMany(paths, store);
-    },
+    removeDirectory: (path) => pruneDirectory(path, new Set()),
+    pruneDirectory,
     getSize: async (uri) => (await fetchBlob(uri)).size,
     readBytes: async (uri) => readBlob(await fetchBlob(uri)),
     readRange: async (uri, offset, length) =>

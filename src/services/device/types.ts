@@ -11,7 +11,7 @@ export interface FileService {
   write(path: string, bytes: Uint8Array): Promise<string>;
   removeDirectory(path: string): Promise<void>;
   /** Removes the files of a directory, except those named in `keptNames`. */
-  pruneDirectory?(path: string, keptNames: ReadonlySet<string>): Promise<void>;
+  pruneDirectory(path: string, keptNames: ReadonlySet<string>): Promise<void>;
   getSize(uri: string): Promise<number>;
   readBytes(uri: string): Promise<Uint8Array>;
   readRange(uri: string, offset: number, length: number): Promise<Uint8Array>;

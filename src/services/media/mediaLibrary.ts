@@ -157,9 +157,8 @@ export async function openMediaLibrary(dependencies: MediaDependencies): Promise
     downloadMissing,
     retryUpload: (key) => saveUpload({ key, refusal: null }),
     discardUpload: removeUpload,
-    async removeUnreferencedFiles(referencedKeys) {
-      await files.pruneDirectory?.(directory, new Set([...referencedKeys, ...uploads.keys()]));
-    },
+    removeUnreferencedFiles: (referencedKeys) =>
+      files.pruneDirectory(directory, new Set([...referencedKeys, ...uploads.keys()])),
     async removeLocalFiles() {
       await files.removeDirectory(directory);
       await files.removeTemporaryFiles();

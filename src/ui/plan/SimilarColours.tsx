@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { swapColour } from '@/actions/swaps';
 import type { Colour } from '@/core/colour';
 import { hasPattern, type Project } from '@/core/project';
+import { countBeadsToReplace, type SimilarColour } from '@/core/similarColours';
 import { selectSimilarColours } from '@/db/selectors/similarColours';
 import { useColourLookup } from '@/hooks/useColours';
 import { useDatabase, useTables } from '@/hooks/useDatabase';
@@ -37,9 +38,9 @@ function Suggestions({ project, target }: { project: Project; target: Colour }) 
   const database = useDatabase();
   const suggestions = useTables((tables) => selectSimilarColours(tables, project, target.id));
   const [previewedId, setPreviewedId] = useState<string | null>(null);
-  const [pendingSubstitute, setPendingSubstitute] = useState<Colour | null>(null);
+  const [pendingSuggestion, setPendingSuggestion] = useState<SimilarColour | null>(null);
   const [isClosing, setIsClosing] = useState(false);
-  const needed = project.plannedUsage[target.id];
+  const needed = countBeadsToReplace(project, target.id);
 
   // The swap removes the target from the project, which is no news while the screen slides away.
   if (isClosing) return null;
@@ -74,10 +75,9 @@ function Suggestions({ project, target }: { project: Project; target: Colour }) 
     });
   }
 
-  function selectSubstitute(substitute: Colour) {
-    const placedCount = project.placedUsage[target.id] ?? 0;
-    if (placedCount > 0 && placedCount < needed) setPendingSubstitute(substitute);
-    else applySwap(substitute);
+  function selectSubstitute(suggestion: SimilarColour) {
+    if (needed < project.plannedUsage[target.id]) setPendingSuggestion(suggestion);
+    else applySwap(suggestion.colour);
   }
 
   const previewed = suggestions.find(({ colour }) => colour.id === previewedId) ?? suggestions[0];
@@ -96,19 +96,20 @@ function Suggestions({ project, target }: { project: Project; target: Colour }) 
                 playHaptic('selection');
                 setPreviewedId(suggestion.colour.id);
               }}
-              onUse={() => selectSubstitute(suggestion.colour)}
+              onUse={() => selectSubstitute(suggestion)}
             />
           ))}
         </RowGroup>
       </Section>
-      {pendingSubstitute && hasPattern(project) && (
+      {pendingSuggestion && hasPattern(project) && (
         <SwapScopeSheet
           project={project}
           target={target}
-          substitute={pendingSubstitute}
-          onSwapAll={() => applySwap(pendingSubstitute)}
+          substitute={pendingSuggestion.colour}
+          hasTooFewForSwap={pendingSuggestion.hasTooFewForSwap}
+          onSwapAll={() => applySwap(pendingSuggestion.colour)}
           onReplaced={closeSuggestions}
-          onClose={() => setPendingSubstitute(null)}
+          onClose={() => setPendingSuggestion(null)}
         />
       )}
     </>

@@ -15,6 +15,7 @@ interface SwapScopeSheetProps {
   project: PatternProject;
   target: Colour;
   substitute: Colour;
+  hasTooFewForSwap: boolean;
   onSwapAll: () => void;
   /** Called after the unplaced cells have been replaced. */
   onReplaced: () => void;
@@ -26,6 +27,7 @@ export function SwapScopeSheet({
   project,
   target,
   substitute,
+  hasTooFewForSwap,
   onSwapAll,
   onReplaced,
   onClose,
@@ -52,7 +54,7 @@ export function SwapScopeSheet({
     },
     {
       label: t('plan.swapScope.all', { total: allCells.length }),
-      description: t('plan.swapScope.allDescription', codes),
+      description: t(`plan.swapScope.${hasTooFewForSwap ? 'allTooFew' : 'allDescription'}`, codes),
       icon: ReplaceAll,
       onPress: onSwapAll,
     },

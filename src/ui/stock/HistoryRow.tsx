@@ -9,7 +9,8 @@ import { ListRow } from '../components/ListRow';
 import { Text } from '../components/Text';
 import { CountColumn } from './CountColumn';
 
-export const HistoryRow = memo(function HistoryRow({ change, countAfter, deficit }: LedgerEntry) {
+export const HistoryRow = memo(function HistoryRow(entry: LedgerEntry) {
+  const { change, countAfter, deficit, isReversal } = entry;
   const { t } = useTranslation();
   const { formatNumber, formatDateTime } = useFormatters();
   const { delta, reason, projectId, at } = change;
@@ -17,10 +18,13 @@ export const HistoryRow = memo(function HistoryRow({ change, countAfter, deficit
     ({ project, completion }) =>
       projectId && (project.get(projectId)?.title ?? completion.get(projectId)?.projectTitle),
   );
+  const reasonText = t(`stock.detail.reasons.${reason}`);
+  const isUndo = isReversal && reason !== 'manual';
+  const label = isUndo ? t('stock.detail.undone', { reason: reasonText }) : reasonText;
   return (
     <ListRow
       testID="history-row"
-      title={title ? t('stock.detail.completed', { title }) : t(`stock.detail.reasons.${reason}`)}
+      title={title ? t('stock.detail.completed', { title }) : label}
       subtitle={
         <>
           <Text variant="secondary">{formatDateTime(at)}</Text>

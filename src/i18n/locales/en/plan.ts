@@ -64,6 +64,7 @@ export const plan = {
     unplacedDescription: 'Edits the pattern. Placed beads stay {{from}}.',
     all: 'All {{total, number}}',
     allDescription: 'Swaps the colour. Placed beads count as {{to}} too.',
+    allTooFew: 'Swaps the colour. Placed beads count as {{to}} too, so {{to}} runs short.',
   },
   colourList: {
     newTitle: 'New colour list',

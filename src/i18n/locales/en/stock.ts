@@ -117,6 +117,7 @@ export const stock = {
       projectComplete: 'Project completed',
       import: 'Imported',
     },
+    undone: '{{reason}} (undone)',
     completed: 'Completed {{title}}',
     countAfter: '{{total, number}} left',
     deficit_one: '{{count, number}} bead more than was in stock',

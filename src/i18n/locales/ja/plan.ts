@@ -67,6 +67,7 @@ export const plan: Translation<typeof en.plan> = {
     unplacedDescription: '図案を書き換えます。置いたビーズは{{from}}のままです。',
     all: '{{total, number}}個すべて',
     allDescription: '色を置き換えます。置いたビーズも{{to}}として数えます。',
+    allTooFew: '色を置き換えます。置いたビーズも{{to}}として数えるため、{{to}}が不足します。',
   },
   colourList: {
     newTitle: '新しい色リスト',

@@ -119,6 +119,7 @@ export const stock: Translation<typeof en.stock> = {
       projectComplete: '作品の完成',
       import: '読み込み',
     },
+    undone: '{{reason}}（取り消し）',
     completed: '「{{title}}」が完成',
     countAfter: '残り{{total, number}}',
     deficit_one: '在庫より{{count, number}}個多く使いました',

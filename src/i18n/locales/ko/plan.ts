@@ -67,6 +67,7 @@ export const plan: Translation<typeof en.plan> = {
     unplacedDescription: '도안을 수정해요. 이미 놓은 비즈는 {{from}} 그대로예요.',
     all: '{{total, number}}개 모두',
     allDescription: '색상을 대체해요. 이미 놓은 비즈도 {{to}} 색으로 계산해요.',
+    allTooFew: '색상을 대체해요. 이미 놓은 비즈도 {{to}} 색으로 계산해서 {{to}} 색이 부족해져요.',
   },
   colourList: {
     newTitle: '새 색상 목록',

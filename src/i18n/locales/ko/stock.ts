@@ -119,6 +119,7 @@ export const stock: Translation<typeof en.stock> = {
       projectComplete: '작품 완성',
       import: '가져오기',
     },
+    undone: '{{reason}} (취소)',
     completed: '‘{{title}}’ 완성',
     countAfter: '{{total, number}}개 남음',
     deficit_one: '재고보다 {{count, number}}개 더 사용했어요',

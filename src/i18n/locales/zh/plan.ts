@@ -67,6 +67,7 @@ export const plan: Translation<typeof en.plan> = {
     unplacedDescription: '会修改图纸，已拼的豆子仍是 {{from}}。',
     all: '全部 {{total, number}} 颗',
     allDescription: '替换整个颜色，已拼的豆子也按 {{to}} 计算。',
+    allTooFew: '替换整个颜色，已拼的豆子也按 {{to}} 计算，{{to}} 会不够。',
   },
   colourList: {
     newTitle: '新建用色清单',

@@ -119,6 +119,7 @@ export const stock: Translation<typeof en.stock> = {
       projectComplete: '完成作品',
       import: '导入',
     },
+    undone: '{{reason}}（已撤销）',
     completed: '完成“{{title}}”',
     countAfter: '余 {{total, number}}',
     deficit_one: '比库存多 {{count, number}} 颗',
