@@ -1,5 +1,6 @@
 // What packages and exports have in common: a zip with a manifest and images named by their keys.
 
+import { buf as computeCrc32 } from 'crc-32';
 import { minBy, sumBy } from 'es-toolkit';
 import * as z from 'zod';
 
@@ -8,7 +9,6 @@ import { CELL_OUTSIDE_PALETTE } from '@/core/recordSchemas';
 
 import { ArchiveError, type ArchiveProblem } from './archiveError';
 import type { TransferContext } from './transfer';
-import { computeCrc32 } from './zip/crc32';
 import { readZipDirectory, type ZipEntry, type ZipSource } from './zip/zipDirectory';
 import { readZipEntry } from './zip/zipEntry';
 
@@ -66,7 +66,7 @@ function readBoundedEntry(source: ZipSource, entry: ZipEntry, maxSize: number) {
 async function readJsonEntry(source: ZipSource, entry: ZipEntry | undefined): Promise<unknown> {
   if (!entry) throw new ArchiveError('damaged', 'a JSON entry that the manifest lists is absent');
   const bytes = await readBoundedEntry(source, entry, MAX_JSON_BYTES);
-  if (computeCrc32(bytes) !== entry.crc) {
+  if (computeCrc32(bytes) >>> 0 !== entry.crc) {
     throw new ArchiveError('damaged', `the CRC-32 of ${entry.name} is not ${entry.crc}`);
   }
   try {

@@ -1,7 +1,7 @@
+import { buf as computeCrc32 } from 'crc-32';
 import { Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 
 import type { FileWriter } from '../../device/types';
-import { computeCrc32 } from './crc32';
 import { STORED } from './zipEntry';
 
 /** Bounds the time for which the CRC of a large image blocks the JavaScript thread. */
@@ -37,6 +37,7 @@ export function createZipWriter(file: FileWriter): ZipWriter {
     await flushOutput();
   }
 
+  // Not `ZipPassThrough`: without a JIT, fflate's CRC-32 would be most of the time of an export.
   async function addStoredBytes(name: string, bytes: Uint8Array): Promise<void> {
     const entry: ZipInputFile = { filename: name, size: bytes.length, crc: 0, compression: STORED };
     zip.add(entry);
