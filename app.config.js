@@ -96,5 +96,6 @@ module.exports = {
     ['react-native-permissions', { iosPermissions: ['Camera', 'PhotoLibrary'] }],
     withAsyncStorageSize,
   ],
+  experiments: { reactCompiler: true },
   extra: { apiUrl: process.env.API_URL, appleClientId: process.env.APPLE_CLIENT_ID },
 };

@@ -7,13 +7,19 @@ const REACT_NATIVE_MODULES =
 
 function createComponentProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, options] = transform['\\.[jt]sx?$'];
+  // Metro sets this flag from `experiments.reactCompiler`; jest-expo does not.
+  const caller = { ...options.caller, supportsReactCompiler: true };
   return {
     displayName: `component:${platform}`,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setUpLibraryMocks.js'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: {
+      '^(?!.*/node_modules/).*\\.tsx?$': [babelJest, { ...options, caller }],
+      '\\.mjs$': [babelJest, options],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES}|${REACT_NATIVE_MODULES})`],
     moduleNameMapper,
   };

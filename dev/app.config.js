@@ -5,6 +5,7 @@ const {
   version,
   orientation,
   userInterfaceStyle,
+  experiments,
   extra,
 } = require('../app.config');
 
@@ -16,6 +17,7 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
+  experiments,
   extra,
   platforms: ['ios', 'android', 'web'],
   ios: { supportsTablet: true },

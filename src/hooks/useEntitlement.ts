@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 
 import { getCurrentTier, isWithinLimit, type LimitName, type Tier } from '@/core/entitlement';
 import { selectActiveProjectCount } from '@/db/selectors/projects';
@@ -14,7 +14,7 @@ export interface BlockedAction {
   run(): void;
 }
 
-export const useBlockedActionStore = create<{ blockedAction: BlockedAction | null }>(() => ({
+export const blockedActionStore = createStore<{ blockedAction: BlockedAction | null }>(() => ({
   blockedAction: null,
 }));
 
@@ -39,7 +39,7 @@ export function useLimitGuard(): (action: BlockedAction) => void {
     (action) => {
       const tier = getCurrentTier(database.store.getState().entitlement, database.getNow());
       if (isWithinLimit(tier, action.limitName, action.amount)) return action.run();
-      useBlockedActionStore.setState({ blockedAction: action });
+      blockedActionStore.setState({ blockedAction: action });
       // Unlike `push`, `navigate` opens one paywall for a double press.
       router.navigate('/paywall');
     },

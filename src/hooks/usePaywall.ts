@@ -13,7 +13,7 @@ import {
 
 import { useOffers, usePurchase } from './useBilling';
 import { useDatabase, useDatabaseState } from './useDatabase';
-import { useBlockedActionStore, useTier, type BlockedAction } from './useEntitlement';
+import { blockedActionStore, useTier, type BlockedAction } from './useEntitlement';
 
 /** iOS drops a share sheet or picker that is presented while the paywall is still sliding away. */
 const DISMISSAL_DURATION_MS = Platform.OS === 'ios' ? 600 : 0;
@@ -25,9 +25,9 @@ function allowsAction(tier: Tier, { limitName, amount }: BlockedAction): boolean
 /** Takes the action that opened the paywall, and runs it on closing if the tier then allows it. */
 function useBlockedAction(): BlockedAction | null {
   const database = useDatabase();
-  const [blockedAction] = useState(useBlockedActionStore.getState().blockedAction);
+  const [blockedAction] = useState(blockedActionStore.getState().blockedAction);
   useEffect(() => {
-    useBlockedActionStore.setState({ blockedAction: null });
+    blockedActionStore.setState({ blockedAction: null });
     return () => {
       const tier = getCurrentTier(database.store.getState().entitlement, database.getNow());
       if (blockedAction && allowsAction(tier, blockedAction)) {
