@@ -9,12 +9,15 @@ import { ServicesProvider } from '@/providers/ServicesProvider';
 import type { AppServices } from '@/services/types';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
+import { preloadRoutes } from './preloadRoutes';
+
 const routes = require.context('../app');
 
 /** Mounts the routes in `app/` with the services of an entry point. */
 export function registerApp(services: AppServices): void {
   void preventAutoHideAsync();
   void i18n.changeLanguage(findDeviceLanguage(getLocales()));
+  preloadRoutes(routes);
   registerRootComponent(function App() {
     return (
       <ServicesProvider services={services}>
