@@ -1,4 +1,4 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
@@ -11,16 +11,16 @@ interface StackProps extends ViewProps {
 }
 
 export function VStack({ gap, align, justify, fill = false, style, ...props }: StackProps) {
-  const layout = {
-    gap: gap && spacing[gap],
-    alignItems: align,
-    justifyContent: justify,
-    flex: fill ? 1 : undefined,
-  };
-  return <View style={[layout, style]} {...props} />;
+  const layout = { gap: gap && spacing[gap], alignItems: align, justifyContent: justify };
+  return <View style={[layout, fill && styles.fill, style]} {...props} />;
 }
 
 export function HStack({ wrap = false, style, ...props }: StackProps & { wrap?: boolean }) {
-  const layout: ViewStyle = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' };
-  return <VStack align="center" style={[layout, style]} {...props} />;
+  return <VStack align="center" style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

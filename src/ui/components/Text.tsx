@@ -1,8 +1,9 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { mapValues } from 'es-toolkit';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/theme/tokens';
 import { textStyles, type TextVariant } from '@/theme/typography';
-import { useThemeColors } from '@/theme/useTheme';
+import { createThemedStyles } from '@/theme/useTheme';
 
 export const MAX_FONT_SCALE = 2;
 
@@ -10,21 +11,29 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** Defaults to `textSecondary` for the `secondary` and `caption` variants, else to `text`. */
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: keyof typeof alignStyles;
 }
 
 export function Text({ variant = 'body', color, align, style, ...props }: TextProps) {
-  const colors = useThemeColors();
+  const colorStyles = useColorStyles();
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'textSecondary' : 'text';
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        textStyles[variant],
-        { color: colors[color ?? defaultColor], textAlign: align },
+        variantStyles[variant],
+        colorStyles[color ?? defaultColor],
+        align && alignStyles[align],
         style,
       ]}
       {...props}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(textStyles);
+const alignStyles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useColorStyles = createThemedStyles((colors) => mapValues(colors, (color) => ({ color })));
