@@ -1,8 +1,9 @@
 /*
- * On a phone, a covered screen keeps its layout. The router's web build hides it with
- * `display: none`, so its lists would measure each row as 0 pt high and mount all of them.
+ * On a phone, a covered screen or an inactive tab keeps its layout and is not drawn. The router's
+ * web build draws every inactive tab, and hides a covered screen with `display: none`, so its lists
+ * would measure each row as 0 pt high and mount all of them.
  */
-#root div[style*='display: none'] {
+#root [inert] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
