@@ -7,6 +7,7 @@ import { useIncomingFile } from '@/hooks/useIncomingFile';
 import { useOpenAccount } from '@/hooks/useOpenAccount';
 import { AccountContext } from '@/providers/accountContext';
 import { useSessionState } from '@/providers/ServicesProvider';
+import { renderDeferredContent } from '@/ui/components/DeferredContent';
 import { LoadingState } from '@/ui/components/LoadingState';
 import { FirstSyncScreen } from '@/ui/sync/FirstSyncScreen';
 
@@ -52,6 +53,7 @@ function AccountStack() {
   if (!hasSynced) return <FirstSyncScreen />;
   return (
     <Stack
+      screenLayout={renderDeferredContent}
       screenOptions={({ route }) => ({
         headerShown: false,
         presentation: getPresentation(route, rootState),

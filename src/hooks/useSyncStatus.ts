@@ -9,17 +9,26 @@ import { useSyncState } from './useSyncState';
 export type SyncStatus = 'synced' | 'syncing' | 'offline' | 'error' | 'needsReview';
 export type RefusedUpload = Upload & { refusal: UploadRefusal };
 
-/** The state of records and uploads together. */
+function isRefusedUpload(upload: Upload): upload is RefusedUpload {
+  return upload.refusal !== null;
+}
+
+/** What did not sync and waits for the user's decision. */
+export function useSyncProblems() {
+  const rejections = useDatabaseState((state) => state.rejections);
+  const uploads = useStore(useAccount().media.store, (state) => state.uploads);
+  return [...rejections, ...uploads.filter(isRefusedUpload)];
+}
+
+/** The state of records and uploads together. It changes with every write. */
 export function useSyncStatus() {
   const failure = useSyncState((state) => state.failure);
   const pendingWriteCount = useDatabaseState((state) => state.pendingWriteCount);
-  const rejections = useDatabaseState((state) => state.rejections);
-  const uploads = useStore(useAccount().media.store, (state) => state.uploads);
-  const refusedUploads = uploads.filter(
-    (upload): upload is RefusedUpload => upload.refusal !== null,
+  const pendingUploadCount = useStore(
+    useAccount().media.store,
+    ({ uploads }) => uploads.filter((upload) => !isRefusedUpload(upload)).length,
   );
-  const pendingUploadCount = uploads.length - refusedUploads.length;
-  const problems = [...rejections, ...refusedUploads];
+  const problems = useSyncProblems();
 
   function getStatus(): SyncStatus {
     if (problems.length > 0) return 'needsReview';

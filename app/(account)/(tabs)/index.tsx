@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { selectOwnEntries } from '@/db/selectors/stockEntries';
 import { useTables } from '@/hooks/useDatabase';
 import { useStockView } from '@/hooks/useStockView';
@@ -8,6 +10,8 @@ import { StockList } from '@/ui/stock/StockList';
 
 export default function StockScreen() {
   const view = useStockView();
+  // The search field and the chips respond first, and the list follows in a later render.
+  const listedView = useDeferredValue(view);
   const isEmpty = !useTables(selectOwnEntries).some((entry) => entry.wasStocked);
   return (
     <Screen
@@ -15,7 +19,7 @@ export default function StockScreen() {
       width={isEmpty ? 'form' : 'grid'}
       header={<StockHeader view={view} isEmpty={isEmpty} />}
     >
-      {isEmpty && !view.isSearching ? <StockEmptyState /> : <StockList view={view} />}
+      {isEmpty && !listedView.isSearching ? <StockEmptyState /> : <StockList view={listedView} />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { Stack, useNavigation, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { RecognitionDraftContext, useRecognitionDraftState } from '@/hooks/useRecognitionDraft';
+import { renderDeferredContent } from '@/ui/components/DeferredContent';
 
 /** On these screens a horizontal drag pans the image, so it must not also navigate back. */
 const CANVAS_ROUTES = ['grid', 'compare'];
@@ -17,6 +18,7 @@ export default function RecognitionLayout() {
   return (
     <RecognitionDraftContext value={draft}>
       <Stack
+        screenLayout={renderDeferredContent}
         screenOptions={({ route }) => ({
           headerShown: false,
           gestureEnabled: !CANVAS_ROUTES.includes(route.name),

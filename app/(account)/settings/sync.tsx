@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getRecordKey } from '@/core/records';
 import { useSyncState } from '@/hooks/useSyncState';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useSyncProblems } from '@/hooks/useSyncStatus';
 import { useAccount } from '@/providers/accountContext';
 import { Button } from '@/ui/components/Button';
 import { Header } from '@/ui/components/Header';
@@ -15,7 +15,7 @@ import { SyncSummary } from '@/ui/sync/SyncSummary';
 export default function SyncStatusScreen() {
   const { t } = useTranslation();
   const { sync } = useAccount();
-  const { problems } = useSyncStatus();
+  const problems = useSyncProblems();
   const isSyncing = useSyncState((state) => state.isSyncing);
   return (
     <Screen

@@ -25,9 +25,8 @@ interface SymbolPaths {
   outlines: string;
 }
 
-export interface CellPaths extends SymbolPaths {
-  fills: FillPaths;
-  /** Runs, like `fills`. */
+interface OverlayPaths extends SymbolPaths {
+  /** Runs, like the fills. */
   placed: string;
 }
 
@@ -84,12 +83,22 @@ function buildPlacedRuns({ grid, placedMask }: { grid: CellGrid; placedMask: num
   return buildRunPaths({ ...grid, palette: ['unplaced', 'placed'], cells: placedMask })[1];
 }
 
-export function buildCellPaths(
+export function buildWindowFills(
+  grid: CellGrid,
+  styles: readonly CellStyle[],
+  cellWindow: CellRect,
+): FillPaths {
+  const fills = styles.map(({ fill }) => fill);
+  return buildFillPaths(cropGrid(grid, cellWindow), fills);
+}
+
+/** What lies over the fills. Marking a cell changes only this. */
+export function buildWindowOverlay(
   { grid, placedMask }: ViewCells,
   styles: readonly CellStyle[],
   cellWindow: CellRect,
   hasLabels: boolean,
-): CellPaths {
+): OverlayPaths {
   const windowCells = {
     grid: cropGrid(grid, cellWindow),
     placedMask: cropCells(placedMask, grid.cols, cellWindow),
@@ -97,9 +106,5 @@ export function buildCellPaths(
   const symbolPaths = hasLabels
     ? buildSymbolPaths(windowCells, styles)
     : { ...createEmptySymbolPaths(), outlines: buildRegionOutlines(windowCells, styles) };
-  const fills = buildFillPaths(
-    windowCells.grid,
-    styles.map(({ fill }) => fill),
-  );
-  return { ...symbolPaths, fills, placed: buildPlacedRuns(windowCells) };
+  return { ...symbolPaths, placed: buildPlacedRuns(windowCells) };
 }

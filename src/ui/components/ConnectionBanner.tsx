@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSyncState } from '@/hooks/useSyncState';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useSyncProblems } from '@/hooks/useSyncStatus';
 import { GUTTER, spacing } from '@/theme/tokens';
 
 import { Banner } from './Banner';
@@ -17,7 +17,7 @@ const MIN_FAILURE_COUNT = 2;
 
 export function ConnectionBanner() {
   const { t } = useTranslation();
-  const { problems } = useSyncStatus();
+  const problems = useSyncProblems();
   const failure = useSyncState((state) =>
     state.failureCount >= MIN_FAILURE_COUNT ? state.failure : null,
   );

@@ -1,12 +1,4 @@
-import {
-  createContext,
-  use,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +7,7 @@ import { FORM_MAX_WIDTH, GRID_MAX_WIDTH, GUTTER, spacing } from '@/theme/tokens'
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { ConnectionBanner } from './ConnectionBanner';
+import { useIsContentMounted } from './DeferredContent';
 import { StorageErrorBanner } from './StorageErrorBanner';
 import { ToastView } from './ToastView';
 
@@ -52,42 +45,45 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  // The body follows in a second render, so that a tap opens the screen without waiting for it.
-  const isBodyMounted = useDeferredValue(true, false);
+  const isContentMounted = useIsContentMounted();
   const bottomInset = isTab ? 0 : insets.bottom;
   const bottomPadding = footer ? 0 : bottomInset;
-  const layout = useMemo(() => ({ footerHeight, bottomPadding }), [footerHeight, bottomPadding]);
-  const column = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
+  const toastBottom = footerHeight + bottomPadding + toastOffset + spacing.md;
   const keyboardOffset = { opened: insets.bottom };
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
-      <View style={[column, styles.body]}>
+      <View style={[styles.column, styles.body, { maxWidth: MAX_WIDTHS[width] }]}>
         {header}
-        <StorageErrorBanner />
-        {isTab && <ConnectionBanner />}
-        <ScreenLayoutContext value={layout}>{isBodyMounted && children}</ScreenLayoutContext>
-      </View>
-      <KeyboardStickyView
-        enabled={!isTab}
-        offset={keyboardOffset}
-        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-      >
-        {footer && (
-          <View style={[!isTab && styles.footerBar, { paddingBottom: bottomInset }]}>
-            <View style={[styles.column, styles.footer]}>{footer}</View>
-          </View>
+        {isContentMounted && (
+          <ScreenLayoutContext value={{ footerHeight, bottomPadding }}>
+            <StorageErrorBanner />
+            {isTab && <ConnectionBanner />}
+            {children}
+          </ScreenLayoutContext>
         )}
-      </KeyboardStickyView>
-      <KeyboardStickyView
-        offset={keyboardOffset}
-        style={[
-          styles.toastArea,
-          { bottom: footerHeight + bottomPadding + toastOffset + spacing.md },
-        ]}
-      >
-        <ToastView />
-      </KeyboardStickyView>
+      </View>
+      {isContentMounted && (
+        <>
+          <KeyboardStickyView
+            enabled={!isTab}
+            offset={keyboardOffset}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer && (
+              <View style={[!isTab && styles.footerBar, { paddingBottom: bottomInset }]}>
+                <View style={[styles.column, styles.footer]}>{footer}</View>
+              </View>
+            )}
+          </KeyboardStickyView>
+          <KeyboardStickyView
+            offset={keyboardOffset}
+            style={[styles.toastArea, { bottom: toastBottom }]}
+          >
+            <ToastView />
+          </KeyboardStickyView>
+        </>
+      )}
     </SafeAreaView>
   );
 }

@@ -4,6 +4,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,6 +29,9 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const shortColourCount = useTables((tables) => Object.keys(selectShortfalls(tables)).length);
+  // The bar responds first, and the navigator switches screens in a later render.
+  const [selection, setSelection] = useState({ state, index: state.index });
+  const selectedIndex = selection.state === state ? selection.index : state.index;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -36,10 +40,11 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
             key={name}
             label={t(`common.tabs.${name}`)}
             icon={icon}
-            isSelected={index === state.index}
+            isSelected={index === selectedIndex}
             badgeCount={name === 'shopping' ? shortColourCount : 0}
             onPress={() => {
               playHaptic('selection');
+              setSelection({ state, index });
               navigateToTab(state.routes[index].key);
             }}
           />

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Project } from '@/core/project';
@@ -40,7 +41,8 @@ function ReservationRow({ project, colourId }: { project: Project; colourId: str
 export function ColourDetail({ entry }: { entry: StockEntry }) {
   const { t } = useTranslation();
   const { colour, colourId, count } = entry;
-  const ledger = useTables(selectLedgers).get(colourId) ?? [];
+  // The count responds first, and the history follows in a later render.
+  const ledger = useDeferredValue(useTables(selectLedgers).get(colourId)) ?? [];
   const projects = useTables(selectReservingProjects).get(colourId) ?? [];
   const reservedCount = useTables(selectReservedCounts)[colourId] ?? 0;
   const shortfall = useTables(selectShortfalls)[colourId];

@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StockEntry } from '@/core/stockView';
-import { selectStockEntriesById } from '@/db/selectors/stockEntries';
+import { selectStockItemLookup } from '@/db/selectors/stock';
+import { useColourLookup } from '@/hooks/useColours';
 import { useTables } from '@/hooks/useDatabase';
 
 import { Button } from '../components/Button';
@@ -17,8 +18,9 @@ import { ScrollBody } from '../components/ScreenBody';
 export function ColourRoute({ children }: { children: (entry: StockEntry) => ReactNode }) {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const entry = useTables(selectStockEntriesById).get(id);
-  if (entry) return children(entry);
+  const colour = useColourLookup()(id);
+  const stockItem = useTables(selectStockItemLookup)(id);
+  if (!colour.hidden) return children({ ...stockItem, colour });
   return (
     <Screen header={<Header />}>
       <ScrollBody>

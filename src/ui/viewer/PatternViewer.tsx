@@ -1,5 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import Redo2 from 'lucide-react-native/icons/redo-2';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -38,14 +39,15 @@ export function PatternViewer({ project }: { project: PatternProject }) {
   const actions = useToolActions(viewer, tools, runEdit);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  const colourList = (
+  // A tap shows in the cells first, and the colours' counts follow in a later render.
+  const colourList = useDeferredValue(
     <ColourList
       viewer={viewer}
       tools={tools}
       usage={usage}
       isVertical={isWide}
       onPress={actions.pressColour}
-    />
+    />,
   );
   const usesColours = !tools.isRowMode && tools.tool !== 'original' && tools.tool !== 'copy';
   const footer = (

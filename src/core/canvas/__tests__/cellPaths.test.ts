@@ -4,7 +4,7 @@ import { createTestGrid, getColourId } from '@test/factories';
 
 import { BUILT_IN_COLOURS } from '../../catalogue';
 import { getGridRect } from '../../cellRect';
-import { buildCellPaths } from '../cellPaths';
+import { buildWindowFills, buildWindowOverlay } from '../cellPaths';
 import { buildOverview, computeCellStyles } from '../cellStyles';
 
 const grid = createTestGrid(['H2 H2 H7 .']);
@@ -14,13 +14,13 @@ const cells = { grid, placedMask: [1, 0, 0, 1] };
 const listOrigins = (path: string) => path.match(/M\d+ \d+/g);
 
 test('draws only the cells of the window, from its own corner', () => {
-  const { fills } = buildCellPaths(cells, styles, { col: 1, row: 0, cols: 1, rows: 1 }, false);
+  const fills = buildWindowFills(grid, styles, { col: 1, row: 0, cols: 1, rows: 1 });
 
   expect(fills).toEqual([[colours[0].hex, 'M0 0.5H1']]);
 });
 
 test('ticks placed beads, outlines highlighted ones and dims the rest', () => {
-  const paths = buildCellPaths(cells, styles, getGridRect(grid), true);
+  const paths = buildWindowOverlay(cells, styles, getGridRect(grid), true);
 
   expect(listOrigins(paths.ticks)).toEqual(['M0 0']);
   expect(listOrigins(paths.outlines)).toEqual(['M1 0']);
@@ -29,7 +29,7 @@ test('ticks placed beads, outlines highlighted ones and dims the rest', () => {
 });
 
 test('outlines only the edge of a region when zoomed out', () => {
-  const paths = buildCellPaths(
+  const paths = buildWindowOverlay(
     { grid, placedMask: [0, 0, 0, 0] },
     styles,
     getGridRect(grid),

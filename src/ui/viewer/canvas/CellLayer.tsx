@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { LABEL_UNITS } from '@/core/canvas/cellLabels';
-import { buildCellPaths, canShowLabels } from '@/core/canvas/cellPaths';
+import { buildWindowFills, buildWindowOverlay, canShowLabels } from '@/core/canvas/cellPaths';
 import type { CellStyle } from '@/core/canvas/cellStyles';
 import { buildGridLines, type LineWeight } from '@/core/canvas/guidePaths';
 import type { ViewArea, ViewCells } from '@/core/canvas/viewArea';
@@ -43,8 +43,12 @@ export const CellLayer = memo(function CellLayer(props: CellLayerProps) {
   const hasLabels = canShowLabels(cellWindow, scale);
   const lines = buildGridLines(area, cellWindow, scale);
   const { left, top, width, height } = getLayerBox(drawnTransform, cellWindow);
+  const fills = useMemo(
+    () => buildWindowFills(grid, cellStyles, { col, row, cols, rows }),
+    [grid, cellStyles, col, row, cols, rows],
+  );
   const paths = useMemo(
-    () => buildCellPaths({ grid, placedMask }, cellStyles, { col, row, cols, rows }, hasLabels),
+    () => buildWindowOverlay({ grid, placedMask }, cellStyles, { col, row, cols, rows }, hasLabels),
     [grid, placedMask, cellStyles, col, row, cols, rows, hasLabels],
   );
   const outlineWidth = Math.min(OUTLINE_WIDTH / scale, MAX_OUTLINE_WIDTH);
@@ -63,7 +67,7 @@ export const CellLayer = memo(function CellLayer(props: CellLayerProps) {
         >
           <Rect width={cols} height={rows} fill={colors.surfaceMuted} />
           <G strokeWidth={1 + SEAM_OVERLAP / scale}>
-            {paths.fills.map(([fill, path]) => (
+            {fills.map(([fill, path]) => (
               <Path key={fill} d={path} stroke={fill} />
             ))}
           </G>
