@@ -5,13 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { startTimer, stopTimer } from '@/actions/timer';
 import { isActiveProject, type Project } from '@/core/project';
-import { selectProjects } from '@/db/selectors/projects';
-import { useDatabase } from '@/hooks/useDatabase';
 import { useTimerText } from '@/hooks/useTimerText';
-import { showToast } from '@/providers/toasts';
-import { playHaptic } from '@/services/device/haptics';
+import { useTimerToggle } from '@/hooks/useTimerToggle';
 import { spacing } from '@/theme/tokens';
 
 import { Button } from '../components/Button';
@@ -24,22 +20,10 @@ import { TimeCorrectionSheet } from './TimeCorrectionSheet';
 
 export function TimerCard({ project }: { project: Project }) {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const toggleTimer = useTimerToggle(project);
   const timerText = useTimerText(project);
   const [isCorrecting, setIsCorrecting] = useState(false);
   const isRunning = project.timerStartedAt !== null;
-
-  function toggleTimer() {
-    playHaptic('selection');
-    if (isRunning) return stopTimer(database);
-    const timedProject = selectProjects(database.getTables()).find(
-      ({ timerStartedAt }) => timerStartedAt !== null,
-    );
-    startTimer(database, project.id);
-    if (timedProject) {
-      showToast({ message: t('projects.timer.otherStopped', { title: timedProject.title }) });
-    }
-  }
 
   return (
     <Card style={styles.card}>
