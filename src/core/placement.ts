@@ -84,3 +84,7 @@ export function findFirstUnplacedRow(
 export function areCellsPlaced(mask: PlacedMask, cellIndices: readonly number[]): boolean {
   return cellIndices.every((cellIndex) => mask[cellIndex] === 1);
 }
+
+export function filterUnplacedCells(mask: PlacedMask, cellIndices: readonly number[]): number[] {
+  return cellIndices.filter((cellIndex) => mask[cellIndex] === 0);
+}

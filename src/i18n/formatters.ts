@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
 import { isThisYear } from 'date-fns/isThisYear';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ja } from 'date-fns/locale/ja';
@@ -27,7 +26,6 @@ export interface Formatters {
   formatDateTime(date: DateInput): string;
   formatDayAndMonth(date: DateInput): string;
   formatMonth(date: DateInput): string;
-  formatTimeAgo(date: DateInput): string;
   /** Hours and minutes, such as "1 h 12 min". */
   formatDuration(seconds: number): string;
 }
@@ -54,7 +52,6 @@ export const getFormatters = memoize((language: Language): Formatters => {
     formatDateTime: (date) => `${formatDate(date)} ${format(date, 'p', { locale })}`,
     formatDayAndMonth: (date) => format(date, day, { locale }),
     formatMonth: (date) => format(date, 'MMM', { locale }),
-    formatTimeAgo: (date) => formatDistanceToNow(date, { addSuffix: true, locale }),
     formatDuration,
   };
 });

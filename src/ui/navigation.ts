@@ -5,3 +5,7 @@ export function closeScreen(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+export function openColour(colourId: string): void {
+  router.push(`/colour/${colourId}`);
+}

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -56,23 +56,12 @@ export function ColourPickerSheet(props: ColourPickerSheetProps) {
   const [query, setQuery] = useState('');
 
   const includesOwnBrands = isStockedOnly || query.trim() !== '';
-  const candidates = useMemo(() => {
-    const listedBrands = includesOwnBrands ? uniq([brand, ...ownBrands]) : [brand];
-    const brandColours = listedBrands.flatMap((name) =>
-      allColours.filter((colour) => colour.brand === name),
-    );
-    const colours = brand === initialBrand ? uniq([...suggestions, ...brandColours]) : brandColours;
-    return isStockedOnly ? colours.filter((colour) => colour.id in stockCounts) : colours;
-  }, [
-    allColours,
-    brand,
-    ownBrands,
-    includesOwnBrands,
-    initialBrand,
-    suggestions,
-    isStockedOnly,
-    stockCounts,
-  ]);
+  const listedBrands = includesOwnBrands ? uniq([brand, ...ownBrands]) : [brand];
+  const brandColours = listedBrands.flatMap((name) =>
+    allColours.filter((colour) => colour.brand === name),
+  );
+  const colours = brand === initialBrand ? uniq([...suggestions, ...brandColours]) : brandColours;
+  const candidates = isStockedOnly ? colours.filter((colour) => colour.id in stockCounts) : colours;
   const colours = useColourSearch(candidates, query);
 
   function selectColour(colour: Colour) {

@@ -16,7 +16,7 @@ const MARGIN = 4;
 const MAX_SCALE = 24;
 const DIMMING_OPACITY = 0.6;
 
-export function getCentre({ col, row, cols, rows }: CellRect, scale: number) {
+export function getScaledCentre({ col, row, cols, rows }: CellRect, scale: number) {
   return { x: (col + cols / 2) * scale, y: (row + rows / 2) * scale };
 }
 
@@ -70,7 +70,7 @@ export function PatternMap({ grid, rect, size, variant = 'large', children }: Pa
     [grid, col, row, cols, rows],
   );
   const scale = Math.min(MAX_SCALE, (size - 2 * MARGIN) / Math.max(cols, rows));
-  const { x, y } = getCentre(rect, scale);
+  const { x, y } = getScaledCentre(rect, scale);
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={`${x - size / 2} ${y - size / 2} ${size} ${size}`}>

@@ -5,7 +5,7 @@ import type { IronRoute } from '@/core/ironing';
 import { fontFamilies } from '@/theme/typography';
 import { useThemeColors } from '@/theme/useTheme';
 
-import { getCentre, scaleRect } from './PatternMap';
+import { getScaledCentre, scaleRect } from './PatternMap';
 
 const MARKER_RADIUS = 13;
 const CURRENT_MARKER_RADIUS = 17;
@@ -59,7 +59,10 @@ interface RouteLinesProps {
 export function RouteLines({ route, rect, currentIndex, scale }: RouteLinesProps) {
   const stroke = useThemeColors().text;
   const { x: left, y: top, width, height } = scaleRect(rect, scale);
-  const centres = route.zones.map((zone, zoneIndex) => ({ ...getCentre(zone, scale), zoneIndex }));
+  const centres = route.zones.map((zone, zoneIndex) => ({
+    ...getScaledCentre(zone, scale),
+    zoneIndex,
+  }));
   const points = centres.map(({ x, y }) => `${x},${y}`);
   const visibleCentres = centres.filter(
     ({ x, y }) => x > left && x < left + width && y > top && y < top + height,

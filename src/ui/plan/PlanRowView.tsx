@@ -14,8 +14,8 @@ import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
 import { ListRow } from '../components/ListRow';
 import { HStack } from '../components/Stack';
+import { openColour } from '../navigation';
 import { ColourTitle } from '../stock/ColourTitle';
-import { openColour } from '../stock/openColour';
 
 const STATUS_TONES = { ok: 'success', short: 'warning', missing: 'error' } as const;
 const BEAD_SIZE = 44;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findColourCells } from '@/core/cellSelection';
 import type { Colour } from '@/core/colour';
+import { filterUnplacedCells } from '@/core/placement';
 import type { PatternProject } from '@/core/project';
 import { selectPlacedMask } from '@/db/selectors/patterns';
 import { useTables } from '@/hooks/useDatabase';
@@ -36,7 +37,7 @@ export function SwapScopeSheet({
   const { runEdit } = usePatternEditor(project);
   const placedMask = useTables((tables) => selectPlacedMask(tables, project.patternId));
   const allCells = findColourCells(project.swappedGrid, target.id);
-  const unplacedCells = allCells.filter((cellIndex) => placedMask[cellIndex] === 0);
+  const unplacedCells = filterUnplacedCells(placedMask, allCells);
   const codes = { from: target.code, to: substitute.code };
 
   function replaceUnplacedCells() {

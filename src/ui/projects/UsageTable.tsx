@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,6 +13,7 @@ import { ListRow, type ListRowProps } from '../components/ListRow';
 import { SectionHeader } from '../components/Section';
 import { HStack } from '../components/Stack';
 import { Text } from '../components/Text';
+import { openColour } from '../navigation';
 
 // The parts of the planned and actual table. Project detail's virtualised list arranges them.
 
@@ -79,7 +79,7 @@ export function UsageRow({ project, colourId, isFirst }: UsageRowProps) {
         }
         plannedCount={plannedUsage[colourId] ?? 0}
         actualCount={completion && (completion.actualUsage[colourId] ?? 0)}
-        onPress={() => router.push(`/colour/${colourId}`)}
+        onPress={() => openColour(colourId)}
       />
     </CardSegment>
   );

@@ -17,7 +17,7 @@ import { ChartCanvas } from './ChartCanvas';
 import {
   buildCellFills,
   buildCellLabels,
-  buildGridLines,
+  buildInnerLines,
   createOutlineBuilder,
 } from './overlayPaths';
 
@@ -53,7 +53,7 @@ const ResultShapes = memo(function ResultShapes(props: ResultShapesProps) {
       {labels && (
         <>
           <Path
-            d={buildGridLines(grid, 1)}
+            d={buildInnerLines(grid, 1)}
             stroke={colors.controlBorder}
             strokeWidth={0.5 / scale}
           />

@@ -13,7 +13,7 @@ import { useThemeColors } from '@/theme/useTheme';
 import { ChartCanvas } from './ChartCanvas';
 import { CornerHandle } from './CornerHandle';
 import { Magnifier } from './Magnifier';
-import { buildGridLines, createOutlineBuilder } from './overlayPaths';
+import { buildInnerLines, createOutlineBuilder } from './overlayPaths';
 
 /** In points. Closer lines would hide the image, so only some of them are drawn. */
 const MIN_LINE_SPACING = 3;
@@ -36,7 +36,7 @@ function GridShapes({ chart, grid, scale, hasLines }: GridShapesProps) {
   const interval =
     LINE_INTERVALS.find((value) => value * cellSize >= MIN_LINE_SPACING) ?? MAX_LINE_INTERVAL;
   const lineWidth = Math.min(1, (interval * cellSize) / FULL_WIDTH_SPACING) / scale;
-  const lines = hasLines ? buildGridLines(grid, interval) : '';
+  const lines = hasLines ? buildInnerLines(grid, interval) : '';
   const outline = createOutlineBuilder(grid)(getGridRect(grid));
   return (
     <G fill="none">

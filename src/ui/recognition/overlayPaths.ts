@@ -32,7 +32,7 @@ export function createOutlineBuilder(grid: Grid): (rect: CellRect) => string {
 }
 
 /** Returns every `interval`-th inner line. */
-export function buildGridLines(grid: Grid, interval: number): string {
+export function buildInnerLines(grid: Grid, interval: number): string {
   const { cols, rows } = grid;
   const formatPoint = createPointFormatter(grid);
   return [
@@ -45,7 +45,7 @@ export function buildGridLines(grid: Grid, interval: number): string {
   ].join('');
 }
 
-/** Returns the cells of `window`, as one filled path for each palette entry. */
+/** Returns the cells of `cellWindow`, as one filled path for each palette entry. */
 export function buildCellFills(grid: Grid, pattern: CellGrid, cellWindow: CellRect): string[] {
   if (cellWindow.cols === 0 || cellWindow.rows === 0) return [];
   const buildOutline = createOutlineBuilder(grid);
@@ -62,7 +62,7 @@ export function buildCellFills(grid: Grid, pattern: CellGrid, cellWindow: CellRe
   );
 }
 
-/** Returns the codes of `window` by tone, and the `scale` from their units to image pixels. */
+/** Returns the codes of `cellWindow` by tone, and the `scale` from their units to image pixels. */
 export function buildCellLabels(
   grid: Grid,
   pattern: CellGrid,

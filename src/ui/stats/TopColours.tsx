@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,6 +13,7 @@ import { Section } from '../components/Section';
 import { HStack, VStack } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { openColour } from '../navigation';
 
 interface ColourBarProps {
   colourId: string;
@@ -27,7 +27,7 @@ function ColourBar({ colourId, count, maxCount }: ColourBarProps) {
   const colour = useColourLookup()(colourId);
   const width = `${(100 * count) / maxCount}%` as const;
   return (
-    <Touchable style={styles.row} onPress={() => router.push(`/colour/${colourId}`)}>
+    <Touchable style={styles.row} onPress={() => openColour(colourId)}>
       <Bead colour={colour} size={28} />
       <VStack fill gap="xs">
         <HStack gap="md" justify="space-between">

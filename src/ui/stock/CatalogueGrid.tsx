@@ -20,7 +20,8 @@ import { SectionAction } from '../components/SectionAction';
 import { createSectionRows, SectionedList } from '../components/SectionedList';
 import { HStack, VStack } from '../components/Stack';
 import { BrandChips } from './BrandChips';
-import { getSeriesTitle, Swatch, useSwatchColumnCount } from './Swatch';
+import { getSeriesTitle } from './seriesTitle';
+import { Swatch, useSwatchColumnCount } from './Swatch';
 
 interface KitChipsProps {
   brand: string;

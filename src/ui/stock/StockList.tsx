@@ -12,9 +12,10 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { SectionAction } from '../components/SectionAction';
 import { createSectionRows, SectionedList } from '../components/SectionedList';
-import { openColour } from './openColour';
+import { openColour } from '../navigation';
+import { getSeriesTitle } from './seriesTitle';
 import { StockRow } from './StockRow';
-import { getSeriesTitle, Swatch, useSwatchColumnCount } from './Swatch';
+import { Swatch, useSwatchColumnCount } from './Swatch';
 
 function NoMatchState({ view }: { view: StockView }) {
   const { t } = useTranslation();

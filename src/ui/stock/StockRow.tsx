@@ -10,7 +10,7 @@ import { ColourRow } from '../colours/ColourRow';
 import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
-import { openColour } from './openColour';
+import { openColour } from '../navigation';
 
 export const StockRow = memo(function StockRow({
   colour,

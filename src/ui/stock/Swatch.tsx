@@ -1,12 +1,9 @@
-import type { TFunction } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { DEFAULT_CATALOGUE } from '@/core/catalogue';
 import type { Colour } from '@/core/colour';
-import type { Series } from '@/core/stockView';
 import { useColourNamer } from '@/hooks/useColours';
 import { useFormatters } from '@/hooks/useFormatters';
 import { GUTTER, radius, spacing } from '@/theme/tokens';
@@ -18,7 +15,6 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 
 const MIN_SWATCH_WIDTH = 64;
-const NAMED_MARD_SERIES = ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H', 'M'] as const;
 /** A longer code is a product number, and people know such a colour by its name. */
 const MAX_SWATCH_CODE_LENGTH = 6;
 
@@ -27,21 +23,6 @@ export function useSwatchColumnCount(maxWidth: number): number {
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = Math.min(width, maxWidth) - 2 * GUTTER;
   return Math.max(2, Math.floor(gridWidth / (MIN_SWATCH_WIDTH * Math.max(1, fontScale))));
-}
-
-export function getSeriesTitle(
-  t: TFunction,
-  { brand, prefix, entries }: Series,
-  showsBrand: boolean,
-): string {
-  const isMard = brand === DEFAULT_CATALOGUE.brand;
-  const label = isMard && prefix && !showsBrand ? prefix : `${brand} ${prefix}`.trim();
-  const namedSeries = isMard && NAMED_MARD_SERIES.find((name) => name === prefix);
-  if (namedSeries) return `${label} · ${t(`stock.series.names.${namedSeries}`)}`;
-  const { surfaceFinish } = entries[0].colour;
-  const hasOneFinish = entries.every(({ colour }) => colour.surfaceFinish === surfaceFinish);
-  const isFinishSeries = prefix !== '' && hasOneFinish && surfaceFinish !== 'solid';
-  return isFinishSeries ? `${label} · ${t(`colours.finishes.${surfaceFinish}`)}` : label;
 }
 
 interface SwatchProps {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findColourCells } from '@/core/cellSelection';
 import type { Colour } from '@/core/colour';
+import { filterUnplacedCells } from '@/core/placement';
 import { findSimilarColours } from '@/core/similarColours';
 import { selectReservedCounts } from '@/db/selectors/plan';
 import { selectStockCounts } from '@/db/selectors/stock';
@@ -41,7 +42,7 @@ export function ReplaceSheet({ viewer, colourId, runEdit, onClose }: ReplaceShee
   const colour = getColour(colourId);
   const { code } = colour;
   const allCells = useMemo(() => findColourCells(grid, colourId), [grid, colourId]);
-  const unplacedCells = allCells.filter((cellIndex) => placedMask[cellIndex] === 0);
+  const unplacedCells = filterUnplacedCells(placedMask, allCells);
   const isPartlyPlaced = unplacedCells.length > 0 && unplacedCells.length < allCells.length;
 
   function replaceColour(replacement: Colour) {

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { findProjectsUsingColour, updateCustomColour } from '@/actions/customColours';
 import type { Colour } from '@/core/colour';
 import { useDatabase } from '@/hooks/useDatabase';
-import { closeScreen } from '@/ui/navigation';
+import { closeScreen, openColour } from '@/ui/navigation';
 import { ColourForm } from '@/ui/stock/ColourForm';
 import type { ColourFormValues } from '@/ui/stock/colourFormSchema';
 import { ColourRoute } from '@/ui/stock/ColourRoute';
-import { openColour } from '@/ui/stock/openColour';
 
 export default function EditColourScreen() {
   const { t } = useTranslation();

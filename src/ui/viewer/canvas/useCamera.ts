@@ -29,8 +29,8 @@ const FIT_PADDING = 4;
 /** The fractions of the viewport between which a revealed cell lies, clear of the minimap. */
 const REVEAL_BOX = { left: 0.06, right: 0.4, top: 0.2, bottom: 0.55 };
 
-/** The strip along the bottom over which buttons float. */
-const BUTTON_AREA_HEIGHT = 76;
+/** Keeps a revealed cell of a fitted pattern above the floating buttons. */
+const MIN_REVEAL_BOTTOM_MARGIN = 76;
 
 interface SavedCamera {
   areaKey: string;
@@ -55,7 +55,7 @@ function getFocusTransform(
   const { width, height } = limits.viewport;
   if (!isZoomedIn(limits, scale)) {
     const fit = getFitTransform(limits);
-    return { ...fit, y: Math.min(fit.y, height - BUTTON_AREA_HEIGHT - point.y * fit.scale) };
+    return { ...fit, y: Math.min(fit.y, height - MIN_REVEAL_BOTTOM_MARGIN - point.y * fit.scale) };
   }
   const target = {
     x: clamp(point.x * scale + x, REVEAL_BOX.left * width, REVEAL_BOX.right * width),
