@@ -11,12 +11,14 @@ import { showToast } from '@/providers/toasts';
 
 import { useDatabase } from './useDatabase';
 import { useProjectLimitGuard } from './useEntitlement';
+import { useSubmitGuard } from './useSubmitGuard';
 
 /** The actions of Project detail, with their limits, confirmations and toasts. */
 export function useProjectCommands(project: Project) {
   const { t } = useTranslation();
   const database = useDatabase();
   const runWithinProjectLimit = useProjectLimitGuard();
+  const submitOnce = useSubmitGuard();
   const { id, title, paused } = project;
 
   function togglePaused() {
@@ -25,14 +27,14 @@ export function useProjectCommands(project: Project) {
     showToast({ message: t(paused ? 'projects.detail.resumed' : 'projects.detail.paused') });
   }
 
-  function createCopy() {
-    runWithinProjectLimit(() => {
-      const suffixedTitle = t('projects.detail.copyTitle', { title });
-      const copyTitle = suffixedTitle.length <= MAX_TITLE_LENGTH ? suffixedTitle : title;
-      router.replace(`/project/${duplicateProject(database, project, copyTitle)}`);
-      showToast({ message: t('projects.detail.copied') });
-    });
+  function openCopy() {
+    const suffixedTitle = t('projects.detail.copyTitle', { title });
+    const copyTitle = suffixedTitle.length <= MAX_TITLE_LENGTH ? suffixedTitle : title;
+    router.replace(`/project/${duplicateProject(database, project, copyTitle)}`);
+    showToast({ message: t('projects.detail.copied') });
   }
+
+  const createCopy = () => runWithinProjectLimit(() => submitOnce(openCopy));
 
   function markUnfinished() {
     runWithinProjectLimit(() => {

@@ -9,6 +9,7 @@ import { countBeadsToReplace, type SimilarColour } from '@/core/similarColours';
 import { selectSimilarColours } from '@/db/selectors/similarColours';
 import { useColourLookup } from '@/hooks/useColours';
 import { useDatabase, useTables } from '@/hooks/useDatabase';
+import { useSubmitGuard } from '@/hooks/useSubmitGuard';
 import { showToast } from '@/providers/toasts';
 import { playHaptic } from '@/services/device/haptics';
 
@@ -36,6 +37,7 @@ function NoSuggestions(props: { title: string; message: string }) {
 function Suggestions({ project, target }: { project: Project; target: Colour }) {
   const { t } = useTranslation();
   const database = useDatabase();
+  const submitOnce = useSubmitGuard();
   const suggestions = useTables((tables) => selectSimilarColours(tables, project, target.id));
   const [previewedId, setPreviewedId] = useState<string | null>(null);
   const [pendingSuggestion, setPendingSuggestion] = useState<SimilarColour | null>(null);
@@ -67,11 +69,13 @@ function Suggestions({ project, target }: { project: Project; target: Colour }) 
   }
 
   function applySwap(substitute: Colour) {
-    const onUndo = swapColour(database, project, target.id, substitute.id);
-    closeSuggestions();
-    showToast({
-      message: t('plan.swaps.written', { from: target.code, to: substitute.code }),
-      onUndo,
+    submitOnce(() => {
+      const onUndo = swapColour(database, project, target.id, substitute.id);
+      closeSuggestions();
+      showToast({
+        message: t('plan.swaps.written', { from: target.code, to: substitute.code }),
+        onUndo,
+      });
     });
   }
 
