@@ -229,6 +229,34 @@ test('a photo is resized, loses its location, opens and can be removed', async (
   await expect.poll(account.pullProject).toMatchObject({ photoKeys: [] });
 });
 
+test('a swipe shows the next photo', async ({ page }) => {
+  const account = await createAccountWithProject();
+  await openSignedIn(page, account, account.path);
+  await addPhoto(page, i18n.t, await createTestPhoto('orange'));
+  await addPhoto(page, i18n.t, await createTestPhoto('teal'));
+  await getButton(page, 'Photo 1 of 2').click();
+
+  await page.getByRole('img', { name: 'Photo 1 of 2' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(20, 400, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByText('Photo 2 of 2')).toBeVisible();
+});
+
+test('a double press on Make again makes one copy', async ({ page }) => {
+  const account = await createAccountWithProject();
+  await openSignedIn(page, account, account.path);
+  await getButton(page, 'More').click();
+
+  await pressButtonTwice(page, /^Make again/);
+
+  await expect(async () => {
+    await account.syncDatabase();
+    expect(account.database.getTables().project.size).toBe(2);
+  }).toPass();
+});
+
 test('the iron guide counts down, keeps its progress and ends with advice', async ({ page }) => {
   // Three zones of one bead each, which take the shortest time.
   const pattern = drawGrid(41, 1, (col) => (col % 20 === 0 ? 'A1' : undefined));

@@ -97,6 +97,7 @@ test('a refused photo is kept, and uploads when it is sent again', async ({ page
   const refusal = { status: 413, json: { code: 'quotaExceeded' } };
   await page.route(`${API_URL}/media`, (route) => route.fulfill(refusal), { times: 1 });
   await addPhoto(page, i18n.t, await createTestPhoto('orange'));
+  await expect(page.getByRole('button', { name: 'Photo 1 of 1, Not synced' })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('button', { name: 'Review' }).click();

@@ -1,9 +1,12 @@
 import { Image } from 'expo-image';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useMediaUri } from '@/hooks/useMediaUri';
-import { radius } from '@/theme/tokens';
+import { useSyncProblems } from '@/hooks/useSyncStatus';
+import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { Icon } from '../components/Icon';
@@ -19,14 +22,25 @@ interface PhotoThumbnailProps {
 }
 
 export function PhotoThumbnail({ photoKey, label, onPress }: PhotoThumbnailProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { uri, isUnavailable } = useMediaUri(photoKey);
+  const isRefused = useSyncProblems().some((item) => 'key' in item && item.key === photoKey);
   return (
-    <Touchable aria-label={label} style={styles.thumbnail} onPress={onPress}>
+    <Touchable
+      aria-label={isRefused ? `${label}, ${t('sync.notSynced')}` : label}
+      style={styles.thumbnail}
+      onPress={onPress}
+    >
       {uri !== null && (
         <Image source={uri} accessibilityLabel={label} style={StyleSheet.absoluteFill} />
       )}
       {isUnavailable && <Icon icon={CloudOff} color="textSecondary" />}
+      {isRefused && (
+        <View style={styles.warning}>
+          <Icon icon={CloudAlert} size={18} color="warning" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -42,5 +56,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,
+  },
+  warning: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.warningSurface,
   },
 }));

@@ -9,8 +9,15 @@ import { darkColors, spacing } from '@/theme/tokens';
 import { Text } from '../components/Text';
 import { ZoomableView } from '../zoom/ZoomableView';
 
+interface PhotoViewerProps {
+  photoKey: string;
+  /** Read by screen readers. */
+  label: string;
+  onSwipe: (step: 1 | -1) => void;
+}
+
 /** One zoomable photo. The backdrop is dark in both colour schemes. */
-export function PhotoViewer({ photoKey, label }: { photoKey: string; label: string }) {
+export function PhotoViewer({ photoKey, label, onSwipe }: PhotoViewerProps) {
   const { t } = useTranslation();
   const { uri, isUnavailable } = useMediaUri(photoKey);
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
@@ -28,7 +35,7 @@ export function PhotoViewer({ photoKey, label }: { photoKey: string; label: stri
       return <ActivityIndicator aria-label={t('common.loading')} color={darkColors.text} />;
     }
     return (
-      <ZoomableView contentWidth={aspectRatio ?? 1} contentHeight={1}>
+      <ZoomableView aspectRatio={aspectRatio ?? 1} onSwipe={onSwipe}>
         <Image
           source={uri}
           accessible

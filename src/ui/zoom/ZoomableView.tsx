@@ -1,62 +1,75 @@
-import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useMemo, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  usePanGesture,
+  useSimultaneousGestures,
+} from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
-import { useZoomGesture } from './useZoomGesture';
+import { isZoomedIn, TOUCH_SLOP, useZoomGesture, type Zoom } from './useZoomGesture';
 import { Viewport } from './Viewport';
-import { getFitScale, type Size } from './zoomTransform';
+import type { Size, ZoomLimits } from './zoomTransform';
 
-const DEFAULT_MAX_SCALE = 8;
+const MAX_SCALE = 8;
+const MIN_SWIPE_DISTANCE = 64;
 
-/** The box in which the children are laid out: the content's size in points when it is fitted. */
-export interface ZoomContent extends Size {
-  /** 1 when fitted. A child keeps its size on screen by scaling itself by `1 / scale`. */
-  scale: SharedValue<number>;
+interface ZoomableViewProps extends PropsWithChildren {
+  aspectRatio: number;
+  /** Called for a horizontal swipe while the content is fitted. `step` is 1 towards the left. */
+  onSwipe: (step: 1 | -1) => void;
 }
 
-interface ContentProps {
-  /** In any unit: only the ratio of `contentWidth` to `contentHeight` is used. */
-  contentWidth: number;
-  contentHeight: number;
-  maxScale?: number;
-  /** Free space around the fitted content. */
-  padding?: number;
-  /**
-   * An image needs `allowDownscaling={false}` to stay sharp. A draggable child needs
-   * `minDistance: 0`, so that its gesture activates before the pan.
-   */
-  children: ReactNode | ((content: ZoomContent) => ReactNode);
+function useSwipeGesture(
+  { scale, isMultiTouch }: Zoom,
+  limits: ZoomLimits,
+  onSwipe: ZoomableViewProps['onSwipe'],
+) {
+  const swipeOffset = useSharedValue(0);
+  const swipe = usePanGesture({
+    minDistance: TOUCH_SLOP,
+    onUpdate: (event) => {
+      const isZooming = isMultiTouch.get() || isZoomedIn(limits, scale.get());
+      swipeOffset.set(isZooming ? 0 : event.translationX);
+    },
+    onDeactivate: (event) => {
+      const offset = swipeOffset.get();
+      swipeOffset.set(withTiming(0));
+      if (event.canceled || Math.abs(offset) < MIN_SWIPE_DISTANCE) return;
+      scheduleOnRN(onSwipe, offset < 0 ? 1 : -1);
+    },
+  });
+  return { swipe, swipeOffset };
+}
+
+function createLimits(viewport: Size, aspectRatio: number): ZoomLimits {
+  const width = Math.min(viewport.width, viewport.height * aspectRatio);
+  const content = { width, height: width / aspectRatio };
+  return { viewport, content, maxScale: MAX_SCALE, padding: 0, canCentreEdges: false };
 }
 
 function ZoomableContent({
   viewport,
-  contentWidth,
-  contentHeight,
-  maxScale = DEFAULT_MAX_SCALE,
-  padding = 0,
+  aspectRatio,
+  onSwipe,
   children,
-}: ContentProps & { viewport: Size }) {
-  const limits = useMemo(() => {
-    const frame = { viewport, padding, canCentreEdges: false };
-    const source = { width: contentWidth, height: contentHeight };
-    const fitScale = getFitScale({ ...frame, content: source, maxScale: Infinity });
-    const content = { width: contentWidth * fitScale, height: contentHeight * fitScale };
-    return { ...frame, content, maxScale };
-  }, [viewport, contentWidth, contentHeight, maxScale, padding]);
-  const { gesture, transform, scale } = useZoomGesture({ limits });
+}: ZoomableViewProps & { viewport: Size }) {
+  const limits = useMemo(() => createLimits(viewport, aspectRatio), [viewport, aspectRatio]);
+  const zoom = useZoomGesture({ limits });
+  const { swipe, swipeOffset } = useSwipeGesture(zoom, limits, onSwipe);
+  const gesture = useSimultaneousGestures(zoom.gesture, swipe);
+  const { transform } = zoom;
   const animatedStyle = useAnimatedStyle(() => {
-    const current = transform.get();
-    return {
-      transform: [{ translateX: current.x }, { translateY: current.y }, { scale: current.scale }],
-    };
+    const { x, y, scale } = transform.get();
+    return { transform: [{ translateX: x + swipeOffset.get() }, { translateY: y }, { scale }] };
   });
 
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View style={[styles.content, limits.content, animatedStyle]}>
-          {typeof children === 'function' ? children({ ...limits.content, scale }) : children}
+          {children}
         </Animated.View>
       </View>
     </GestureDetector>
@@ -64,16 +77,8 @@ function ZoomableContent({
 }
 
 /** Fills its parent and shows `children` fitted and centred, with pinch, pan and double tap. */
-export function ZoomableView({
-  style,
-  testID,
-  ...contentProps
-}: ContentProps & Pick<ViewProps, 'style' | 'testID'>) {
-  return (
-    <Viewport style={style} testID={testID}>
-      {(viewport) => <ZoomableContent viewport={viewport} {...contentProps} />}
-    </Viewport>
-  );
+export function ZoomableView(props: ZoomableViewProps) {
+  return <Viewport>{(viewport) => <ZoomableContent viewport={viewport} {...props} />}</Viewport>;
 }
 
 const styles = StyleSheet.create({

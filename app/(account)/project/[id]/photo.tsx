@@ -81,7 +81,12 @@ function PhotoGallery({ project }: { project: Project }) {
       header={<Header isModal title={project.title} actions={removeButton} />}
       footer={photoKeys.length > 1 && pager}
     >
-      <PhotoViewer key={photoKeys[index]} photoKey={photoKeys[index]} label={label} />
+      <PhotoViewer
+        key={photoKeys[index]}
+        photoKey={photoKeys[index]}
+        label={label}
+        onSwipe={(step) => setRequestedIndex(index + step)}
+      />
     </Screen>
   );
 }
