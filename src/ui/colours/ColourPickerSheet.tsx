@@ -60,8 +60,11 @@ export function ColourPickerSheet(props: ColourPickerSheetProps) {
   const brandColours = listedBrands.flatMap((name) =>
     allColours.filter((colour) => colour.brand === name),
   );
-  const colours = brand === initialBrand ? uniq([...suggestions, ...brandColours]) : brandColours;
-  const candidates = isStockedOnly ? colours.filter((colour) => colour.id in stockCounts) : colours;
+  const listedColours =
+    brand === initialBrand ? uniq([...suggestions, ...brandColours]) : brandColours;
+  const candidates = isStockedOnly
+    ? listedColours.filter((colour) => colour.id in stockCounts)
+    : listedColours;
   const colours = useColourSearch(candidates, query);
 
   function selectColour(colour: Colour) {
