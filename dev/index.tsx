@@ -1,5 +1,5 @@
 import '@expo/metro-runtime';
-import './browser/coveredScreens.css';
+import './browser/phoneStyles.css';
 
 import { Platform } from 'react-native';
 
