@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View, type AccessibilityProps } from 'react-native';
 
 import { spacing, type ColorName } from '@/theme/tokens';
-import { createThemedStyles } from '@/theme/useTheme';
+import { createThemedStyles, useThemeColors } from '@/theme/useTheme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -37,6 +37,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const styles = useStyles();
+  const rippleColor = useThemeColors().border;
   const content = (
     <>
       {leading}
@@ -60,6 +61,7 @@ export function ListRow({
       {onPress ? (
         <Pressable
           role="button"
+          android_ripple={{ color: rippleColor }}
           onPress={onPress}
           onLongPress={onLongPress}
           style={({ pressed }) => [styles.content, pressed && styles.pressed]}
