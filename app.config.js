@@ -77,7 +77,7 @@ module.exports = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-camera',
       { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
@@ -96,6 +96,6 @@ module.exports = {
     ['react-native-permissions', { iosPermissions: ['Camera', 'PhotoLibrary'] }],
     withAsyncStorageSize,
   ],
-  experiments: { reactCompiler: true },
+  experiments: { reactCompiler: true, typedRoutes: true },
   extra: { apiUrl: process.env.API_URL, appleClientId: process.env.APPLE_CLIENT_ID },
 };

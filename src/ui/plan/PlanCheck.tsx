@@ -22,6 +22,7 @@ import { Screen } from '../components/Screen';
 import { SectionedList } from '../components/SectionedList';
 import { VStack } from '../components/Stack';
 import { Text } from '../components/Text';
+import { openDesign } from '../navigation';
 import { PlanRowView } from './PlanRowView';
 import { createPlanSections } from './planSections';
 import { SwapList } from './SwapList';
@@ -65,14 +66,13 @@ function PlanSummary({ project, shortRows }: { project: Project; shortRows: Plan
 
 function EmptyPlan({ project }: { project: Project }) {
   const { t } = useTranslation();
-  const editorPath = `/project/${project.id}/${project.patternId ? 'pattern' : 'colour-list'}`;
   return (
     <EmptyState
       icon={Grid3x3}
       title={t('plan.check.emptyTitle')}
       message={t('plan.check.emptyMessage')}
     >
-      <Button label={t('plan.check.emptyAction')} onPress={() => router.push(editorPath)} />
+      <Button label={t('plan.check.emptyAction')} onPress={() => openDesign(project)} />
     </EmptyState>
   );
 }

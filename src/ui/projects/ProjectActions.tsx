@@ -43,7 +43,8 @@ export function ProjectActions({ project }: { project: Project }) {
   const { t } = useTranslation();
   const { togglePaused, createCopy } = useProjectCommands(project);
   const isPending = isPatternPending(project);
-  const openScreen = (name: string) => router.push(`/project/${project.id}/${name}`);
+  const openScreen = (name: 'share' | 'iron' | 'complete') =>
+    router.push(`/project/${project.id}/${name}`);
   const isActive = isActiveProject(project);
   return (
     <HStack gap="sm" align="stretch" wrap>

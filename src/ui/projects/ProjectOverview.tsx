@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import List from 'lucide-react-native/icons/list';
 import { useTranslation } from 'react-i18next';
@@ -17,12 +16,9 @@ import { Button } from '../components/Button';
 import { CardSegment } from '../components/Card';
 import { HStack } from '../components/Stack';
 import { Touchable } from '../components/Touchable';
+import { openDesign } from '../navigation';
 import { ProjectPicture } from './ProjectPicture';
 import { ProjectSizeText, ProjectStatusBadge } from './ProjectSummary';
-
-function openDesign({ id, patternId }: Project): void {
-  router.push(`/project/${id}/${patternId === null ? 'colour-list' : 'pattern'}`);
-}
 
 /** The large picture, which opens the pattern or the colour list, over the status and the size. */
 export function ProjectOverview({ project }: { project: Project }) {
