@@ -235,8 +235,10 @@ test('a swipe shows the next photo', async ({ page }) => {
   await addPhoto(page, i18n.t, await createTestPhoto('orange'));
   await addPhoto(page, i18n.t, await createTestPhoto('teal'));
   await getButton(page, 'Photo 1 of 2').click();
+  await getButton(page, 'Next photo').waitFor();
 
-  await page.getByRole('img', { name: 'Photo 1 of 2' }).hover();
+  await page.getByRole('img', { name: 'Photo 1 of 2' }).waitFor();
+  await page.mouse.move(300, 400);
   await page.mouse.down();
   await page.mouse.move(20, 400, { steps: 10 });
   await page.mouse.up();
@@ -247,7 +249,7 @@ test('a swipe shows the next photo', async ({ page }) => {
 test('a double press on Make again makes one copy', async ({ page }) => {
   const account = await createAccountWithProject();
   await openSignedIn(page, account, account.path);
-  await getButton(page, 'More').click();
+  await getButton(page, 'More options').click();
 
   await pressButtonTwice(page, /^Make again/);
 

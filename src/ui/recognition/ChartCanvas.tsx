@@ -24,7 +24,7 @@ const MAX_IMAGE_LENGTH = 9000;
 const READABLE_CELL_SIZE = 28;
 const IDENTITY_TRANSFORM = { x: 0, y: 0, scale: 1 };
 
-export interface CanvasView {
+interface CanvasView {
   /** Points an image pixel, once the latest gesture has settled. */
   scale: number;
   /** In image pixels. */

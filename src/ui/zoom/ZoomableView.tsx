@@ -82,5 +82,5 @@ export function ZoomableView(props: ZoomableViewProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { position: 'absolute', transformOrigin: 'left top' },
+  content: { position: 'absolute', transformOrigin: 'left top', pointerEvents: 'none' },
 });
