@@ -95,6 +95,12 @@ test('a completion without deduction counts only in the statistics', async () =>
   expect([getLastEntry()?.countAfter, getStats().beadCount]).toEqual([100, 30]);
 });
 
+test('a usage of 0 adds no entry to the history', async () => {
+  const { database, project, getLastEntry } = await setUpDevice();
+  completeProject(database, project, createInput(0));
+  expect(getLastEntry()?.change.reason).toBe('manual');
+});
+
 test('a manual correction of stock is not consumption', async () => {
   const { database, getStats } = await setUpDevice();
 

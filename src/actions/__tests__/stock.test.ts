@@ -63,6 +63,32 @@ describe('counts', () => {
     expect(getCounts(database)).toEqual(createTestUsage({ A1: MAX_BEAD_COUNT }));
   });
 
+  test('setting the present count writes no change', async () => {
+    const database = await createTestDatabase();
+    addTestStock(database, { A1: 100 });
+    changeStockCounts(database, createTestUsage({ A1: 100 }), 'set');
+    expect(database.getTables().stockChange.size).toBe(1);
+  });
+
+  test.each([
+    [20, true],
+    [21, false],
+  ])('with a threshold of 20, a count of %i gives isLow = %s', async (count, isLow) => {
+    const database = await createTestDatabase();
+    addTestStock(database, { A1: count });
+    updateStockItem(database, getColourId('A1'), { lowThreshold: 20 });
+    expect(getOwnEntries(database)).toMatchObject([{ isLow }]);
+  });
+
+  test('a second call of undo deducts nothing', async () => {
+    const database = await createTestDatabase();
+    addTestStock(database, { A1: 100 });
+    const undo = changeStockCounts(database, createTestUsage({ A1: 30 }), 'add');
+    undo();
+    undo();
+    expect(getCounts(database)).toEqual(createTestUsage({ A1: 100 }));
+  });
+
   test('an undone addition leaves no colour in the collection', async () => {
     const database = await createTestDatabase();
     const undo = changeStockCounts(database, createTestUsage({ A1: 1000, A2: 1000 }), 'add');

@@ -33,6 +33,15 @@ test('swapping a substitute also rewrites the swaps that point to it', async () 
   expect(getProject().plannedUsage).toEqual(createTestUsage({ A4: 3 }));
 });
 
+test("a rewritten swap measures deltaE from the pattern's own colour", async () => {
+  const { getProject, swapCodes } = await createFixture();
+  swapCodes('A1', 'A4');
+  const [expectedSwap] = getProject().swaps;
+  swapCodes('A4', 'H7');
+  swapCodes('H7', 'A4');
+  expect(getProject().swaps).toEqual([expectedSwap]);
+});
+
 test('swapping back to the original colour removes the swap', async () => {
   const { getProject, swapCodes } = await createFixture();
   swapCodes('A1', 'A3');

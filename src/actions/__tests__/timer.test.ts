@@ -26,6 +26,9 @@ async function setUpDevice() {
   return { ...device, projectId, otherProjectId, otherDevice, recordRun, listRunSeconds };
 }
 
+const completeWithoutUsage: typeof pauseProject = (database, id) =>
+  completeProject(database, { id, title: 'Title' }, { actualUsage: {}, deductsStock: true });
+
 test('adds the running time to that of earlier runs', async () => {
   const { database, projectId, advanceClock, getProject, recordRun } = await setUpDevice();
   recordRun(3600);
@@ -60,6 +63,17 @@ test('of two timers started offline, only the later runs after a sync', async ()
   expect(getProject(otherProjectId).timerStartedAt).not.toBeNull();
 });
 
+test('the overlap of two runs that were stopped offline counts once', async () => {
+  const { database, projectId, otherDevice, recordRun, listRunSeconds } = await setUpDevice();
+  recordRun(600);
+  otherDevice.advanceClock(400);
+  startTimer(otherDevice.database, projectId);
+  otherDevice.advanceClock(500);
+  stopTimer(otherDevice.database);
+  copyNewerRecords(otherDevice.database, database);
+  expect(listRunSeconds()).toEqual([400, 500]);
+});
+
 test('a timer started on a clock that is behind runs, and keeps the known runs whole', async () => {
   const { database, projectId, otherProjectId, otherDevice, advanceClock, recordRun } =
     await setUpDevice();
@@ -83,6 +97,20 @@ test('pausing a project stops its timer', async () => {
   expect(getProject(projectId)).toMatchObject({ timerSeconds: 45, timerStartedAt: null });
 });
 
+test("pausing a project does not stop another project's timer", async () => {
+  const { database, projectId, otherProjectId, getProject } = await setUpDevice();
+  startTimer(database, otherProjectId);
+  pauseProject(database, projectId);
+  expect(getProject(otherProjectId).timerStartedAt).not.toBeNull();
+});
+
+test('the timer of a completed project does not start', async () => {
+  const { database, projectId, listRunSeconds } = await setUpDevice();
+  completeWithoutUsage(database, projectId);
+  startTimer(database, projectId);
+  expect(listRunSeconds()).toEqual([]);
+});
+
 test('starting the timer resumes a paused project', async () => {
   const { database, projectId, getProject } = await setUpDevice();
   pauseProject(database, projectId);
@@ -93,9 +121,6 @@ test('starting the timer resumes a paused project', async () => {
 });
 
 describe('stopOrphanedTimer', () => {
-  const completeWithoutUsage: typeof pauseProject = (database, id) =>
-    completeProject(database, { id, title: 'Title' }, { actualUsage: {}, deductsStock: true });
-
   test.each([
     ['paused', pauseProject],
     ['completed', completeWithoutUsage],

@@ -70,6 +70,34 @@ test('does not replace an entry that was sent', async () => {
   expect(database.store.getState().pendingWriteCount).toBe(2);
 });
 
+test('does not replace an entry of an earlier launch, which may have been sent', async () => {
+  const { database, reopenDatabase } = await createStoredDatabase();
+  writeNotes(database, 'before');
+  await database.flush();
+  const reopened = await reopenDatabase();
+  writeNotes(reopened, 'after');
+  expect(reopened.store.getState().pendingWriteCount).toBe(2);
+});
+
+test('keeps showing a queued edit when the push of the previous version is answered', async () => {
+  const { database } = await createStoredDatabase();
+  writeNotes(database, 'sent');
+  const { records, complete } = database.takePushBatch()!;
+  const [sentRecord] = records;
+  writeNotes(database, 'unsent');
+  await complete([{ status: 'applied', sentRecord, storedRecord: { ...sentRecord, revision: 1 } }]);
+  expect(readNotes(database)).toBe('unsent');
+});
+
+test('shows a pulled version instead of a queued one with the same updatedAt', async () => {
+  const [database, otherDatabase] = await Promise.all([createTestDatabase(), createTestDatabase()]);
+  writeNotes(otherDatabase, 'pulled');
+  const [pulledRecord] = otherDatabase.getAllRecords();
+  writeNotes(database, 'queued', pulledRecord.updatedAt);
+  await database.savePulledRecords([{ ...pulledRecord, revision: 1 }]);
+  expect(readNotes(database)).toBe('pulled');
+});
+
 test('reopens the queue in numeric order', async () => {
   const { storage, database } = await createStoredDatabase();
   const expectedDeltas = range(1, 13);

@@ -53,6 +53,8 @@ test.each([
   ['an unlisted colour', /"colours":\[\{.*?\},/, '"colours":[', 'invalidData'],
   ['an unlisted image', /"images":\[".*?",/, '"images":[', 'invalidData'],
   ['one colour under two ids', '"code":"B2"', '"code":"a01"', 'invalidData'],
+  ['two swaps of one colour', /"swaps":\[(\{.*?\})/, '"swaps":[$1,$1', 'invalidData'],
+  ['a pattern with a colour list', '"manualUsage":null', '"manualUsage":{}', 'invalidData'],
   ['a path as an image key', /[0-9a-f]{64}/g, '../../session', 'invalidData'],
   ['a manifest that is not JSON', '{', '', 'invalidData'],
   ["another app's manifest", 'pegwise-package', 'other', 'unrecognised'],
@@ -93,6 +95,9 @@ test('refuses more than 200 MB by the declared sizes alone', () => {
   const paddedBytes = editEntries(bytes, (entries) => (entries.padding = new Uint8Array(1)));
   return expectRefusal(declareSize(paddedBytes, 'padding', 200 * MB), 'tooLarge');
 });
+
+test('refuses a manifest of more than 8 MB', () =>
+  expectRefusal(declareSize(bytes, 'manifest.json', 8 * MB + 1), 'tooLarge'));
 
 test('refuses an image that the server would refuse for its size', () =>
   expectRefusal(declareSize(bytes, lastImageName, 20 * MB + 1), 'tooLarge'));
