@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createProject, type NewProject } from '@/actions/projects';
 import { buildStockChanges } from '@/actions/stockChanges';
 import { createCellGrid } from '@/core/pattern';
+import type { ColourData } from '@/core/records';
 import { openDatabase, type Database } from '@/db/database';
 import { selectProject } from '@/db/selectors/projects';
 import { createAccountStorage } from '@/db/storage';
@@ -13,6 +14,16 @@ import { getColourId } from '../dev/sampleData/drawing';
 export { createMemoryStorage, getColourId };
 
 export const TEST_USER_ID = '00000000-0000-4000-8000-000000000001';
+
+export const CUSTOM_COLOUR: ColourData = {
+  brand: 'Studio',
+  code: 'X1',
+  name: 'Moonlight 月光',
+  hex: '#C8E6FF',
+  surfaceFinish: 'glow',
+  beadSizeMm: 2.6,
+  hidden: false,
+};
 
 export function createTestDatabase({
   storage = createMemoryStorage(),

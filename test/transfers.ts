@@ -4,22 +4,12 @@ import { addCustomColour } from '@/actions/customColours';
 import { swapColour } from '@/actions/swaps';
 import { createCellGrid } from '@/core/pattern';
 import type { Project } from '@/core/project';
-import { getRecordKey, type ColourData } from '@/core/records';
+import { getRecordKey } from '@/core/records';
 import type { Database } from '@/db/database';
 
-import { createTestProject, getColourId, getProject } from './factories';
+import { createTestProject, CUSTOM_COLOUR, getColourId, getProject } from './factories';
 import { computeSha256 } from './fakeApi';
 import { createTestDevice } from './testDevice';
-
-export const CUSTOM_COLOUR: ColourData = {
-  brand: 'Studio',
-  code: 'X1',
-  name: 'Moonlight 月光',
-  hex: '#C8E6FF',
-  surfaceFinish: 'glow',
-  beadSizeMm: 2.6,
-  hidden: false,
-};
 
 /** A device of a new, empty account. */
 export async function createTransferContext() {

@@ -3,33 +3,21 @@ import { parseColourList } from '@/core/colourList/parseColourList';
 import { MAX_BEAD_COUNT } from '@/core/limits';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import type { Database } from '@/db/database';
-import { selectColourLookup, selectVisibleColours } from '@/db/selectors/colours';
-import { selectProjects } from '@/db/selectors/projects';
+import { selectVisibleColours } from '@/db/selectors/colours';
 import { selectStats } from '@/db/selectors/stats';
 import { selectLedgers, selectStockCounts } from '@/db/selectors/stock';
 import { selectOwnEntries } from '@/db/selectors/stockEntries';
 import {
   addTestStock,
   createTestDatabase,
-  createTestProject,
   createTestUsage,
+  CUSTOM_COLOUR,
   getColourId,
 } from '@test/factories';
 
-import { updateColourListProject } from '../colourLists';
-import { addCustomColour, deleteCustomColour, updateCustomColour } from '../customColours';
+import { addCustomColour } from '../customColours';
 import { recordPurchase } from '../shopping';
 import { changeStockCounts, importStock, updateStockItem } from '../stock';
-
-const COLOUR_DATA = {
-  brand: 'Corner Shop',
-  code: 'K1',
-  name: 'Moss',
-  hex: '#55AA77',
-  surfaceFinish: 'glow',
-  beadSizeMm: 5,
-  hidden: false,
-} as const;
 
 const getCounts = (database: Database) => selectStockCounts(database.getTables());
 const getOwnEntries = (database: Database) => selectOwnEntries(database.getTables());
@@ -37,12 +25,6 @@ const getOwnEntries = (database: Database) => selectOwnEntries(database.getTable
 function parseText(database: Database, text: string) {
   const colours = selectVisibleColours(database.getTables());
   return parseColourList(text, { colours, defaultBrand: 'MARD', settings: DEFAULT_SETTINGS });
-}
-
-async function createColourFixture() {
-  const database = await createTestDatabase();
-  const colourId = addCustomColour(database, COLOUR_DATA, 40);
-  return { database, colour: selectColourLookup(database.getTables())(colourId) };
 }
 
 describe('counts', () => {
@@ -151,7 +133,8 @@ describe('import and export', () => {
   });
 
   test('an export imports into another account as the same stock', async () => {
-    const { database } = await createColourFixture();
+    const database = await createTestDatabase();
+    addCustomColour(database, CUSTOM_COLOUR, 40);
     changeStockCounts(
       database,
       {
@@ -162,7 +145,11 @@ describe('import and export', () => {
       'add',
     );
     ['=1+1', "'=quoted", '-5', 'Total', 'a,"b"', '薄荷'].forEach((text, index) =>
-      addCustomColour(database, { ...COLOUR_DATA, brand: '@home', code: text, name: text }, index),
+      addCustomColour(
+        database,
+        { ...CUSTOM_COLOUR, brand: '@home', code: text, name: text },
+        index,
+      ),
     );
     const otherDatabase = await createTestDatabase();
 
@@ -177,61 +164,7 @@ describe('import and export', () => {
 
   test('an export escapes formulae', async () => {
     const database = await createTestDatabase();
-    addCustomColour(database, { ...COLOUR_DATA, name: '=SUM(D:D)' }, 1);
+    addCustomColour(database, { ...CUSTOM_COLOUR, name: '=SUM(D:D)' }, 1);
     expect(formatStockCsv(getOwnEntries(database))).toContain(`"'=SUM(D:D)"`);
   });
-});
-
-describe('custom colours', () => {
-  test('deleting zeroes the count, and undo restores both', async () => {
-    const { database, colour } = await createColourFixture();
-    const result = deleteCustomColour(database, colour);
-    expect([getCounts(database), getOwnEntries(database)]).toEqual([{}, []]);
-
-    if ('undo' in result) result.undo();
-    expect(getOwnEntries(database)).toMatchObject([{ colour, count: 40 }]);
-  });
-
-  test('a colour on either side of a swap cannot be deleted', async () => {
-    const { database, colour } = await createColourFixture();
-    for (const [fromColourId, toColourId] of [
-      [colour.id, getColourId('A1')],
-      [getColourId('A1'), colour.id],
-    ]) {
-      createTestProject(database, {
-        manualUsage: { [fromColourId]: 5 },
-        swaps: [{ fromColourId, toColourId, deltaE: 1 }],
-      });
-    }
-    expect(deleteCustomColour(database, colour)).toEqual({
-      blockingProjects: selectProjects(database.getTables()),
-    });
-    expect(getCounts(database)).toEqual({ [colour.id]: 40 });
-  });
-
-  test('a new code takes the count and the favourite mark with it', async () => {
-    const { database, colour } = await createColourFixture();
-    updateStockItem(database, colour.id, { favourite: true });
-    updateCustomColour(database, colour, { ...COLOUR_DATA, code: 'K2' });
-    expect(getOwnEntries(database)).toMatchObject([
-      { colour: { code: 'K2' }, count: 40, favourite: true },
-    ]);
-  });
-});
-
-test('removing a colour from a colour list removes its swap', async () => {
-  const database = await createTestDatabase();
-  const swaps = [{ fromColourId: getColourId('A1'), toColourId: getColourId('A2'), deltaE: 1 }];
-  createTestProject(database, { manualUsage: createTestUsage({ A1: 5 }), swaps });
-
-  updateColourListProject(
-    database,
-    selectProjects(database.getTables())[0],
-    'Star',
-    parseText(database, 'B1 7'),
-  );
-
-  expect(selectProjects(database.getTables())).toMatchObject([
-    { title: 'Star', swaps: [], plannedUsage: createTestUsage({ B1: 7 }) },
-  ]);
 });

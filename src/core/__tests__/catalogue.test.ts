@@ -1,4 +1,5 @@
 import { BUILT_IN_COLOURS, CATALOGUES, findBuiltInColour } from '../catalogue';
+import { getKits } from '../catalogue/kits';
 import { deriveColourId } from '../colour';
 
 test('each catalogue is complete', () => {
@@ -31,4 +32,10 @@ test.each([
 
 test('the same code in two brands is two colours', () => {
   expect(deriveColourId('Hama', 'H10')).not.toBe(deriveColourId('MARD', 'H10'));
+});
+
+test('every code of every kit is a catalogue colour', () => {
+  expect(getKits('MARD').map((kit) => new Set(kit).size)).toEqual([
+    24, 48, 72, 96, 120, 144, 168, 192, 216, 221, 264, 291,
+  ]);
 });

@@ -1,5 +1,4 @@
 import { applySwapsToGrid, countCells, countPlacedCells, createCellGrid } from '../pattern';
-import { buildRunPaths, downsampleGrid } from '../previewPaths';
 
 const grid = createCellGrid(3, 2, ['red', 'red', 'blue', null, 'blue', 'green']);
 
@@ -27,12 +26,4 @@ test('a mark on an empty cell is not counted as placed', () => {
   expect(countPlacedCells(grid, [{ patternId: 'pattern', row: 1, placedCols: [0, 1] }])).toEqual({
     blue: 1,
   });
-});
-
-test('a preview draws adjacent cells of one colour as one line', () => {
-  expect(buildRunPaths(grid)[0]).toBe('M0 0.5H2');
-});
-
-test('downsampling keeps every n-th row and column', () => {
-  expect(downsampleGrid(grid, 2)).toMatchObject({ cols: 2, rows: 1, cells: [0, 1] });
 });

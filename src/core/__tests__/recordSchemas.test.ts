@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { mapValues, pick } from 'es-toolkit';
 import * as z from 'zod';
 
-import { CUSTOM_COLOUR } from '@test/transfers';
+import { CUSTOM_COLOUR } from '@test/factories';
 
 import { syncRecordSchema } from '../recordSchemas';
 

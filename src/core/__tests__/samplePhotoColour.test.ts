@@ -12,7 +12,7 @@ function createPixels() {
   return { width: SIZE, height: SIZE, data: Uint8Array.from(channels) };
 }
 
-test('ignores a glint at the sampled point', () => {
+test('ignores a specular highlight at the sampled point', () => {
   const pixels = createPixels();
   pixels.data.set([255, 255, 255], 4 * (10 * SIZE + 5));
   expect(samplePhotoColour(pixels, { x: 0.25, y: 0.5 })).toBe('#C80000');

@@ -1,3 +1,5 @@
+import { CUSTOM_COLOUR } from '@test/factories';
+
 import { BUILT_IN_COLOURS } from '../../catalogue';
 import { createCustomColour } from '../../colour';
 import { DEFAULT_SETTINGS } from '../../settings';
@@ -192,8 +194,7 @@ describe('a custom code without its brand', () => {
   function summariseWithCustomColours(text: string, labels: string[]) {
     const customColours = labels.map((label) => {
       const [brand, code] = label.split(' ');
-      const data = { brand, code, name: '', hex: '#55AA77', beadSizeMm: 5, hidden: false };
-      return createCustomColour({ ...data, surfaceFinish: 'solid' }, label);
+      return createCustomColour({ ...CUSTOM_COLOUR, brand, code }, label);
     });
     return summariseText(text, { colours: [...COLOURS, ...customColours], defaultBrand: 'Hama' });
   }

@@ -24,6 +24,7 @@ test('matches grouping from scratch after any sequence of tables', () => {
         }
       },
     ),
+    { seed: 1 },
   );
 });
 

@@ -7,8 +7,14 @@ import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { completeProject } from '@/actions/completion';
 import { addCustomColour } from '@/actions/customColours';
 import { deriveColourId } from '@/core/colour';
-import { addTestStock, createTestGrid, createTestProject, getProject } from '@test/factories';
-import { createTransferContext, CUSTOM_COLOUR, getSharedValues } from '@test/transfers';
+import {
+  addTestStock,
+  createTestGrid,
+  createTestProject,
+  CUSTOM_COLOUR,
+  getProject,
+} from '@test/factories';
+import { createTransferContext, getSharedValues } from '@test/transfers';
 
 import { readPackage } from '../importPackage';
 import { previewPackage } from '../resolvePackage';

@@ -3,8 +3,7 @@ import { sumBy } from 'es-toolkit';
 import { BUILT_IN_COLOURS, findCatalogues } from '@/core/catalogue';
 import { createCustomColour } from '@/core/colour';
 import { applySwapsToGrid, createCellGrid } from '@/core/pattern';
-import { createTestGrid, getColourId } from '@test/factories';
-import { CUSTOM_COLOUR } from '@test/transfers';
+import { createTestGrid, CUSTOM_COLOUR, getColourId } from '@test/factories';
 
 import { labelColours } from '../pdf/cellLabels';
 import { createPatternPdf } from '../pdf/patternPdf';

@@ -71,7 +71,8 @@ test('refuses a zip without a manifest', () =>
 
 test('refuses a truncated zip', () => expectRefusal(bytes.slice(0, -30), 'damaged'));
 
-test('names an export as one', () => expectRefusal(exportBytes, 'unexpectedExport'));
+test('refuses an export with a problem code of its own', () =>
+  expectRefusal(exportBytes, 'unexpectedExport'));
 
 test('refuses a valid manifest whose CRC-32 differs', () => {
   const buffer = Buffer.from(zipSync(unzipSync(bytes), { level: 0 }));

@@ -170,7 +170,7 @@ test('fails when storage is full, and completes when repeated', async () => {
   expect(getRecordsByKey(relaunchedTarget.database)).toEqual(getRecordsByKey(source.database));
 });
 
-test('names a package as one', async () => {
+test('refuses a package with a problem code of its own', async () => {
   const { source, target, project } = await createScenario();
 
   await expect(

@@ -41,7 +41,7 @@ describe('a refused record', () => {
     expect(getRejections(database)).toMatchObject([{ cause: 'invalidData' }]);
   });
 
-  test("gives way to the server's version when discarded", async () => {
+  test("is replaced by the server's version when discarded", async () => {
     const { database } = await createDeviceWithRefusedNotes();
 
     await database.discardRejection(getRejections(database)[0]);

@@ -47,8 +47,14 @@ test('keeps the file through sign-in', async () => {
   expect(getSize).toHaveBeenCalledWith(IOS_URI);
 });
 
-test('leaves other links alone', () => {
+test('returns a link to one of the app’s screens unchanged', () => {
   expect(redirectSystemPath({ path: 'pegwise://projects', initial: false })).toBe(
     'pegwise://projects',
   );
+});
+
+test('the link that ends Apple sign-in causes no navigation', () => {
+  expect(
+    redirectSystemPath({ path: 'pegwise://auth/apple?state=1&id_token=2', initial: false }),
+  ).toBeNull();
 });

@@ -2,7 +2,6 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { paywall } from '@/i18n/locales/en';
 
-import { redirectSystemPath } from '../app/+native-intent';
 import { createCachedAccount, renderApp } from './renderApp';
 
 test('the production paywall sells nothing, and Restore needs the server', async () => {
@@ -14,10 +13,4 @@ test('the production paywall sells nothing, and Restore needs the server', async
   await fireEvent.press(screen.getByText(paywall.restore));
 
   expect(await screen.findByText(paywall.notices.offline)).toBeOnTheScreen();
-});
-
-test('the link that ends Apple sign-in causes no navigation', () => {
-  expect(
-    redirectSystemPath({ path: 'pegwise://auth/apple?state=1&id_token=2', initial: false }),
-  ).toBeNull();
 });
