@@ -12,8 +12,8 @@ import uvicorn
 
 from dev.app import DevSettings, create_dev_app
 from dev.databases import create_database_if_absent, create_temporary_database
-from pegwise.cli import report_setup_errors
 from pegwise.database import migrate_database
+from pegwise.setup_checks import report_setup_errors
 
 EXIT_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 SHUTDOWN_TIMEOUT_SECONDS = 2

@@ -2,58 +2,30 @@
 
 import asyncio
 import json
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 from typing import get_args
 
 import click
 import uvicorn
-from alembic.migration import MigrationContext
-from alembic.script import ScriptDirectory
-from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pegwise.accounts.service import find_user
 from pegwise.app import create_api
 from pegwise.config import DatabaseSettings, ProductionSettings
-from pegwise.database import (
-    create_alembic_config,
-    create_pooled_engine,
-    migrate_database,
-    open_connection,
-)
+from pegwise.database import create_pooled_engine, migrate_database
 from pegwise.entitlements.schemas import Entitlement, Period, Tier
 from pegwise.entitlements.service import set_entitlement
+from pegwise.setup_checks import (
+    check_database_encoding,
+    check_media_directory,
+    check_migrations_applied,
+    report_setup_errors,
+)
 
 PERIOD_DURATIONS = {"month": timedelta(days=31), "year": timedelta(days=366), "lifetime": None}
 SHUTDOWN_TIMEOUT_SECONDS = 10
 # A new worker answers only after its imports, which can exceed uvicorn's 5 s on a busy host.
 WORKER_HEALTH_TIMEOUT_SECONDS = 60
-
-
-@contextmanager
-def report_setup_errors() -> Iterator[None]:
-    """Turn invalid settings or an unreachable database into one line and exit status 1."""
-    try:
-        yield
-    except ValidationError as error:
-        problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
-        raise click.ClickException(f"Invalid settings. {'; '.join(problems)}") from error
-    except OperationalError as error:
-        cause = str(error.orig).splitlines()[0]
-        raise click.ClickException(f"Cannot use PostgreSQL at DATABASE_URL: {cause}") from error
-
-
-def check_migrations_applied(database_url: str) -> None:
-    expected = ScriptDirectory.from_config(create_alembic_config(database_url)).get_current_head()
-    with open_connection(database_url) as connection:
-        current = MigrationContext.configure(connection).get_current_revision()
-    if current != expected:
-        raise click.ClickException(
-            f"The database is at revision {current}, expected {expected}. Run `pegwise migrate`."
-        )
 
 
 async def store_entitlement(database_url: str, account: str, entitlement: Entitlement) -> None:
@@ -80,7 +52,10 @@ def cli() -> None:
 @report_setup_errors()
 def serve_api(host: str, port: int, workers: int) -> None:
     """Serve the production API."""
-    check_migrations_applied(ProductionSettings().database_url)
+    settings = ProductionSettings()
+    check_database_encoding(settings.database_url)
+    check_migrations_applied(settings.database_url)
+    check_media_directory(settings.media_directory)
     uvicorn.run(
         "pegwise.app:create_production_app",
         factory=True,
@@ -96,7 +71,9 @@ def serve_api(host: str, port: int, workers: int) -> None:
 @report_setup_errors()
 def apply_migrations() -> None:
     """Upgrade the database to the current schema."""
-    migrate_database(DatabaseSettings().database_url)
+    database_url = DatabaseSettings().database_url
+    check_database_encoding(database_url)
+    migrate_database(database_url)
 
 
 @cli.command("grant-entitlement")

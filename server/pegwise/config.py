@@ -4,7 +4,7 @@ from contextlib import suppress
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, NameEmail, PositiveInt, SecretStr, field_validator
+from pydantic import Field, FilePath, NameEmail, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
@@ -54,9 +54,9 @@ class Settings(DatabaseSettings):
 
 class SmtpSettings(EnvironmentSettings):
     smtp_host: str
-    smtp_port: int = 587
+    smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
-    smtp_ca_file: str | None = None
+    smtp_ca_file: FilePath | None = None
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
     smtp_sender: NameEmail

@@ -31,7 +31,11 @@ class Base(DeclarativeBase):
 
 def build_driver_url(database_url: str) -> URL:
     url = make_url(database_url)
-    query = {"connect_timeout": str(CONNECT_TIMEOUT_SECONDS), **url.query}
+    query = {
+        "connect_timeout": str(CONNECT_TIMEOUT_SECONDS),
+        "client_encoding": "UTF8",
+        **url.query,
+    }
     return url.set(drivername="postgresql+psycopg", query=query)
 
 

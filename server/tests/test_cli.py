@@ -2,6 +2,7 @@ import httpx
 import pytest
 from click.testing import CliRunner
 
+from dev.databases import create_temporary_database
 from pegwise.cli import cli
 from pegwise.config import SERVER_DIRECTORY
 from tests.support.api import get_error, request_code, verify_code
@@ -46,6 +47,8 @@ def test_serve_names_a_missing_setting(environment, name):
         ("DATABASE_URL", "private"),
         ("DATABASE_URL", "postgresql://user:private@localhost:port/pegwise"),
         ("SMTP_SENDER", "Pegwise"),
+        ("SMTP_PORT", "65536"),
+        ("SMTP_CA_FILE", "private.pem"),
     ],
 )
 def test_serve_names_an_invalid_setting_without_its_value(environment, name, value):
@@ -67,6 +70,23 @@ def test_serve_refuses_an_unmigrated_database(environment, empty_database_url):
     line = get_failure_line("serve", environment | {"DATABASE_URL": empty_database_url})
 
     assert "pegwise migrate" in line
+
+
+def test_serve_refuses_a_media_directory_that_cannot_be_created(environment, tmp_path):
+    file_path = tmp_path / "file"
+    file_path.touch()
+
+    line = get_failure_line("serve", environment | {"MEDIA_DIRECTORY": str(file_path)})
+
+    assert line.startswith("Error: Cannot use MEDIA_DIRECTORY")
+
+
+@pytest.mark.parametrize(("command", "encoding"), [("migrate", "SQL_ASCII"), ("serve", "LATIN1")])
+def test_database_that_is_not_utf8_is_refused(environment, postgres_url, command, encoding):
+    with create_temporary_database(postgres_url, f"ENCODING '{encoding}' LOCALE 'C'") as url:
+        line = get_failure_line(command, environment | {"DATABASE_URL": url})
+
+    assert line.endswith(f"encoding is {encoding}, expected UTF8.")
 
 
 def test_production_serves_a_migrated_database_without_test_logins(environment, empty_database_url):

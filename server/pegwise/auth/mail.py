@@ -84,7 +84,7 @@ class SmtpMailer:
                 use_tls=settings.smtp_security == "tls",
                 # The default, None, continues in clear text when the server offers no STARTTLS.
                 start_tls=settings.smtp_security == "starttls",
-                cert_bundle=settings.smtp_ca_file,
+                cert_bundle=str(settings.smtp_ca_file) if settings.smtp_ca_file else None,
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
         except (aiosmtplib.SMTPException, OSError) as error:
