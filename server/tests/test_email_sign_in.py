@@ -113,6 +113,16 @@ def test_code_allows_five_attempts(client, wrong_count, expected_status):
     assert verify_code(client).status_code == expected_status
 
 
+def test_attempts_are_counted_for_each_address(client):
+    request_code(client, "other@example.com")
+    request_code(client)
+
+    for _ in range(5):
+        verify_code(client, "other@example.com", WRONG_CODE)
+
+    assert verify_code(client).status_code == 200
+
+
 def test_attempt_limit_holds_under_parallel_requests(client):
     request_code(client)
 

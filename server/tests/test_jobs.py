@@ -6,7 +6,7 @@ import pytest
 from pegwise.auth.cleanup import delete_expired_credentials
 from pegwise.jobs import run_job, run_scheduler
 from pegwise.media.cleanup import delete_leftover_files, delete_orphaned_media
-from tests.support.api import request_code
+from tests.support.api import get_error, request_code, verify_code
 from tests.support.concurrency import wait_until
 from tests.support.factories import IMAGE_KEY, LATER, create_record, create_tombstone
 
@@ -91,6 +91,18 @@ def test_references_do_not_cross_accounts(device, other_account_device, run_clea
     assert other_account_device.download_image(IMAGE_KEY).status_code == 404
 
 
+def test_reference_of_another_account_does_not_restart_retention(
+    device, other_account_device, run_cleanup_for_days, list_media_files
+):
+    device.upload_image()
+    run_cleanup_for_days(29)
+
+    other_account_device.push_records(create_record("project"))
+    run_cleanup_for_days(2)
+
+    assert list_media_files() == []
+
+
 def test_only_stale_staged_files_are_deleted(execute_job, settings, list_media_files):
     staging_directory = settings.media_directory / "staging"
     (staging_directory / "recent").touch()
@@ -114,6 +126,15 @@ def test_credentials_are_deleted_only_once_expired(
     execute_job(delete_expired_credentials)
 
     assert not any(count_rows(table) for table in CREDENTIAL_TABLES)
+
+
+def test_recently_expired_code_is_still_reported_as_expired(client, database, execute_job):
+    request_code(client)
+    database.execute("UPDATE email_codes SET expires_at = now() - interval '2 hours'")
+
+    execute_job(delete_expired_credentials)
+
+    assert get_error(verify_code(client)) == (400, "codeExpired")
 
 
 def test_job_is_skipped_while_another_run_holds_its_lock(execute_job):

@@ -73,6 +73,15 @@ def test_resend_changes_nothing_whatever_its_key_order(device):
     assert device.pull_records(since=1) == []
 
 
+def test_older_version_with_the_same_content_is_superseded(device):
+    record = create_record()
+    device.push_records(record)
+
+    results = device.push_records(edit_record(record, EARLIER))
+
+    assert results == [build_result("superseded", record, 1)]
+
+
 def test_tombstone_supersedes_an_older_version(device):
     record = create_record()
     tombstone = create_tombstone(record, LATER)
@@ -109,6 +118,16 @@ def test_records_of_different_types_can_share_an_id(device):
     device.push_records(project, create_record("projectNotes") | {"id": project["id"]})
 
     assert [record["type"] for record in device.pull_records()] == ["project", "projectNotes"]
+
+
+def test_records_that_share_an_id_are_each_compared_with_their_own_type(device):
+    project = create_record("project")
+    records = [project, create_record("projectNotes") | {"id": project["id"]}]
+    device.push_records(*records)
+
+    results = device.push_records(*(create_tombstone(record, EARLIER) for record in records))
+
+    assert [result["status"] for result in results] == ["superseded", "superseded"]
 
 
 def test_pushed_revision_is_ignored(device):

@@ -21,6 +21,14 @@ def test_address_limit_spans_clients_and_processes(create_client, mailer, settin
     assert len(mailer.mails) == 1
 
 
+@pytest.mark.parametrize("setting", ["hourly_codes_per_address", "daily_codes_per_address"])
+def test_each_address_has_its_own_limit(create_client, setting):
+    client = create_client(**{setting: 1})
+    request_code(client, "a@example.com")
+
+    assert request_code(client, "b@example.com").status_code == 204
+
+
 @pytest.mark.parametrize(
     ("first_host", "second_host", "expected_status"),
     [

@@ -50,6 +50,14 @@ def test_token_is_refused_once_its_successor_is_used(client, device):
     assert refresh_session(client, current_session).status_code == 200
 
 
+def test_rotation_does_not_retire_the_tokens_of_another_device(client, device):
+    second_device = sign_in(client)
+
+    rotate_session(client, device.session, 2)
+
+    assert refresh_session(client, second_device.session).status_code == 200
+
+
 def test_reuse_after_the_grace_period_revokes_the_token_family(client, device, database):
     current_session = rotate_session(client, device.session, 2)
     database.execute("UPDATE refresh_tokens SET retired_at = retired_at - interval '11 minutes'")
