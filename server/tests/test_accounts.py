@@ -15,7 +15,7 @@ PROTECTED_ROUTES = [
 ]
 
 
-def test_every_other_route_than_sign_in_and_health_needs_a_token(client):
+def test_every_route_except_sign_in_and_health_needs_a_token(client):
     errors = {get_error(client.request(method, path)) for method, path in PROTECTED_ROUTES}
 
     assert errors == {(401, "unauthorized")}

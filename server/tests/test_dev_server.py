@@ -36,7 +36,7 @@ def test_entitlement_can_be_set(dev_client):
 
     device.request("PUT", "/dev/entitlement", json=entitlement)
 
-    assert device.request("GET", "/entitlement").json() == entitlement
+    assert device.get_entitlement() == entitlement
 
 
 def test_only_the_dev_server_allows_browsers(dev_client, client):
@@ -49,7 +49,7 @@ def test_only_the_dev_server_allows_browsers(dev_client, client):
     assert "Access-Control-Allow-Origin" not in client.get("/health", headers=origin).headers
 
 
-def test_existing_database_is_kept(device, database_url, count_rows):
+def test_creating_an_existing_database_keeps_its_rows(device, database_url, count_rows):
     create_database_if_absent(database_url)
 
     assert count_rows("users") == 1

@@ -16,31 +16,27 @@ def grant_entitlement(database_url):
     return lambda arguments: runner.invoke(cli, f"grant-entitlement {arguments}")
 
 
-def get_entitlement(device):
-    return device.request("GET", "/entitlement").json()
-
-
 def test_grant_applies_to_the_named_account_only(device, other_account_device, grant_entitlement):
     grant_entitlement(f"{EMAIL.upper()} --tier svip --period lifetime")
 
-    assert get_entitlement(device) == SVIP
-    assert get_entitlement(other_account_device) == FREE
+    assert device.get_entitlement() == SVIP
+    assert other_account_device.get_entitlement() == FREE
 
 
 def test_grant_by_user_id_expires_after_its_period(device, grant_entitlement):
     grant_entitlement(f"{device.user_id} --tier vip --period month")
 
-    expires_at = datetime.fromisoformat(get_entitlement(device)["expiresAt"])
+    expires_at = datetime.fromisoformat(device.get_entitlement()["expiresAt"])
 
     assert timedelta(days=30) < expires_at - datetime.now(UTC) <= timedelta(days=31)
 
 
 def test_grant_replaces_the_previous_entitlement(device, grant_entitlement):
     grant_entitlement(f"{EMAIL} --tier vip --period year --expires-at 2020-01-31")
-    assert get_entitlement(device)["expiresAt"] == "2020-01-31T00:00:00.000Z"
+    assert device.get_entitlement()["expiresAt"] == "2020-01-31T00:00:00.000Z"
 
     grant_entitlement(f"{EMAIL} --tier svip --period lifetime")
-    assert get_entitlement(device) == SVIP
+    assert device.get_entitlement() == SVIP
 
 
 @pytest.mark.parametrize(
@@ -55,10 +51,10 @@ def test_invalid_grant_changes_nothing(device, grant_entitlement, arguments, exp
 
     assert result.exit_code != 0
     assert expected_message in result.stderr
-    assert get_entitlement(device) == FREE
+    assert device.get_entitlement() == FREE
 
 
 def test_client_cannot_set_its_entitlement_in_production(device):
     assert device.request("PUT", "/dev/entitlement", json=SVIP).status_code == 404
     assert device.request("PUT", "/entitlement", json=SVIP).status_code == 405
-    assert get_entitlement(device) == FREE
+    assert device.get_entitlement() == FREE

@@ -2,8 +2,6 @@ import pytest
 
 from tests.support.api import get_error, request_code
 
-JSON_HEADERS = {"Content-Type": "application/json"}
-
 
 @pytest.mark.parametrize("is_chunked", [False, True])
 @pytest.mark.parametrize(
@@ -17,9 +15,7 @@ JSON_HEADERS = {"Content-Type": "application/json"}
 def test_oversized_body_is_refused(device, path, max_bytes, content_type, is_chunked):
     body = b" " * (max_bytes + 1)
 
-    response = device.request(
-        "POST", path, {"Content-Type": content_type}, content=iter([body]) if is_chunked else body
-    )
+    response = device.post_body(path, iter([body]) if is_chunked else body, content_type)
 
     assert get_error(response) == (413, "payloadTooLarge")
 
@@ -27,7 +23,7 @@ def test_oversized_body_is_refused(device, path, max_bytes, content_type, is_chu
 def test_push_of_exactly_8_mb_is_accepted(device):
     body = b'{"records": []}'.ljust(8 * 1024**2)
 
-    assert device.request("POST", "/sync/push", JSON_HEADERS, content=body).status_code == 200
+    assert device.post_body("/sync/push", body).status_code == 200
 
 
 @pytest.mark.parametrize("path", ["/sync/push", "/media"])
@@ -53,8 +49,8 @@ def test_body_is_not_read_without_a_token(client, path):
         pytest.param(b"9" * 50_000, id="long_integer"),
     ],
 )
-def test_malformed_body_is_an_invalid_request(client, body):
-    response = client.post("/auth/refresh", content=body, headers=JSON_HEADERS)
+def test_malformed_body_is_an_invalid_request(device, body):
+    response = device.post_body("/auth/refresh", body)
 
     assert get_error(response) == (422, "invalidRequest")
 

@@ -63,7 +63,7 @@ def test_dump_is_fully_usable_after_upgrade(dump_path, empty_database_url, creat
     assert verify_code(client).json()["user"] == expected["user"]
     assert sign_in_with_apple(client).json()["user"] == expected["user"]
     assert device.pull_records() == expected["records"]
-    assert device.request("GET", "/entitlement").json() == expected["entitlement"]
+    assert device.get_entitlement() == expected["entitlement"]
     assert device.download_image(IMAGE_KEY).content == IMAGE
 
     *resent_results, new_result = device.push_records(*expected["records"], create_record())

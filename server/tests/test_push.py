@@ -37,7 +37,7 @@ def test_every_record_type_comes_back_as_sent(device):
 @pytest.mark.parametrize(
     "notes", ["'); DROP TABLE records; --", "\\u0000 %s :name", "\x01\u2028😀"]
 )
-def test_text_stays_text(device, notes):
+def test_text_with_special_characters_is_returned_unchanged(device, notes):
     device.push_records(create_record("projectNotes", notes=notes))
 
     assert device.pull_records()[0]["data"]["notes"] == notes

@@ -77,9 +77,7 @@ def test_invalid_records_do_not_block_the_others(device):
     first, last = create_record(), create_record()
     body = json.dumps({"records": [first, *INVALID_RECORDS.values(), last]})
 
-    response = device.request(
-        "POST", "/sync/push", content=body, headers={"Content-Type": "application/json"}
-    )
+    response = device.post_body("/sync/push", body)
 
     statuses = [result["status"] for result in response.json()["results"]]
     assert statuses == ["applied", *["rejected"] * len(INVALID_RECORDS), "applied"]

@@ -78,10 +78,6 @@ def fuzz_with(example_count, **strategies):
     return lambda test: hypothesis.seed(SEED)(settings(hypothesis.given(**strategies)(test)))
 
 
-def post_body(device, path, body, content_type="application/json"):
-    return device.request("POST", path, {"Content-Type": content_type}, content=body)
-
-
 def assert_no_server_error(response):
     assert response.status_code < 500
     if response.is_error:
@@ -102,12 +98,12 @@ def test_every_route_with_a_body_is_fuzzed():
 def test_no_json_body_causes_a_server_error(device, path, data):
     body = data.draw(mutate_value(VALID_JSON_BODIES[path]).map(json.dumps) | st.binary())
 
-    assert_no_server_error(post_body(device, path, body))
+    assert_no_server_error(device.post_body(path, body))
 
 
 @fuzz_with(80, records=st.lists(generate_record(), min_size=15, max_size=15))
 def test_each_record_gets_a_result(device, records):
-    response = post_body(device, "/sync/push", json.dumps({"records": records}))
+    response = device.post_body("/sync/push", json.dumps({"records": records}))
 
     assert len(PushResponse.model_validate_json(response.content).results) == len(records)
     PullResponse.model_validate(device.pull_page())
@@ -118,7 +114,7 @@ def test_no_identity_token_header_causes_a_server_error(device, header):
     token = base64url_encode(json.dumps(header).encode()).decode() + ".e30.AAAA"
     body = json.dumps({"identityToken": token, "nonce": NONCE})
 
-    assert_no_server_error(post_body(device, "/auth/apple", body))
+    assert_no_server_error(device.post_body("/auth/apple", body))
 
 
 @pytest.mark.parametrize("path", FORM_PATHS)
@@ -146,4 +142,4 @@ def test_no_form_body_causes_a_server_error(
     part_header = b"--b\r\nContent-Disposition: form-data; " + disposition + b"\r\n\r\n"
     body = part_header + signature + content + ending
 
-    assert_no_server_error(post_body(device, path, body, content_type))
+    assert_no_server_error(device.post_body(path, body, content_type))

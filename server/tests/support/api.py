@@ -49,6 +49,9 @@ class Device:
     def request(self, method, path, headers=None, **options):
         return self.client.request(method, path, headers=self.headers | (headers or {}), **options)
 
+    def post_body(self, path, body, content_type="application/json"):
+        return self.request("POST", path, {"Content-Type": content_type}, content=body)
+
     def push_records(self, *records):
         response = self.request("POST", "/sync/push", json={"records": records})
         return response.raise_for_status().json()["results"]
@@ -70,6 +73,9 @@ class Device:
 
     def download_image(self, key):
         return self.request("GET", f"/media/{key}")
+
+    def get_entitlement(self):
+        return self.request("GET", "/entitlement").raise_for_status().json()
 
     @asynccontextmanager
     async def open_socket(self, base_url, headers=None):
