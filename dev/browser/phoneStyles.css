@@ -11,7 +11,7 @@
 }
 
 /* The web switch ignores `thumbColor` while it is on. */
-#root div:has(+ input[role='switch']:checked) {
+div:has(+ input[role='switch']:checked) {
   background-color: white !important;
 }
 

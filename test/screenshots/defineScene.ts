@@ -15,14 +15,21 @@ const SETTLE_DELAY_MS = 500;
 /** Brings the page to the state to capture. `t` translates into the page's language. */
 type OpenScene = (page: Page, t: TFunction) => Promise<unknown>;
 
+/** Content mounts in several renders, so this waits until the element count stays the same. */
+async function waitUntilSettled(page: Page): Promise<void> {
+  const previousCount = await page.locator('*').count();
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 5000 })),
+  );
+  if ((await page.locator('*').count()) !== previousCount) await waitUntilSettled(page);
+}
+
 function registerScene(name: string, tag: string[], openScene: OpenScene) {
   test(name, { tag }, async ({ page, locale }, { project }) => {
     await openScene(page, i18n.getFixedT(findSupportedLanguage([locale?.slice(0, 2) ?? null])));
     await page.getByRole('heading').first().waitFor();
-    await page.evaluate(
-      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 5000 })),
-    );
-    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await waitUntilSettled(page);
     await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
 
     const { violations } = await new AxeBuilder({ page }).analyze();
