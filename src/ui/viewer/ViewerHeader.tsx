@@ -15,6 +15,11 @@ import { IconButton } from '../components/IconButton';
 /** Holds a subtitle of two lines, so that the cells do not move between one tap and the next. */
 const MIN_HEIGHT = 74;
 const NO_BREAK_SPACE = '\u00A0';
+const WORD_JOINER = '\u2060';
+
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE).replaceAll('-', `-${WORD_JOINER}`);
+}
 
 function useSubtitleParts({ project, grid, boards, currentCell }: Viewer): string[] {
   const { t } = useTranslation();
@@ -48,7 +53,7 @@ export function ViewerHeader({ viewer, canUndo, onUndo, onOpenMenu }: ViewerHead
   const { t } = useTranslation();
   const parts = useSubtitleParts(viewer);
   const subtitle = (viewer.area.isMirrored ? [t('viewer.mirrored'), ...parts] : parts)
-    .map((part) => part.replaceAll(' ', NO_BREAK_SPACE))
+    .map(preventLineBreaks)
     .join(' · ');
   return (
     <View style={styles.header}>

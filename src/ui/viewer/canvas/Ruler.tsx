@@ -36,14 +36,18 @@ interface RulerProps {
   drawnTransform: ZoomTransform;
 }
 
-/** Column or row numbers, pinned to one edge of the canvas. */
+/** Column or row numbers, along the pattern's edge, or the canvas's once that has scrolled out. */
 export const Ruler = memo(function Ruler(props: RulerProps) {
   const { axis, area, currentIndex, viewport, transform, drawnTransform } = props;
   const { scale } = drawnTransform;
   const colors = useThemeColors();
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(transform.get().scale / scale, STRETCH_RATIOS, [0, 1, 1, 0], 'clamp'),
-  }));
+  const animatedStyle = useAnimatedStyle(() => {
+    const { x, y, scale: currentScale } = transform.get();
+    return {
+      opacity: interpolate(currentScale / scale, STRETCH_RATIOS, [0, 1, 1, 0], 'clamp'),
+      transform: [axis === 'col' ? { translateY: Math.max(0, y) } : { translateX: Math.max(0, x) }],
+    };
+  });
 
   const thickness = RULER_THICKNESS[axis];
   const createPoint = (along: number, across: number) =>
@@ -72,7 +76,7 @@ export const Ruler = memo(function Ruler(props: RulerProps) {
   const markerSize = createPoint(markerLength, thickness);
 
   return (
-    <Animated.View aria-hidden style={[styles.ruler, styles[axis], fadeStyle]}>
+    <Animated.View aria-hidden style={[styles.ruler, styles[axis], animatedStyle]}>
       <CameraLayer transform={transform} drawnTransform={drawnTransform} axis={axis}>
         <View style={{ position: 'absolute', left: origin.x, top: origin.y }}>
           <Svg width={size.x} height={size.y}>
