@@ -1,6 +1,5 @@
 import { useRoute } from 'expo-router';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useTranslation } from 'react-i18next';
 
 import { usePackageImport } from '@/hooks/usePackageImport';
@@ -10,6 +9,7 @@ import { Header } from '@/ui/components/Header';
 import { IconButton } from '@/ui/components/IconButton';
 import { Screen } from '@/ui/components/Screen';
 import { ScrollBody } from '@/ui/components/ScreenBody';
+import { BeadIllustration } from '@/ui/patterns/BeadIllustration';
 import { PackagePreview } from '@/ui/sharing/PackagePreview';
 import { TransferControl } from '@/ui/sharing/TransferControl';
 
@@ -41,7 +41,7 @@ export default function ImportPackageScreen() {
     <Screen header={<Header title={title} />}>
       <ScrollBody>
         <EmptyState
-          icon={PackageOpen}
+          illustration={<BeadIllustration name="parcel" />}
           title={t('sharing.import.title')}
           message={t('sharing.import.message')}
         >

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
+import { BeadIllustration } from '../patterns/BeadIllustration';
 
 export function NothingMissing() {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon={ShoppingBasket}
+      illustration={<BeadIllustration name="basket" />}
       title={t('shopping.emptyTitle')}
       message={t('shopping.emptyMessage')}
     >
