@@ -43,6 +43,7 @@ function Suggestions({ project, target }: { project: Project; target: Colour }) 
   const [pendingSuggestion, setPendingSuggestion] = useState<SimilarColour | null>(null);
   const [isClosing, setIsClosing] = useState(false);
   const needed = countBeadsToReplace(project, target.id);
+  const isPartlyPlaced = needed < project.plannedUsage[target.id];
 
   // The swap removes the target from the project, which is no news while the screen slides away.
   if (isClosing) return null;
@@ -80,7 +81,7 @@ function Suggestions({ project, target }: { project: Project; target: Colour }) 
   }
 
   function selectSubstitute(suggestion: SimilarColour) {
-    if (needed < project.plannedUsage[target.id]) setPendingSuggestion(suggestion);
+    if (isPartlyPlaced) setPendingSuggestion(suggestion);
     else applySwap(suggestion.colour);
   }
 
@@ -88,7 +89,10 @@ function Suggestions({ project, target }: { project: Project; target: Colour }) 
   return (
     <>
       <SwapPreview grid={project.swappedGrid} fromColour={target} toColour={previewed.colour} />
-      <Section title={t('plan.similar.section')} trailing={t('plan.similar.needed', { needed })}>
+      <Section
+        title={t('plan.similar.section')}
+        trailing={t(isPartlyPlaced ? 'plan.similar.unplaced' : 'plan.similar.needed', { needed })}
+      >
         <RowGroup>
           {suggestions.map((suggestion) => (
             <SimilarColourRow

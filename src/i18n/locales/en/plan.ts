@@ -47,6 +47,7 @@ export const plan = {
     after: 'With {{code}}',
     section: 'Closest in your stock',
     needed: 'Need {{needed, number}}',
+    unplaced: '{{needed, number}} still to place',
     available: '{{available, number}} available',
     tooFew: '{{available, number}} available, too few',
     reserved: '{{stock, number}} in stock, the rest reserved',

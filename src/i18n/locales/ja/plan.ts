@@ -50,6 +50,7 @@ export const plan: Translation<typeof en.plan> = {
     after: '{{code}}の場合',
     section: '在庫の中で近い色',
     needed: '必要 {{needed, number}}',
+    unplaced: '未配置 {{needed, number}}個',
     available: '{{available, number}}個使えます',
     tooFew: '使えるのは{{available, number}}個で、足りません',
     reserved: '在庫{{stock, number}}個のうち残りは確保済み',

@@ -50,6 +50,7 @@ export const plan: Translation<typeof en.plan> = {
     after: '{{code}} 사용 시',
     section: '재고 중 가장 가까운 색',
     needed: '필요 {{needed, number}}',
+    unplaced: '놓을 비즈 {{needed, number}}개',
     available: '{{available, number}}개 사용 가능',
     tooFew: '{{available, number}}개 사용 가능, 부족해요',
     reserved: '재고 {{stock, number}}개 중 나머지는 예약됨',

@@ -50,6 +50,7 @@ export const plan: Translation<typeof en.plan> = {
     after: '换成 {{code}}',
     section: '库存中最接近的颜色',
     needed: '需要 {{needed, number}}',
+    unplaced: '还有 {{needed, number}} 颗未拼',
     available: '可用 {{available, number}} 颗',
     tooFew: '可用 {{available, number}} 颗，不够',
     reserved: '库存 {{stock, number}} 颗，其余已预留',
