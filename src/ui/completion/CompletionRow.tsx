@@ -1,16 +1,14 @@
 import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { DeductionPreview } from '@/core/completion';
 import { useColourLookup } from '@/hooks/useColours';
-import { useLayout } from '@/hooks/useLayout';
 
 import { Bead } from '../colours/Bead';
+import { CountField } from '../components/CountField';
 import { ListRow } from '../components/ListRow';
 import { Text } from '../components/Text';
-import { TextField } from '../components/TextField';
 import type { CompletionFormControl } from './useCompletionForm';
 
 interface CompletionRowProps extends DeductionPreview {
@@ -22,7 +20,6 @@ interface CompletionRowProps extends DeductionPreview {
 export const CompletionRow = memo(function CompletionRow(props: CompletionRowProps) {
   const { control, colourId, plannedCount, countBefore, countAfter, deficit } = props;
   const { t } = useTranslation();
-  const { hasLargeText } = useLayout();
   const colour = useColourLookup()(colourId);
   const { field, fieldState } = useController({ control, name: `counts.${colourId}` });
   const { value, onChange, onBlur } = field;
@@ -47,7 +44,6 @@ export const CompletionRow = memo(function CompletionRow(props: CompletionRowPro
               {t('projects.complete.deficit', { deficit })}
             </Text>
           )}
-          {/* The field is too narrow to hold its own error. */}
           {fieldState.error && (
             <Text variant="captionStrong" color="error" role="alert">
               {fieldState.error.message}
@@ -56,24 +52,13 @@ export const CompletionRow = memo(function CompletionRow(props: CompletionRowPro
         </>
       }
       control={
-        <TextField
+        <CountField
           label={t('projects.complete.countLabel', { code: colour.code })}
-          isLabelHidden
-          inputMode="numeric"
-          selectTextOnFocus
           value={value}
           onChangeText={onChange}
           onBlur={onBlur}
-          containerStyle={hasLargeText ? styles.wideField : styles.field}
-          style={styles.input}
         />
       }
     />
   );
-});
-
-const styles = StyleSheet.create({
-  field: { width: 84 },
-  wideField: { width: 120 },
-  input: { textAlign: 'right' },
 });

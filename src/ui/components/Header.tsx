@@ -2,14 +2,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { GUTTER, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 import { closeScreen } from '../navigation';
 import { IconButton } from './IconButton';
 import { HStack, VStack } from './Stack';
-import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext, Text } from './Text';
 
 interface TabHeaderProps {
   title: string;
@@ -40,16 +40,18 @@ export function Header({
         onPress={onBack}
       />
       <VStack fill>
-        {title !== undefined && (
-          <Text variant="bodyStrong" role="heading" align="center" numberOfLines={1}>
-            {title}
-          </Text>
-        )}
-        {subtitle !== undefined && (
-          <Text variant="caption" align="center" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        )}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          {title !== undefined && (
+            <Text variant="bodyStrong" role="heading" align="center" numberOfLines={1}>
+              {title}
+            </Text>
+          )}
+          {subtitle !== undefined && (
+            <Text variant="caption" align="center" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </MaxFontScaleContext>
       </VStack>
       <HStack style={styles.actions}>{actions}</HStack>
     </HStack>
@@ -59,12 +61,14 @@ export function Header({
 export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
   return (
     <HStack gap="sm" style={styles.tabHeader}>
-      <View style={styles.tabTitle}>
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
-          {title}
-        </Text>
-        {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
-      </View>
+      <VStack fill>
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
+        </MaxFontScaleContext>
+      </VStack>
       {actions}
     </HStack>
   );
@@ -74,5 +78,4 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   actions: { minWidth: MIN_TOUCH_SIZE },
   tabHeader: { paddingHorizontal: GUTTER, paddingVertical: spacing.md },
-  tabTitle: { flex: 1 },
 });

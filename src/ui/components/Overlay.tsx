@@ -5,6 +5,8 @@ import { FullWindowOverlay } from 'react-native-screens';
 
 import { useThemeColors } from '@/theme/useTheme';
 
+import { MAX_FONT_SCALE, MaxFontScaleContext } from './Text';
+
 interface OverlayProps {
   /** Read by screen readers. */
   label: string;
@@ -36,7 +38,7 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<OverlayP
           onPress={onClose}
         />
       </Animated.View>
-      {children}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
     </View>
   );
 

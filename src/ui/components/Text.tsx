@@ -1,4 +1,5 @@
 import { mapValues } from 'es-toolkit';
+import { createContext, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/theme/tokens';
@@ -6,6 +7,10 @@ import { textStyles, type TextVariant } from '@/theme/typography';
 import { createThemedStyles } from '@/theme/useTheme';
 
 export const MAX_FONT_SCALE = 2;
+/** For bars that do not scroll, which larger text would leave no room between. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -16,10 +21,11 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color, align, style, ...props }: TextProps) {
   const colorStyles = useColorStyles();
+  const maxFontScale = use(MaxFontScaleContext);
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'textSecondary' : 'text';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         variantStyles[variant],
         colorStyles[color ?? defaultColor],

@@ -151,6 +151,6 @@ const useStyles = createThemedStyles((colors) => ({
   headers: { flexDirection: 'row', justifyContent: 'flex-end' },
   header: { width: COLUMN_WIDTH, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   row: { minHeight: 40, flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: spacing.sm },
   cell: { width: COLUMN_WIDTH, alignItems: 'center' },
 }));

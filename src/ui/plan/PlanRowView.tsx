@@ -7,6 +7,7 @@ import type { Colour } from '@/core/colour';
 import type { PlanRow } from '@/core/plan';
 import { isActiveProject, type Project } from '@/core/project';
 import { useColourLookup } from '@/hooks/useColours';
+import { useLayout } from '@/hooks/useLayout';
 import { spacing } from '@/theme/tokens';
 
 import { Bead } from '../colours/Bead';
@@ -29,12 +30,13 @@ interface PlanAmountsRowProps {
 
 export function PlanAmountsRow({ row, colour, showsBrand, onPress }: PlanAmountsRowProps) {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const { status, shortfall } = row;
   return (
     <ListRow
       leading={<Bead colour={colour} size={BEAD_SIZE} />}
       title={
-        <HStack gap="sm" justify="space-between">
+        <HStack gap="sm" justify="space-between" wrap={hasLargeText}>
           <ColourTitle colour={colour} showsBrand={showsBrand} />
           <View>
             <Badge

@@ -2,7 +2,6 @@ import { sumBy } from 'es-toolkit';
 import Package from 'lucide-react-native/icons/package';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { recordPurchase } from '@/actions/shopping';
 import { groupByBrand } from '@/core/colour';
@@ -17,13 +16,13 @@ import { playHaptic } from '@/services/device/haptics';
 
 import { Bead } from '../colours/Bead';
 import { Button } from '../components/Button';
+import { CountField } from '../components/CountField';
 import { createOptionalIntegerSchema } from '../components/fieldSchemas';
 import { Header } from '../components/Header';
 import { ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
 import { createSectionRows, SectionedList } from '../components/SectionedList';
 import { Text } from '../components/Text';
-import { TextField } from '../components/TextField';
 import { closeScreen } from '../navigation';
 import { ColourTitle } from '../stock/ColourTitle';
 import { NothingMissing } from './NothingMissing';
@@ -76,17 +75,12 @@ function PurchaseRow({
       title={<ColourTitle colour={colour} />}
       subtitle={<PurchaseNote {...line} />}
       control={
-        <TextField
+        <CountField
           // A recycled row must not keep the focus of another colour's field.
           key={colour.id}
           label={t('shopping.purchase.field', { colour: `${colour.brand} ${colour.code}` })}
-          isLabelHidden
-          inputMode="numeric"
-          selectTextOnFocus
           value={line.text}
           onChangeText={onChangeText}
-          containerStyle={styles.field}
-          style={styles.input}
         />
       }
     />
@@ -185,5 +179,3 @@ export function PurchaseForm() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ field: { width: 100 }, input: { textAlign: 'right' } });
