@@ -9,6 +9,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 import { ConnectionBanner } from './ConnectionBanner';
 import { useIsContentMounted } from './DeferredContent';
 import { StorageErrorBanner } from './StorageErrorBanner';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from './Text';
 import { ToastView } from './ToastView';
 
 const MAX_WIDTHS = { form: FORM_MAX_WIDTH, grid: GRID_MAX_WIDTH, full: undefined };
@@ -72,7 +73,9 @@ export function Screen({
           >
             {footer && (
               <View style={[!isTab && styles.footerBar, { paddingBottom: bottomInset }]}>
-                <View style={[styles.column, styles.footer]}>{footer}</View>
+                <View style={[styles.column, styles.footer]}>
+                  <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
+                </View>
               </View>
             )}
           </KeyboardStickyView>

@@ -7,7 +7,7 @@ import { textStyles, type TextVariant } from '@/theme/typography';
 import { createThemedStyles } from '@/theme/useTheme';
 
 export const MAX_FONT_SCALE = 2;
-/** For bars that do not scroll, which larger text would leave no room between. */
+/** For a header or footer, in which larger text would leave no room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
 export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);

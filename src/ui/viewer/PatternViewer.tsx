@@ -16,7 +16,6 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 import { Screen } from '../components/Screen';
 import { HStack } from '../components/Stack';
-import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from '../components/Text';
 import { BoardBar } from './BoardBar';
 import { CanvasButton } from './canvas/CanvasButton';
 import { BUTTON_AREA_HEIGHT, PatternCanvas } from './canvas/PatternCanvas';
@@ -73,7 +72,7 @@ export function PatternViewer({ project }: { project: PatternProject }) {
   return (
     <Screen
       width="full"
-      footer={<MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>}
+      footer={footer}
       toastOffset={BUTTON_AREA_HEIGHT}
       header={
         <ViewerHeader
