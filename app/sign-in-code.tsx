@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useCodeForm, useCodeResend } from '@/hooks/useSignIn';
+import { useCodeForm, useCodeResend } from '@/hooks/account/useSignIn';
 import { spacing } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';
 import { Button } from '@/ui/components/Button';

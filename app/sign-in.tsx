@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useEmailForm } from '@/hooks/account/useSignIn';
 import { useAppLanguage } from '@/hooks/useAppLanguage';
-import { useEmailForm } from '@/hooks/useSignIn';
 import { useServices } from '@/providers/ServicesProvider';
 import { AppleSignInButton } from '@/ui/account/AppleSignInButton';
 import { WelcomeLayout } from '@/ui/account/WelcomeLayout';

@@ -1,10 +1,10 @@
 import { Stack, useRootNavigationState, type NavigationState } from 'expo-router';
 
 import { selectSettings } from '@/db/selectors/settings';
+import { useOpenAccount } from '@/hooks/account/useOpenAccount';
+import { useIncomingFile } from '@/hooks/sharing/useIncomingFile';
 import { useAppLanguage } from '@/hooks/useAppLanguage';
 import { useDatabaseState, useTables } from '@/hooks/useDatabase';
-import { useIncomingFile } from '@/hooks/useIncomingFile';
-import { useOpenAccount } from '@/hooks/useOpenAccount';
 import { AccountContext } from '@/providers/accountContext';
 import { useSessionState } from '@/providers/ServicesProvider';
 import { renderDeferredContent } from '@/ui/components/DeferredContent';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePaywall } from '@/hooks/usePaywall';
+import { usePaywall } from '@/hooks/billing/usePaywall';
 import { Button } from '@/ui/components/Button';
 import { Header } from '@/ui/components/Header';
 import { LoadingState } from '@/ui/components/LoadingState';

@@ -1,8 +1,8 @@
 import { useDeferredValue } from 'react';
 
 import { selectOwnEntries } from '@/db/selectors/stockEntries';
+import { useStockView } from '@/hooks/stock/useStockView';
 import { useTables } from '@/hooks/useDatabase';
-import { useStockView } from '@/hooks/useStockView';
 import { Screen } from '@/ui/components/Screen';
 import { StockEmptyState } from '@/ui/stock/StockEmptyState';
 import { StockHeader } from '@/ui/stock/StockHeader';

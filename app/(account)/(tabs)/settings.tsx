@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountDeletion, useSignOut } from '@/hooks/useAccountActions';
+import { useAccountDeletion, useSignOut } from '@/hooks/account/useAccountActions';
 import { Button } from '@/ui/components/Button';
 import { RowGroup } from '@/ui/components/Card';
 import { TabHeader } from '@/ui/components/Header';

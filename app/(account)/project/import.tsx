@@ -2,7 +2,7 @@ import { useRoute } from 'expo-router';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
 
-import { usePackageImport } from '@/hooks/usePackageImport';
+import { usePackageImport } from '@/hooks/sharing/usePackageImport';
 import { Button } from '@/ui/components/Button';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { Header } from '@/ui/components/Header';

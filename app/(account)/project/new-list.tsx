@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
 import { createColourListProject } from '@/actions/colourLists';
+import { useProjectLimitGuard } from '@/hooks/billing/useEntitlement';
 import { useDatabase } from '@/hooks/useDatabase';
-import { useProjectLimitGuard } from '@/hooks/useEntitlement';
 import { useSubmitGuard } from '@/hooks/useSubmitGuard';
 import { ColourListForm, type ColourListSubmission } from '@/ui/colourList/ColourListForm';
 

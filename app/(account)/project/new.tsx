@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import { TIER_LIMITS } from '@/core/entitlement';
 import { selectActiveProjectCount } from '@/db/selectors/projects';
+import { useProjectLimitGuard, useTier } from '@/hooks/billing/useEntitlement';
 import { useTables } from '@/hooks/useDatabase';
-import { useProjectLimitGuard, useTier } from '@/hooks/useEntitlement';
 import { Banner } from '@/ui/components/Banner';
 import { RowGroup } from '@/ui/components/Card';
 import { Header } from '@/ui/components/Header';

@@ -1,7 +1,10 @@
 import { Stack, useNavigation, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
-import { RecognitionDraftContext, useRecognitionDraftState } from '@/hooks/useRecognitionDraft';
+import {
+  RecognitionDraftContext,
+  useRecognitionDraftState,
+} from '@/hooks/recognition/useRecognitionDraft';
 import { renderDeferredContent } from '@/ui/components/DeferredContent';
 
 /** On these screens a horizontal drag pans the image, so it must not also navigate back. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCellAssignment } from '@/hooks/useCellAssignment';
-import type { ReviewDraft } from '@/hooks/useRecognitionDraft';
+import { useCellAssignment } from '@/hooks/recognition/useCellAssignment';
+import type { ReviewDraft } from '@/hooks/recognition/useRecognitionDraft';
 import { Header } from '@/ui/components/Header';
 import { Screen } from '@/ui/components/Screen';
 import { SegmentedControl } from '@/ui/components/SegmentedControl';

@@ -2,10 +2,10 @@ import { Redirect } from 'expo-router';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import { useTranslation } from 'react-i18next';
 
-import { useChartReader } from '@/hooks/useChartReader';
-import { useGridEditor } from '@/hooks/useGridEditor';
-import { useRecognitionDraft } from '@/hooks/useRecognitionDraft';
-import { useRecognitionJob } from '@/hooks/useRecognitionJob';
+import { useChartReader } from '@/hooks/recognition/useChartReader';
+import { useGridEditor } from '@/hooks/recognition/useGridEditor';
+import { useRecognitionDraft } from '@/hooks/recognition/useRecognitionDraft';
+import { useRecognitionJob } from '@/hooks/recognition/useRecognitionJob';
 import { useServices } from '@/providers/ServicesProvider';
 import { showToast } from '@/providers/toasts';
 import { rotateImage } from '@/services/images/chartImage';

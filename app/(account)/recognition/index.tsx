@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useRecognitionDraft } from '@/hooks/recognition/useRecognitionDraft';
+import { useRecognitionJob } from '@/hooks/recognition/useRecognitionJob';
 import { useImageSource } from '@/hooks/useImageSource';
-import { useRecognitionDraft } from '@/hooks/useRecognitionDraft';
-import { useRecognitionJob } from '@/hooks/useRecognitionJob';
 import { useServices } from '@/providers/ServicesProvider';
 import { showToast } from '@/providers/toasts';
 import { loadChart } from '@/services/images/loadChart';

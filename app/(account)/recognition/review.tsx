@@ -2,7 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ReviewDraft } from '@/hooks/useRecognitionDraft';
+import type { ReviewDraft } from '@/hooks/recognition/useRecognitionDraft';
 import { hideToast } from '@/providers/toasts';
 import { playHaptic } from '@/services/device/haptics';
 import { Header } from '@/ui/components/Header';

@@ -1,7 +1,7 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useTranslation } from 'react-i18next';
 
-import { useRestore } from '@/hooks/useRestore';
+import { useRestore } from '@/hooks/sharing/useRestore';
 import { Button } from '@/ui/components/Button';
 import { Header } from '@/ui/components/Header';
 import { Screen } from '@/ui/components/Screen';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { getRecordKey } from '@/core/records';
-import { useSyncState } from '@/hooks/useSyncState';
-import { useSyncProblems } from '@/hooks/useSyncStatus';
+import { useSyncState } from '@/hooks/account/useSyncState';
+import { useSyncProblems } from '@/hooks/account/useSyncStatus';
 import { useAccount } from '@/providers/accountContext';
 import { Button } from '@/ui/components/Button';
 import { Header } from '@/ui/components/Header';

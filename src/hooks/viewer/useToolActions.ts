@@ -10,8 +10,8 @@ import { getSwappedColourId } from '@/core/usage';
 import { showToast } from '@/providers/toasts';
 import { playHaptic } from '@/services/device/haptics';
 
+import { useLimitGuard } from '../billing/useEntitlement';
 import { useColourLookup } from '../useColours';
-import { useLimitGuard } from '../useEntitlement';
 import type { RunEdit } from './usePatternEditor';
 import type { ToolState } from './useToolState';
 import type { Viewer } from './useViewer';

@@ -9,7 +9,7 @@ import { formatListLine } from '@/core/colourList/formatColourList';
 import type { ColourCount, ColourList } from '@/core/colourList/types';
 import { MAX_PROJECT_COLOUR_COUNT, MAX_TITLE_LENGTH } from '@/core/limits';
 import { selectBrands } from '@/db/selectors/stockEntries';
-import { useColourList } from '@/hooks/useColourList';
+import { useColourList } from '@/hooks/stock/useColourList';
 import { useTables } from '@/hooks/useDatabase';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 

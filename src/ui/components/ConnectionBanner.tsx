@@ -3,8 +3,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useSyncState } from '@/hooks/useSyncState';
-import { useSyncProblems } from '@/hooks/useSyncStatus';
+import { useSyncState } from '@/hooks/account/useSyncState';
+import { useSyncProblems } from '@/hooks/account/useSyncStatus';
 import { GUTTER, spacing } from '@/theme/tokens';
 
 import { Banner } from './Banner';

@@ -3,7 +3,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLimitGuard, type BlockedAction } from '@/hooks/useEntitlement';
+import { useLimitGuard, type BlockedAction } from '@/hooks/billing/useEntitlement';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

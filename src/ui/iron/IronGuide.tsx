@@ -4,8 +4,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 
 import { isWholeRouteVisible } from '@/core/ironing';
+import { INTRO_INDEX, useIronProgress } from '@/hooks/projects/useIronProgress';
 import { useFormatters } from '@/hooks/useFormatters';
-import { INTRO_INDEX, useIronProgress } from '@/hooks/useIronProgress';
 import { showToast } from '@/providers/toasts';
 
 import { Button } from '../components/Button';

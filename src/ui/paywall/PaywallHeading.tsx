@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { TIER_LIMITS, type LimitName, type Tier } from '@/core/entitlement';
-import { useSubscriptionText } from '@/hooks/useSubscriptionText';
+import { useSubscriptionText } from '@/hooks/billing/useSubscriptionText';
 
 import { VStack } from '../components/Stack';
 import { Text } from '../components/Text';

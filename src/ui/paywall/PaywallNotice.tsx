@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { OffersNotice, PurchaseNotice } from '@/hooks/useBilling';
+import type { OffersNotice, PurchaseNotice } from '@/hooks/billing/useBilling';
 
 import { Banner } from '../components/Banner';
 import type { Tone } from '../components/tones';

@@ -4,8 +4,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useSyncProblems } from '@/hooks/account/useSyncStatus';
 import { useMediaUri } from '@/hooks/useMediaUri';
-import { useSyncProblems } from '@/hooks/useSyncStatus';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 

@@ -6,7 +6,7 @@ import { ActivityIndicator, FlatList } from 'react-native';
 
 import { MAX_PHOTO_COUNT } from '@/core/limits';
 import type { Project } from '@/core/project';
-import { useAddPhoto } from '@/hooks/useAddPhoto';
+import { useAddPhoto } from '@/hooks/projects/useAddPhoto';
 import { GUTTER, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useThemeColors } from '@/theme/useTheme';
 

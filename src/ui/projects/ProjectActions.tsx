@@ -9,8 +9,8 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
 import { isActiveProject, isPatternPending, type Project } from '@/core/project';
+import { useProjectCommands } from '@/hooks/projects/useProjectCommands';
 import { useLayout } from '@/hooks/useLayout';
-import { useProjectCommands } from '@/hooks/useProjectCommands';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 

@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 
 import { getPlacedPercentage, type Project } from '@/core/project';
 import { sortUsage, type Usage } from '@/core/usage';
+import { useTimerText } from '@/hooks/projects/useTimerText';
 import { useColourLookup } from '@/hooks/useColours';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
-import { useTimerText } from '@/hooks/useTimerText';
 import { spacing } from '@/theme/tokens';
 
 import { Bead } from '../colours/Bead';

@@ -10,8 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { updateProject } from '@/actions/projects';
 import { MAX_TITLE_LENGTH } from '@/core/limits';
 import { isPatternPending, type Project } from '@/core/project';
+import { useProjectCommands } from '@/hooks/projects/useProjectCommands';
 import { useDatabase } from '@/hooks/useDatabase';
-import { useProjectCommands } from '@/hooks/useProjectCommands';
 
 import { createRequiredTextSchema } from '../components/fieldSchemas';
 import { IconButton } from '../components/IconButton';

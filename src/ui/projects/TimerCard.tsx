@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { isActiveProject, type Project } from '@/core/project';
-import { useTimerText } from '@/hooks/useTimerText';
-import { useTimerToggle } from '@/hooks/useTimerToggle';
+import { useTimerText } from '@/hooks/projects/useTimerText';
+import { useTimerToggle } from '@/hooks/projects/useTimerToggle';
 import { spacing } from '@/theme/tokens';
 
 import { Button } from '../components/Button';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Colour } from '@/core/colour';
-import type { ReviewDraft } from '@/hooks/useRecognitionDraft';
+import type { ReviewDraft } from '@/hooks/recognition/useRecognitionDraft';
 import type { RecognitionRow } from '@/recognition/review';
 
 import { Button } from '../components/Button';

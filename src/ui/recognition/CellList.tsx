@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { useCallback, useMemo, type Dispatch, type SetStateAction } from 'react';
 
-import type { ReviewDraft } from '@/hooks/useRecognitionDraft';
+import type { ReviewDraft } from '@/hooks/recognition/useRecognitionDraft';
 import { hasMixedConfidence, type RecognitionRow } from '@/recognition/review';
 import { playHaptic } from '@/services/device/haptics';
 import { GUTTER } from '@/theme/tokens';

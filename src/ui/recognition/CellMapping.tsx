@@ -2,8 +2,8 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { View } from 'react-native';
 
 import { getCellColourId } from '@/core/pattern';
+import type { ReviewDraft } from '@/hooks/recognition/useRecognitionDraft';
 import { useColourLookup } from '@/hooks/useColours';
-import type { ReviewDraft } from '@/hooks/useRecognitionDraft';
 import { radius } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 

@@ -6,10 +6,10 @@ import * as z from 'zod';
 
 import { deriveFileTitle } from '@/core/fileTitle';
 import { MAX_TITLE_LENGTH } from '@/core/limits';
+import { useRecognitionConfirmation } from '@/hooks/recognition/useRecognitionConfirmation';
+import type { ReviewDraft } from '@/hooks/recognition/useRecognitionDraft';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useRecognitionConfirmation } from '@/hooks/useRecognitionConfirmation';
-import type { ReviewDraft } from '@/hooks/useRecognitionDraft';
 
 import { Banner } from '../components/Banner';
 import { BottomSheet } from '../components/BottomSheet';

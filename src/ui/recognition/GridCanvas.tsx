@@ -3,7 +3,7 @@ import { G, Path } from 'react-native-svg';
 
 import { getGridRect } from '@/core/cellRect';
 import type { Corners } from '@/core/homography';
-import type { GridEditor } from '@/hooks/useGridEditor';
+import type { GridEditor } from '@/hooks/recognition/useGridEditor';
 import { CORNER_NAMES } from '@/recognition/gridGeometry';
 import { computeCellPitch } from '@/recognition/sampling/cellFrames';
 import type { Grid } from '@/recognition/types';

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { CATALOGUES } from '@/core/catalogue';
 import { MAX_PATTERN_SIZE } from '@/core/limits';
-import type { GridEditor } from '@/hooks/useGridEditor';
-import { useRecognitionDraft } from '@/hooks/useRecognitionDraft';
+import type { GridEditor } from '@/hooks/recognition/useGridEditor';
+import { useRecognitionDraft } from '@/hooks/recognition/useRecognitionDraft';
 import { textStyles } from '@/theme/typography';
 
 import { Button } from '../components/Button';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { RecognitionJob } from '@/hooks/useRecognitionJob';
+import type { RecognitionJob } from '@/hooks/recognition/useRecognitionJob';
 import type { ChartProgress } from '@/services/images/loadChart';
 import { spacing } from '@/theme/tokens';
 import { useThemeColors } from '@/theme/useTheme';

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { getRecognitionUsage } from '@/actions/recognition';
 import { isWithinLimit, TIER_LIMITS } from '@/core/entitlement';
 import { selectActiveProjectCount } from '@/db/selectors/projects';
+import { useTier } from '@/hooks/billing/useEntitlement';
+import { useRecognitionGuard } from '@/hooks/recognition/useRecognitionGuard';
 import { useDatabase, useTables } from '@/hooks/useDatabase';
-import { useTier } from '@/hooks/useEntitlement';
-import { useRecognitionGuard } from '@/hooks/useRecognitionGuard';
 
 import { Banner } from '../components/Banner';
 

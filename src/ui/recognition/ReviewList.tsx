@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ReviewDraft } from '@/hooks/useRecognitionDraft';
+import type { ReviewDraft } from '@/hooks/recognition/useRecognitionDraft';
 import type { RecognitionRow } from '@/recognition/review';
 import { spacing } from '@/theme/tokens';
 

@@ -4,8 +4,8 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { ReviewDraft } from '@/hooks/recognition/useRecognitionDraft';
 import { useColourLookup } from '@/hooks/useColours';
-import type { ReviewDraft } from '@/hooks/useRecognitionDraft';
 import { spacing } from '@/theme/tokens';
 
 import { Banner } from '../components/Banner';

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ComponentType } from 'react';
 
-import { useRecognitionDraft, type ReviewDraft } from '@/hooks/useRecognitionDraft';
+import { useRecognitionDraft, type ReviewDraft } from '@/hooks/recognition/useRecognitionDraft';
 
 interface ReviewRouteProps {
   component: ComponentType<{ draft: ReviewDraft }>;

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
+import type { ReviewDraft } from '@/hooks/recognition/useRecognitionDraft';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { ReviewDraft } from '@/hooks/useRecognitionDraft';
 import type { RecognitionRow } from '@/recognition/review';
 
 import { Icon } from '../components/Icon';

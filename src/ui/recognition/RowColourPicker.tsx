@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Colour } from '@/core/colour';
-import type { ReviewDraft } from '@/hooks/useRecognitionDraft';
+import type { ReviewDraft } from '@/hooks/recognition/useRecognitionDraft';
 import { listLikelyColourIds, type RecognitionRow } from '@/recognition/review';
 
 import { ColourPickerSheet } from '../colours/ColourPickerSheet';

@@ -8,9 +8,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Colour } from '@/core/colour';
-import { useCellAssignment } from '@/hooks/useCellAssignment';
+import { useCellAssignment } from '@/hooks/recognition/useCellAssignment';
+import type { ReviewDraft } from '@/hooks/recognition/useRecognitionDraft';
 import { useColourLookup } from '@/hooks/useColours';
-import type { ReviewDraft } from '@/hooks/useRecognitionDraft';
 import { listLikelyColourIds, listRowCells, type RecognitionRow } from '@/recognition/review';
 
 import { BottomSheet } from '../components/BottomSheet';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ReviewDraft } from '@/hooks/useRecognitionDraft';
+import type { ReviewDraft } from '@/hooks/recognition/useRecognitionDraft';
 import { getCellCoordinates } from '@/recognition/gridGeometry';
 import type { RecognitionRow } from '@/recognition/review';
 

@@ -3,9 +3,9 @@ import Crown from 'lucide-react-native/icons/crown';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
-import { useTier } from '@/hooks/useEntitlement';
-import { useSubscriptionText } from '@/hooks/useSubscriptionText';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useSyncStatus } from '@/hooks/account/useSyncStatus';
+import { useTier } from '@/hooks/billing/useEntitlement';
+import { useSubscriptionText } from '@/hooks/billing/useSubscriptionText';
 import { useSessionState } from '@/providers/ServicesProvider';
 
 import { Badge } from '../components/Badge';

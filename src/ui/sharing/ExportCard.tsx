@@ -2,8 +2,8 @@ import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';
 
 import { selectMediaKeys } from '@/db/selectors/media';
+import { useShareArchive } from '@/hooks/sharing/useShareArchive';
 import { useTables } from '@/hooks/useDatabase';
-import { useShareArchive } from '@/hooks/useShareArchive';
 import { writeExport } from '@/services/sharing/exportFile';
 
 import { Button } from '../components/Button';

@@ -7,8 +7,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isWithinLimit } from '@/core/entitlement';
-import { useLimitGuard, useTier } from '@/hooks/useEntitlement';
-import { useShareArchive } from '@/hooks/useShareArchive';
+import { useLimitGuard, useTier } from '@/hooks/billing/useEntitlement';
+import { useShareArchive } from '@/hooks/sharing/useShareArchive';
 import { listEffectiveSwaps } from '@/services/sharing/packageManifest';
 import { writePackage } from '@/services/sharing/writePackage';
 

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { planRestore } from '@/core/restorePlan';
 import { applyRecords, EMPTY_TABLES, type Tables } from '@/db/tables';
+import { useLimitGuard } from '@/hooks/billing/useEntitlement';
+import type { Restore } from '@/hooks/sharing/useRestore';
 import { useDatabase } from '@/hooks/useDatabase';
-import { useLimitGuard } from '@/hooks/useEntitlement';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { Restore } from '@/hooks/useRestore';
 import type { VerifiedExport } from '@/services/sharing/exportFile';
 
 import { Banner } from '../components/Banner';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MAX_IMAGE_BYTES } from '@/core/limits';
-import type { TransferState } from '@/hooks/useTransfer';
+import type { TransferState } from '@/hooks/sharing/useTransfer';
 import { MAX_PACKAGE_BYTES } from '@/services/sharing/packageManifest';
 
 import { Banner } from '../components/Banner';

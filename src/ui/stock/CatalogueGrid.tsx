@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { getKits } from '@/core/catalogue/kits';
 import { groupBySeries, type Series } from '@/core/stockView';
 import { selectVisibleColours } from '@/db/selectors/colours';
-import type { ColourSelection } from '@/hooks/useColourSelection';
+import type { ColourSelection } from '@/hooks/stock/useColourSelection';
+import { useStockSearch } from '@/hooks/stock/useStockView';
 import { useTables } from '@/hooks/useDatabase';
-import { useStockSearch } from '@/hooks/useStockView';
 import { playHaptic } from '@/services/device/haptics';
 import { FORM_MAX_WIDTH, spacing } from '@/theme/tokens';
 

@@ -7,8 +7,8 @@ import type { Colour } from '@/core/colour';
 import { MAX_BEAD_COUNT } from '@/core/limits';
 import type { StockEntry } from '@/core/stockView';
 import { selectSettings } from '@/db/selectors/settings';
+import { useCountEntry } from '@/hooks/stock/useCountEntry';
 import { useColourNamer } from '@/hooks/useColours';
-import { useCountEntry } from '@/hooks/useCountEntry';
 import { useDatabase, useTables } from '@/hooks/useDatabase';
 import { useFormatters } from '@/hooks/useFormatters';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { matchesStockFilter } from '@/core/stockView';
 import { selectBrands, selectOwnBrands, selectOwnEntries } from '@/db/selectors/stockEntries';
+import type { StockView } from '@/hooks/stock/useStockView';
 import { useTables } from '@/hooks/useDatabase';
-import type { StockView } from '@/hooks/useStockView';
 
 import { Chip, ChipRow } from '../components/Chip';
 import { OptionSheet } from '../components/OptionSheet';

@@ -9,8 +9,8 @@ import { StyleSheet } from 'react-native';
 import { STOCK_ORDERS } from '@/core/stockView';
 import { countBeads } from '@/core/usage';
 import { selectStockCounts } from '@/db/selectors/stock';
+import type { StockView } from '@/hooks/stock/useStockView';
 import { useTables } from '@/hooks/useDatabase';
-import type { StockView } from '@/hooks/useStockView';
 import { GUTTER, spacing } from '@/theme/tokens';
 
 import { TabHeader } from '../components/Header';

@@ -8,7 +8,7 @@ import type { ColourCount } from '@/core/colourList/types';
 import { applyCountMode, type CountMode } from '@/core/stock';
 import { selectStockCounts } from '@/db/selectors/stock';
 import { selectBrands } from '@/db/selectors/stockEntries';
-import { useColourList } from '@/hooks/useColourList';
+import { useColourList } from '@/hooks/stock/useColourList';
 import { useDatabase, useTables } from '@/hooks/useDatabase';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSubmitGuard } from '@/hooks/useSubmitGuard';

@@ -4,8 +4,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
 import { groupBySeries, type Series, type StockEntry } from '@/core/stockView';
+import type { StockView } from '@/hooks/stock/useStockView';
 import { useLayout } from '@/hooks/useLayout';
-import type { StockView } from '@/hooks/useStockView';
 import { GRID_MAX_WIDTH } from '@/theme/tokens';
 
 import { Button } from '../components/Button';

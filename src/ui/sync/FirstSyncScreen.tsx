@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useSignOut } from '@/hooks/useAccountActions';
-import { useSyncState } from '@/hooks/useSyncState';
+import { useSignOut } from '@/hooks/account/useAccountActions';
+import { useSyncState } from '@/hooks/account/useSyncState';
 import { useAccount } from '@/providers/accountContext';
 import { useThemeColors } from '@/theme/useTheme';
 

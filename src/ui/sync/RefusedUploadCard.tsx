@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 
+import type { RefusedUpload } from '@/hooks/account/useSyncStatus';
 import { useMediaUri } from '@/hooks/useMediaUri';
-import type { RefusedUpload } from '@/hooks/useSyncStatus';
 import { useAccount } from '@/providers/accountContext';
 import { radius } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';

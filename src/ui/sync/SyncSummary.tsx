@@ -4,9 +4,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 
+import { useSyncStatus, type SyncStatus } from '@/hooks/account/useSyncStatus';
 import { useDatabaseState } from '@/hooks/useDatabase';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useSyncStatus, type SyncStatus } from '@/hooks/useSyncStatus';
 
 import { Card, RowGroup } from '../components/Card';
 import type { IconComponent } from '../components/Icon';

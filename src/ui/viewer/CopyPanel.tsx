@@ -8,8 +8,8 @@ import { MAX_TITLE_LENGTH } from '@/core/limits';
 import { countCells } from '@/core/pattern';
 import type { PatternProject } from '@/core/project';
 import { countBeads } from '@/core/usage';
+import { useProjectLimitGuard } from '@/hooks/billing/useEntitlement';
 import { useDatabase } from '@/hooks/useDatabase';
-import { useProjectLimitGuard } from '@/hooks/useEntitlement';
 import type { ToolState } from '@/hooks/viewer/useToolState';
 import { showToast } from '@/providers/toasts';
 

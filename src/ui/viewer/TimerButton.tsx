@@ -3,8 +3,8 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 
 import type { Project } from '@/core/project';
-import { useTimerText } from '@/hooks/useTimerText';
-import { useTimerToggle } from '@/hooks/useTimerToggle';
+import { useTimerText } from '@/hooks/projects/useTimerText';
+import { useTimerToggle } from '@/hooks/projects/useTimerToggle';
 
 import { CanvasButton } from './canvas/CanvasButton';
 

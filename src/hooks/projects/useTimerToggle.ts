@@ -6,7 +6,7 @@ import { selectProjects } from '@/db/selectors/projects';
 import { showToast } from '@/providers/toasts';
 import { playHaptic } from '@/services/device/haptics';
 
-import { useDatabase } from './useDatabase';
+import { useDatabase } from '../useDatabase';
 
 /** Returns a function that starts or stops the timer, and says if that stopped another one. */
 export function useTimerToggle(project: Project): () => void {

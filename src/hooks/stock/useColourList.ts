@@ -5,7 +5,7 @@ import type { ColourList } from '@/core/colourList/types';
 import { selectVisibleColours } from '@/db/selectors/colours';
 import { selectSettings } from '@/db/selectors/settings';
 
-import { useTables } from './useDatabase';
+import { useTables } from '../useDatabase';
 
 /** Parses `text` with the account's colours and bag sizes. */
 export function useColourList(text: string, defaultBrand: string): ColourList {

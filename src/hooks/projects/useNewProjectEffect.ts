@@ -4,7 +4,7 @@ import { useCallback, useRef } from 'react';
 import { selectProjects } from '@/db/selectors/projects';
 import type { Tables } from '@/db/tables';
 
-import { useDatabase } from './useDatabase';
+import { useDatabase } from '../useDatabase';
 
 /**
  * Calls `onNewProject`, which must be memoised, when the screen regains focus and a project in

@@ -18,7 +18,7 @@ import {
 import { describeAccountError } from '@/services/auth/errorMessages';
 import { playHaptic } from '@/services/device/haptics';
 
-import { useCurrentTime } from './useCurrentTime';
+import { useCurrentTime } from '../useCurrentTime';
 
 const RESEND_DELAY_SECONDS = 30;
 const COUNTDOWN_INTERVAL_MS = 1000;

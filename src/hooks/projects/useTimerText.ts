@@ -1,6 +1,6 @@
 import { formatTimerText, getTotalTimerSeconds, type ProjectTimer } from '@/core/timer';
 
-import { useCurrentTime } from './useCurrentTime';
+import { useCurrentTime } from '../useCurrentTime';
 
 const TICK_INTERVAL_MS = 1000;
 

@@ -8,7 +8,7 @@ import { showToast } from '@/providers/toasts';
 import { isNetworkError } from '@/services/api/errors';
 import type { Offer } from '@/services/billing/billing';
 
-import { useSyncState } from './useSyncState';
+import { useSyncState } from '../account/useSyncState';
 
 export type OffersNotice = 'unavailable' | 'offline' | 'offersFailed';
 export type PurchaseNotice =

@@ -10,7 +10,7 @@ import { selectStockCounts } from '@/db/selectors/stock';
 import { requestConfirmation } from '@/providers/confirmations';
 import { showToast } from '@/providers/toasts';
 
-import { useDatabase } from './useDatabase';
+import { useDatabase } from '../useDatabase';
 
 /** Returns a function that saves a typed count of one colour. */
 export function useCountEntry(colourId: string): (count: number, mode: CountMode) => Promise<void> {

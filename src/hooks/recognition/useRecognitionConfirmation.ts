@@ -10,7 +10,7 @@ import { useAccount } from '@/providers/accountContext';
 import { useServices } from '@/providers/ServicesProvider';
 import { showToast } from '@/providers/toasts';
 
-import { useDiscardGuard } from './useDiscardGuard';
+import { useDiscardGuard } from '../useDiscardGuard';
 import type { ReviewDraft } from './useRecognitionDraft';
 import { useRecognitionGuard } from './useRecognitionGuard';
 

@@ -1,7 +1,7 @@
 import { getRecognitionUsage } from '@/actions/recognition';
 
-import { useDatabase } from './useDatabase';
-import { useLimitGuard, useProjectLimitGuard } from './useEntitlement';
+import { useLimitGuard, useProjectLimitGuard } from '../billing/useEntitlement';
+import { useDatabase } from '../useDatabase';
 
 /** `useLimitGuard` for an action that leads to one more recognition and one more project. */
 export function useRecognitionGuard(): (run: () => void) => void {

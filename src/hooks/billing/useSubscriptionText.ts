@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDatabaseState } from './useDatabase';
+import { useDatabaseState } from '../useDatabase';
+import { useFormatters } from '../useFormatters';
 import { useTier } from './useEntitlement';
-import { useFormatters } from './useFormatters';
 
 /** Says how long the subscription lasts or when it ended; undefined if there has been none. */
 export function useSubscriptionText(): string | undefined {

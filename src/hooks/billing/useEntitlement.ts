@@ -5,7 +5,7 @@ import { createStore } from 'zustand';
 import { getCurrentTier, isWithinLimit, type LimitName, type Tier } from '@/core/entitlement';
 import { selectActiveProjectCount } from '@/db/selectors/projects';
 
-import { useDatabase, useDatabaseState } from './useDatabase';
+import { useDatabase, useDatabaseState } from '../useDatabase';
 
 /** An action that a limit stopped. The paywall runs it after a purchase that lifts the limit. */
 export interface BlockedAction {

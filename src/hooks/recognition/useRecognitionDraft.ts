@@ -5,7 +5,7 @@ import { createRequiredContext } from '@/providers/createRequiredContext';
 import { assignCells, summariseReview, type Review } from '@/recognition/review';
 import type { Chart } from '@/services/images/loadChart';
 
-import { usePreference } from './usePreference';
+import { usePreference } from '../usePreference';
 
 /** The state that the recognition screens share. It lasts as long as their layout is mounted. */
 export function useRecognitionDraftState() {

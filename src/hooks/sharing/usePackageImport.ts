@@ -7,7 +7,7 @@ import { showToast } from '@/providers/toasts';
 import { importPackage, readPackage, type VerifiedPackage } from '@/services/sharing/importPackage';
 import { pickArchive } from '@/services/sharing/pickArchive';
 
-import { useProjectLimitGuard } from './useEntitlement';
+import { useProjectLimitGuard } from '../billing/useEntitlement';
 import { useTransfer } from './useTransfer';
 
 /** Reads the package at `initialUri`, if that is given, or one that the user picks. */

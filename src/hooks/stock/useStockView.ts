@@ -15,9 +15,9 @@ import {
   selectStockEntriesById,
 } from '@/db/selectors/stockEntries';
 
-import { useColourSearch } from './useColours';
-import { useTables } from './useDatabase';
-import { usePreference } from './usePreference';
+import { useColourSearch } from '../useColours';
+import { useTables } from '../useDatabase';
+import { usePreference } from '../usePreference';
 
 export type StockView = ReturnType<typeof useStockView>;
 

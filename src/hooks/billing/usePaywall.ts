@@ -11,8 +11,8 @@ import {
   type Tier,
 } from '@/core/entitlement';
 
+import { useDatabase, useDatabaseState } from '../useDatabase';
 import { useOffers, usePurchase } from './useBilling';
-import { useDatabase, useDatabaseState } from './useDatabase';
 import { blockedActionStore, useTier, type BlockedAction } from './useEntitlement';
 
 /** iOS drops a share sheet or picker that is presented while the paywall is still sliding away. */

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/providers/accountContext';
 import type { Upload, UploadRefusal } from '@/services/media/mediaLibrary';
 
-import { useDatabaseState } from './useDatabase';
+import { useDatabaseState } from '../useDatabase';
 import { useSyncState } from './useSyncState';
 
 export type SyncStatus = 'synced' | 'syncing' | 'offline' | 'error' | 'needsReview';

@@ -4,7 +4,7 @@ import { updatePatternProgress } from '@/actions/patternProgress';
 import { selectPatternProgress } from '@/db/selectors/patterns';
 import { playHaptic } from '@/services/device/haptics';
 
-import { useDatabase, useTables } from './useDatabase';
+import { useDatabase, useTables } from '../useDatabase';
 
 /** The index of the advice that precedes the first zone. */
 export const INTRO_INDEX = -1;

@@ -9,9 +9,9 @@ import type { Project } from '@/core/project';
 import { requestConfirmation } from '@/providers/confirmations';
 import { showToast } from '@/providers/toasts';
 
-import { useDatabase } from './useDatabase';
-import { useProjectLimitGuard } from './useEntitlement';
-import { useSubmitGuard } from './useSubmitGuard';
+import { useProjectLimitGuard } from '../billing/useEntitlement';
+import { useDatabase } from '../useDatabase';
+import { useSubmitGuard } from '../useSubmitGuard';
 
 /** The actions of Project detail, with their limits, confirmations and toasts. */
 export function useProjectCommands(project: Project) {
