@@ -1,10 +1,17 @@
 import { clamp } from 'es-toolkit';
 
-import type { GreyImage } from '@/recognition/sampling/greyImage';
+import {
+  accumulateFrame,
+  createGreyImage,
+  getBoxHeight,
+  getBoxWidth,
+  type GreyImage,
+} from '@/recognition/sampling/greyImage';
 import type { Random } from '@test/charts/random';
 
 import type { RenderedText } from './renderText';
 
+const OUTLINE_DIRECTION_COUNT = 8;
 const BLOCK_SIZE = 8;
 const DCT_MATRIX = Float32Array.from({ length: BLOCK_SIZE ** 2 }, (_, index) => {
   const frequency = Math.floor(index / BLOCK_SIZE);
@@ -29,13 +36,44 @@ function fillShape(
   }
 }
 
+/** Dilates `image` by a fractional `radius`, as the maximum of copies shifted around a circle. */
+function dilateImage(image: GreyImage, radius: number): GreyImage {
+  const { width, height } = image;
+  const data = Float32Array.from(image.data);
+  const axes = { xAxis: { x: width, y: 0 }, yAxis: { x: 0, y: height } };
+  for (let direction = 0; direction < OUTLINE_DIRECTION_COUNT; direction++) {
+    const angle = (2 * Math.PI * direction) / OUTLINE_DIRECTION_COUNT;
+    const centre = {
+      x: width / 2 + radius * Math.cos(angle),
+      y: height / 2 + radius * Math.sin(angle),
+    };
+    const shifted = createGreyImage(width, height);
+    accumulateFrame(image, { centre, ...axes }, shifted);
+    shifted.data.forEach((ink, index) => (data[index] = Math.max(data[index], ink)));
+  }
+  return { width, height, data };
+}
+
+/** Makes the text hollow: the ink is an outline around strokes of about the opposite polarity. */
+export function drawOutline({ image, box }: RenderedText, random: Random): void {
+  const radius = random.nextFloat(0.07, 0.18) * getBoxHeight(box);
+  const strokeInk = random.nextFloat(-0.8, 0.2);
+  dilateImage(image, radius).data.forEach((outlineInk, index) => {
+    image.data[index] = outlineInk + (strokeInk - outlineInk) * image.data[index];
+  });
+  box.left -= radius;
+  box.top -= radius;
+  box.right += radius;
+  box.bottom += radius;
+}
+
 /** Draws the grid lines, neighbouring cells or edge of a round bead around the text. */
 export function drawCellBorder({ image, box }: RenderedText, random: Random): void {
-  const textHeight = box.bottom - box.top;
+  const textHeight = getBoxHeight(box);
   const centreX = (box.left + box.right) / 2 + random.nextFloat(-0.08, 0.08) * textHeight;
   const centreY = (box.top + box.bottom) / 2 + random.nextFloat(-0.15, 0.15) * textHeight;
   const radius =
-    Math.max(box.right - box.left, 1.3 * textHeight) / 2 + random.nextFloat(0.04, 0.3) * textHeight;
+    Math.max(getBoxWidth(box), 1.3 * textHeight) / 2 + random.nextFloat(0.04, 0.3) * textHeight;
   const thickness = random.nextFloat(0.08, 0.4) * textHeight;
   const isRound = random.nextBoolean(0.3);
   fillShape(image, random.nextFloat(0.1, 1.2), 1, (x, y) => {
@@ -51,7 +89,7 @@ export function drawWatermarkStroke({ image, box }: RenderedText, random: Random
   const normalY = Math.sin(angle);
   const offset =
     normalX * random.nextFloat(box.left, box.right) + normalY * random.nextFloat(0, image.height);
-  const halfWidth = random.nextFloat(0.05, 0.5) * (box.bottom - box.top);
+  const halfWidth = random.nextFloat(0.05, 0.5) * getBoxHeight(box);
   fillShape(
     image,
     random.nextFloat(-0.4, 1),
@@ -63,7 +101,7 @@ export function drawWatermarkStroke({ image, box }: RenderedText, random: Random
 /** Draws what an empty cell may hold: a checkerboard, a dot or ring, or part of a watermark. */
 export function drawEmptyCell(rendered: RenderedText, random: Random): void {
   const { image, box } = rendered;
-  const size = random.nextFloat(0.2, 1.4) * (box.bottom - box.top);
+  const size = random.nextFloat(0.2, 1.4) * getBoxHeight(box);
   const centreX = random.nextFloat(box.left, box.right);
   const centreY = random.nextFloat(box.top, box.bottom);
   image.data.fill(0);

@@ -7,7 +7,12 @@ import {
   encodeStates,
   type ClassProbabilities,
 } from '@/recognition/reading/ctc';
-import { computeActivations, getWindowStart, type Layer } from '@/recognition/reading/network';
+import {
+  computeActivations,
+  getWindowStart,
+  MIN_ACTIVATION,
+  type Layer,
+} from '@/recognition/reading/network';
 
 import type { TrainingSample } from './trainingSample';
 
@@ -93,7 +98,7 @@ function backpropagateLayer(
     const end = Math.min(input.length, start + layer.weights.length);
     for (let index = Math.max(0, start); index < end; index++) {
       const value = input[index];
-      if (value <= 0) continue;
+      if (value < MIN_ACTIVATION) continue;
       const weights = layer.weights[index - start];
       const weightGradients = layerGradient.weights[index - start];
       let sum = ACTIVATION_PENALTY;

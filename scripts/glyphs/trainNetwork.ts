@@ -7,15 +7,11 @@ import type { Layer } from '@/recognition/reading/network';
 import { listParameterRows } from './layers';
 import type { RoundRequest, RoundResult } from './trainingWorker';
 
-export interface TrainingPhase {
-  roundCount: number;
-  peakLearningRate: number;
-  /** The number of rounds in which the learning rate would fall to 0. */
-  decayRoundCount: number;
-  /** One worker thread runs for each seed. */
-  workerSeeds: number[];
-}
-
+export const ROUND_COUNT = 900;
+/** Reached after the warm-up. The learning rate then falls linearly to 0. */
+const PEAK_LEARNING_RATE = 0.002;
+/** One worker thread runs for each seed. */
+const WORKER_SEEDS = [2, 3];
 const WARM_UP_ROUND_COUNT = 6;
 
 async function runRound(worker: Worker, request: RoundRequest): Promise<RoundResult> {
@@ -30,15 +26,14 @@ async function runRound(worker: Worker, request: RoundRequest): Promise<RoundRes
  */
 export async function* trainNetwork(
   layers: Layer[],
-  { roundCount, peakLearningRate, decayRoundCount, workerSeeds }: TrainingPhase,
 ): AsyncGenerator<{ round: number; loss: number }> {
   const parameterRows = listParameterRows(layers);
   const workerPath = require.resolve('./trainingWorker');
-  const workers = workerSeeds.map((seed) => new Worker(workerPath, { workerData: seed }));
+  const workers = WORKER_SEEDS.map((seed) => new Worker(workerPath, { workerData: seed }));
   try {
-    for (let round = 1; round <= roundCount; round++) {
-      const schedule = Math.min(round / WARM_UP_ROUND_COUNT, 1 - (round - 1) / decayRoundCount);
-      const request = { parameterRows, learningRate: peakLearningRate * schedule };
+    for (let round = 1; round <= ROUND_COUNT; round++) {
+      const schedule = Math.min(round / WARM_UP_ROUND_COUNT, 1 - (round - 1) / ROUND_COUNT);
+      const request = { parameterRows, learningRate: PEAK_LEARNING_RATE * schedule };
       const results = await Promise.all(workers.map((worker) => runRound(worker, request)));
       parameterRows.forEach((parameters, row) => {
         const copies = results.map((result) => result.parameterRows[row]);

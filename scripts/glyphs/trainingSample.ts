@@ -1,5 +1,5 @@
 import { extractTextStrip, getColumnStep, STRIP_HEIGHT } from '@/recognition/reading/textStrip';
-import type { Box } from '@/recognition/sampling/greyImage';
+import { getBoxHeight, type Box } from '@/recognition/sampling/greyImage';
 import type { Random } from '@test/charts/random';
 
 import {
@@ -8,16 +8,18 @@ import {
   adjustStrokeWeight,
   drawCellBorder,
   drawEmptyCell,
+  drawOutline,
   drawWatermarkStroke,
   filterImage,
 } from './degradations';
-import type { Typeface } from './glyph';
+import type { Glyph, Typeface } from './glyph';
 import { renderText, type RenderedText } from './renderText';
 import { pickTrainingText } from './trainingText';
 
 /** In pixels. Cap heights are log-uniform, so that small text gets most of the training. */
 const MIN_CAP_HEIGHT = 3.8;
 const MAX_CAP_HEIGHT = 14;
+const MIN_OUTLINED_CAP_HEIGHT = 6;
 const EMPTY_SAMPLE_SHARE = 0.05;
 
 export interface TrainingSample {
@@ -30,6 +32,9 @@ export interface TrainingSample {
 function degradeText(rendered: RenderedText, capHeight: number, random: Random): void {
   const { image } = rendered;
   adjustStrokeWeight(image, Math.exp(random.nextFloat(-0.7, 0.8)));
+  if (capHeight > MIN_OUTLINED_CAP_HEIGHT && random.nextBoolean(0.14)) {
+    drawOutline(rendered, random);
+  }
   if (random.nextBoolean(0.35)) drawCellBorder(rendered, random);
   if (random.nextBoolean(0.15)) drawWatermarkStroke(rendered, random);
   filterImage(image, random.nextFloat(-0.12, Math.min(0.3, 0.04 * (capHeight - 2.5))));
@@ -44,7 +49,7 @@ function degradeText(rendered: RenderedText, capHeight: number, random: Random):
 
 /** Imitates the error of a measured text box, which blur pushes outwards. */
 function perturbBox(box: Box, random: Random): Box {
-  const height = box.bottom - box.top;
+  const height = getBoxHeight(box);
   const pickError = (share: number) =>
     (random.nextFloat(-share, share) + random.nextFloat(-share, share)) * height +
     random.nextFloat(0, 0.3);
@@ -56,24 +61,29 @@ function perturbBox(box: Box, random: Random): Box {
   };
 }
 
+/** Picks a form of each character from one of the typefaces that have them all. */
+function pickGlyphs(text: string, families: Typeface[][], random: Random): Glyph[] {
+  const characters = [...text];
+  const hasCharacters = (typeface: Typeface) =>
+    characters.every((character) => typeface.has(character));
+  const family = random.pickItem(families.filter((typefaces) => typefaces.some(hasCharacters)));
+  const typeface = random.pickItem(family.filter(hasCharacters));
+  return characters.map((character) => random.pickItem(typeface.get(character) ?? []));
+}
+
 export function createTrainingSample(families: Typeface[][], random: Random): TrainingSample {
   const text = pickTrainingText(random);
-  for (;;) {
-    const typeface = random.pickItem(random.pickItem(families));
-    const forms = [...text].map((character) => typeface.get(character));
-    if (!forms.every((alternatives) => alternatives !== undefined)) continue;
-    const capHeight = MIN_CAP_HEIGHT * (MAX_CAP_HEIGHT / MIN_CAP_HEIGHT) ** random.nextFloat(0, 1);
-    const rendered = renderText(forms.map(random.pickItem), capHeight, random);
-    const isEmpty = random.nextBoolean(EMPTY_SAMPLE_SHARE);
-    if (isEmpty) drawEmptyCell(rendered, random);
-    degradeText(rendered, capHeight, random);
-    const box = perturbBox(rendered.box, random);
-    const backgroundLuma = random.nextFloat(-0.02, 0.06);
-    const strip = extractTextStrip(rendered.image, { box, backgroundLuma, polarity: 1 });
-    if (isEmpty) return { text: '', strip, columns: [] };
-    const centreColumn = strip.length / STRIP_HEIGHT / 2;
-    const centreX = (box.left + box.right) / 2;
-    const columns = rendered.centres.map((x) => centreColumn + (x - centreX) / getColumnStep(box));
-    return { text, strip, columns };
-  }
+  const capHeight = MIN_CAP_HEIGHT * (MAX_CAP_HEIGHT / MIN_CAP_HEIGHT) ** random.nextFloat(0, 1);
+  const rendered = renderText(pickGlyphs(text, families, random), capHeight, random);
+  const isEmpty = random.nextBoolean(EMPTY_SAMPLE_SHARE);
+  if (isEmpty) drawEmptyCell(rendered, random);
+  degradeText(rendered, capHeight, random);
+  const box = perturbBox(rendered.box, random);
+  const backgroundLuma = random.nextFloat(-0.02, 0.06);
+  const strip = extractTextStrip(rendered.image, { box, backgroundLuma, polarity: 1 });
+  if (isEmpty) return { text: '', strip, columns: [] };
+  const centreColumn = strip.length / STRIP_HEIGHT / 2;
+  const centreX = (box.left + box.right) / 2;
+  const columns = rendered.centres.map((x) => centreColumn + (x - centreX) / getColumnStep(box));
+  return { text, strip, columns };
 }

@@ -8,6 +8,9 @@ export interface Layer {
   biases: Float32Array;
 }
 
+/** The threshold of the ReLU. Smaller inputs count as 0, which makes the activations sparser. */
+export const MIN_ACTIVATION = 0.05;
+
 /** Returns the input index at which the window of `step` starts. It is negative in the padding. */
 export function getWindowStart(layer: Layer, step: number): number {
   const padding = (layer.kernelSize - layer.stride) >> 1;
@@ -40,7 +43,7 @@ function addWeightedRows(sums: Float32Array, rows: Float32Array[], factors: numb
   }
 }
 
-/** Skipping inputs that are not positive applies the previous layer's ReLU and saves most work. */
+/** Skipping inputs below `MIN_ACTIVATION` applies the previous layer's ReLU and saves most work. */
 function applyLayer(layer: Layer, input: Float32Array): Float32Array {
   const { weights, biases } = layer;
   const stepCount = Math.ceil(input.length / layer.inputChannelCount / layer.stride);
@@ -51,7 +54,7 @@ function applyLayer(layer: Layer, input: Float32Array): Float32Array {
     const rows: Float32Array[] = [];
     const factors: number[] = [];
     for (let index = Math.max(0, start); index < end; index++) {
-      if (input[index] <= 0) continue;
+      if (input[index] < MIN_ACTIVATION) continue;
       rows.push(weights[index - start]);
       factors.push(input[index]);
     }
