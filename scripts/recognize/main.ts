@@ -3,18 +3,12 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { buildSync } from 'esbuild';
 
-import { CATALOGUES, DEFAULT_CATALOGUE, findCatalogues, type Catalogue } from '@/core/catalogue';
+import { DEFAULT_CATALOGUE } from '@/core/catalogue';
 
+import { parseBrand } from './parseBrand';
 import { recognizeFile } from './recognizeFile';
 
 const USAGE = 'Usage: npm run recognize -- [--brand BRAND] [--jitless] IMAGE...';
-
-function getCatalogue(brand: string): Catalogue {
-  const catalogues = findCatalogues(brand);
-  if (catalogues.length === 1) return catalogues[0];
-  const brands = CATALOGUES.map((catalogue) => catalogue.brand).join(', ');
-  throw new Error(`--brand is "${brand}", expected one of: ${brands}`);
-}
 
 /** Node cannot load TypeScript without its JIT, so the child process reads a bundle of this script. */
 function runWithoutJit(args: string[]): void {
@@ -41,7 +35,7 @@ async function main(): Promise<void> {
     },
   });
   if (imagePaths.length === 0) throw new Error('IMAGE is missing');
-  const catalogue = getCatalogue(values.brand);
+  const catalogue = parseBrand(values.brand);
   if (values.jitless) return runWithoutJit(['--brand', values.brand, '--', ...imagePaths]);
 
   for (const image of imagePaths) {

@@ -3,10 +3,11 @@ import { computeDeltaE } from '@/core/colourSpace';
 
 import type { ChartAnalysis } from './analyseChart';
 import { countGroupCells } from './clustering/cellGroup';
-import type { GroupReading } from './reading/readGroup';
+import { MIN_LEGIBLE_PITCH } from './legibility';
+import type { GroupReading } from './reading/readGroups';
 import { getBoxHeight } from './sampling/greyImage';
-import { MIN_LEGIBLE_PITCH, type SampledChart } from './sampling/sampleCells';
-import { hasPageColour } from './sampling/sampleFill';
+import type { SampledChart } from './sampling/sampleCells';
+import { hasPageColour } from './sampling/fill';
 
 /** What the beads' cells hold besides their fill. `symbols` includes the holes of rings. */
 export type MarkKind =
@@ -16,7 +17,7 @@ export type MarkKind =
 const MIN_CLEAR_PITCH = 16;
 const SMALL_TEXT_HEIGHT = 5;
 
-const MIN_CODE_PROBABILITY = 0.3;
+const MIN_CLEAR_PROBABILITY = 0.3;
 const MIN_CONFIRMED_PROBABILITY = 0.003;
 const MAX_CONFIRMING_DELTA_E = 12;
 /** This many confirmed codes are no accident, however many other marks outnumber them. */
@@ -48,14 +49,14 @@ function findConfirmedColour(
 /** A weak reading counts if the fill confirms it. A bare digit may be a symbol, so it always must. */
 function isCode(reading: GroupReading): boolean {
   return (
-    (reading.codeProbability > MIN_CODE_PROBABILITY && reading.text.length > 1) ||
+    (reading.codeProbability > MIN_CLEAR_PROBABILITY && reading.text.length > 1) ||
     findConfirmedColour(reading, MIN_CONFIRMED_PROBABILITY) !== undefined
   );
 }
 
 function countConfirmedColours(readings: GroupReading[]): number {
   return new Set(
-    readings.flatMap((reading) => findConfirmedColour(reading, MIN_CODE_PROBABILITY) ?? []),
+    readings.flatMap((reading) => findConfirmedColour(reading, MIN_CLEAR_PROBABILITY) ?? []),
   ).size;
 }
 

@@ -1,12 +1,9 @@
+import { RELIABLE_PITCH } from './legibility';
 import { computeCellPitch } from './sampling/cellFrames';
-import type { Grid, RgbaImage } from './types';
+import type { Grid, ImageSize, RgbaImage } from './types';
 import { computeWorkingSize } from './workingSize';
 
-type ImageSize = Pick<RgbaImage, 'width' | 'height'>;
-
-/** Pixels a cell at which codes are read reliably. */
-const LEGIBLE_PITCH = 14;
-/** Holds 300 × 300 cells at `LEGIBLE_PITCH`, in 80 MB. */
+/** Holds 300 × 300 cells at `RELIABLE_PITCH`, in 80 MB. */
 const MAX_PIXEL_COUNT = 20_000_000;
 /** A smaller gain is not worth a second decoding. */
 const MIN_ENLARGEMENT = 1.2;
@@ -18,7 +15,7 @@ export function computeLegibleSize(
   pitch: number,
 ): ImageSize | null {
   const enlargement = Math.min(
-    LEGIBLE_PITCH / pitch,
+    RELIABLE_PITCH / pitch,
     original.width / decoded.width,
     Math.sqrt(MAX_PIXEL_COUNT / (decoded.width * decoded.height)),
   );

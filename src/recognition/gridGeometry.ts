@@ -17,9 +17,7 @@ import {
 } from '@/core/homography';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 
-import type { Grid, RgbaImage } from './types';
-
-type ImageBounds = Pick<RgbaImage, 'width' | 'height'>;
+import type { Grid, ImageSize } from './types';
 
 /** `crop` moves the two edges that meet at a corner. `perspective` moves the corner alone. */
 export type CornerMode = 'crop' | 'perspective';
@@ -41,7 +39,7 @@ const MIN_CORNER_SINE = 0.25;
 const MIN_EDGE_PIXELS = 1;
 
 /** The starting point for an image in which no grid was detected. */
-export function createManualGrid({ width, height }: ImageBounds): Grid {
+export function createManualGrid({ width, height }: ImageSize): Grid {
   const [start, end] = [MANUAL_GRID_INSET, 1 - MANUAL_GRID_INSET];
   const corners = createRectangleCorners(start * width, start * height, end * width, end * height);
   const size = DEFAULT_SETTINGS.defaultBoardSize;
@@ -68,7 +66,7 @@ export function moveCorner(
   name: keyof Corners,
   target: Point,
   mode: CornerMode,
-  bounds: ImageBounds,
+  bounds: ImageSize,
 ): Corners {
   const clampPoint = (x: number, y: number) => ({
     x: clamp(x, 0, bounds.width),

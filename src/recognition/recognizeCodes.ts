@@ -1,65 +1,25 @@
 import { meanBy, partition } from 'es-toolkit';
 
-import type { Lab } from '@/core/colourSpace';
-
 import type { ChartAnalysis } from './analyseChart';
 import { hasSmallText } from './classifyMarks';
-import { countGroupCells, type CellGroup } from './clustering/cellGroup';
+import type { CellGroup } from './clustering/cellGroup';
 import { selectLegendCounts } from './legend/legendCounts';
 import { assignCodes, type CodedChart } from './matching/assignCodes';
-import type { ChartEvidence } from './matching/codeWeights';
-import { findLikelyColour, fitFillModel, listFillTables } from './matching/fillModel';
-import { hasText, readGroups, type GroupReading } from './reading/readGroup';
-import { hasPageColour } from './sampling/sampleFill';
-import { computeQuantile } from './statistics';
+import { collectEvidence, type ChartEvidence } from './matching/chartEvidence';
+import { hasText, readGroups } from './reading/readGroups';
+import { hasPageColour } from './sampling/fill';
 import { summariseClusters } from './summariseClusters';
 import { mapProgress, type Task } from './task';
 import type { RecognitionResult, RecognitionWarning } from './types';
 
 /** Compression leaves little contrast in small white text on a light fill. */
 const MIN_FAINT_CONTRAST = 3;
-const FITTED_GROUP_COUNT = 40;
-const BACKGROUND_GROUP_COUNT = 8;
-const WHITE: Lab = [100, 0, 0];
 /** A chart whose fills are typically farther from its codes' colours is of another brand. */
 const MAX_MEDIAN_FILL_ERROR = 30;
 const MIN_LEGIBILITY = 0.3;
 
 function hasFaintCode(group: CellGroup): boolean {
   return group.ink.contrast > MIN_FAINT_CONTRAST && !hasPageColour(group);
-}
-
-/** Returns the fills of empty cells, which are blank or all carry one symbol. */
-function listBackgrounds(readings: GroupReading[], blankGroups: CellGroup[]): Lab[] {
-  const groups = blankGroups.slice(0, BACKGROUND_GROUP_COUNT);
-  const symbolGroups = readings.filter((reading) => !hasText(reading)).map(({ group }) => group);
-  if (countGroupCells(symbolGroups) > countGroupCells(groups)) groups.push(symbolGroups[0]);
-  return [WHITE, ...groups.map(({ fill }) => fill.lab)];
-}
-
-function collectEvidence(
-  { catalogue, tolerance, legendFills }: ChartAnalysis,
-  readings: GroupReading[],
-  blankGroups: CellGroup[],
-): ChartEvidence {
-  const observations = readings
-    .flatMap(({ codes, group: { fill, ink } }) => {
-      const colour = findLikelyColour(codes, fill.lab);
-      return colour ? [{ colour, fill: fill.lab, contrast: ink.contrast }] : [];
-    })
-    .slice(0, FITTED_GROUP_COUNT);
-  // A chart for printing in black and white has codes but no fills.
-  const whiteTable = new Map(catalogue.colours.map((colour) => [colour, WHITE]));
-  return {
-    fillModel: fitFillModel(observations, [...listFillTables(catalogue), whiteTable]),
-    legendFills,
-    fillNoise: tolerance.chroma / 3,
-    codeContrast: computeQuantile(
-      observations.map(({ contrast }) => contrast),
-      0.5,
-    ),
-    backgrounds: listBackgrounds(readings, blankGroups),
-  };
 }
 
 function listWarnings(

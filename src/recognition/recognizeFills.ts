@@ -10,7 +10,7 @@ import { markDoubtful } from './matching/confidence';
 import { listSolidColours, matchFills } from './matching/matchFills';
 import { correctExposure, mergeShades } from './matching/photoColours';
 import type { CellSample } from './sampling/sampleCells';
-import { hasPageColour } from './sampling/sampleFill';
+import { hasPageColour } from './sampling/fill';
 import { computeQuantile, pickEvenly } from './statistics';
 import { mapProgress, type Task } from './task';
 import type { Grid, RecognitionResult, RecognitionWarning } from './types';

@@ -22,12 +22,12 @@ export interface ClusterSummary {
   legendCount: number | null;
 }
 
-function countCells(clusters: readonly CellCluster[]): number {
+function countClusterCells(clusters: readonly CellCluster[]): number {
   return sumBy(clusters, (cluster) => cluster.cellIndices.length);
 }
 
 function computeRowConfidence(clusters: CellCluster[], legendCount: number | null): number {
-  const count = countCells(clusters);
+  const count = countClusterCells(clusters);
   let cumulativeCount = 0;
   let confidence = 0;
   for (const cluster of sortBy(clusters, ['confidence'])) {
@@ -51,7 +51,7 @@ function summariseColour(
   const alternativeIds = largestFirst.flatMap((cluster) => cluster.alternativeColourIds);
   return {
     colourId,
-    count: countCells(clusters),
+    count: countClusterCells(clusters),
     confidence: computeRowConfidence(clusters, legendCount),
     alternativeColourIds: uniq(alternativeIds).filter((id) => id !== colourId),
     cellIndices: largestFirst.flatMap((cluster) => cluster.cellIndices),

@@ -33,6 +33,10 @@ export function* mapProgress<Result>(
 
 export class TaskCancelledError extends Error {}
 
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new TaskCancelledError('signal was aborted');
+}
+
 /** Runs `task` in time slices. Rejects with `TaskCancelledError` once `signal` is aborted. */
 export async function runTask<Result>(
   task: Task<Result>,
@@ -41,7 +45,7 @@ export async function runTask<Result>(
 ): Promise<Result> {
   for (;;) {
     await new Promise((resolve) => setTimeout(resolve, 0));
-    if (signal.aborted) throw new TaskCancelledError('signal was aborted');
+    throwIfCancelled(signal);
     const deadline = Date.now() + TIME_SLICE_MS;
     let step = task.next();
     while (!step.done && Date.now() < deadline) step = task.next();

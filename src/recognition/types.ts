@@ -1,9 +1,13 @@
 import type { Corners } from '@/core/homography';
 
-/** 8-bit RGBA pixels, row-major, with straight alpha. */
-export interface RgbaImage {
+export interface ImageSize {
   width: number;
   height: number;
+}
+
+/** 8-bit RGBA pixels, row-major, with straight alpha. */
+export interface RgbaImage extends ImageSize {
+  /** Its `byteOffset` is a multiple of 4, as `getPackedPixels` needs. */
   data: Uint8Array;
 }
 

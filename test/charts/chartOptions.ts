@@ -42,6 +42,7 @@ export interface ChartOptions {
   pitch: number;
   /** Page margin, in cells. */
   margin: number;
+  pageFill: string;
   colourCount: number;
   /** Median difference of an sRGB channel between a fill and its catalogue colour. */
   fillDeviation: number;
@@ -55,6 +56,8 @@ export interface ChartOptions {
   /** Rings never show codes. */
   showCodes: boolean;
   zeroPadded: boolean;
+  /** Gives every code one colour and an outline, instead of a colour that suits its fill. */
+  codeOutline: { color: string; outlineColor: string } | null;
   /** Font size of the codes as a share of the pitch. Codes that would overflow shrink. */
   codeSize: number;
   lines: LineOptions | null;
@@ -146,6 +149,7 @@ export function pickChartOptions(random: Random): ChartOptions {
     rows: random.nextInt(10, 56),
     pitch: random.nextBoolean(0.7) ? random.nextInt(18, 40) : random.nextFloat(18, 40),
     margin: random.nextBoolean(0.2) ? 0 : random.nextFloat(0.2, 3),
+    pageFill: '#FFFFFF',
     colourCount: random.nextInt(3, 28),
     fillDeviation: random.pickItem([0, 4, 8, 12]),
     fullCoverage: random.nextBoolean(0.3),
@@ -156,6 +160,7 @@ export function pickChartOptions(random: Random): ChartOptions {
     shadow: random.nextBoolean(0.15),
     showCodes: random.nextBoolean(0.85),
     zeroPadded: random.nextBoolean(0.2),
+    codeOutline: null,
     codeSize: random.nextFloat(0.36, 0.54),
     lines: ruled ? random.pickItem(LINE_STYLES) : null,
     boldLines: ruled && random.nextBoolean(0.6) ? pickBoldLines(random) : null,

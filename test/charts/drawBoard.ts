@@ -1,11 +1,11 @@
 import { range } from 'es-toolkit';
 import type { ChartOptions, LineOptions, RulerOptions, Side } from './chartOptions';
 import { getTextColor, type ChartColour, type ChartPattern } from './chartPattern';
-import { drawElement, drawRectangle, drawText, type Box } from './svg';
+import { drawElement, drawRectangle, drawText, type Rect } from './svg';
 
 const CHECKER_FILL = '#E6E6E6';
 
-function getCellBox(col: number, row: number, pitch: number): Box {
+function getCellBox(col: number, row: number, pitch: number): Rect {
   return { x: col * pitch, y: row * pitch, width: pitch, height: pitch };
 }
 
@@ -30,12 +30,12 @@ function drawEmptyCell(col: number, row: number, { emptyStyle, pitch }: ChartOpt
   }
 }
 
-function drawShadow(box: Box): string {
+function drawShadow(box: Rect): string {
   const offset = box.width * 0.15;
   return drawElement('rect', { ...box, x: box.x + offset, y: box.y + offset, opacity: 0.25 });
 }
 
-function drawBead(box: Box, colour: ChartColour, options: ChartOptions): string {
+function drawBead(box: Rect, colour: ChartColour, options: ChartOptions): string {
   const { beadShape, pitch, fontPath, showCodes, codeSize } = options;
   const centre = { cx: box.x + pitch / 2, cy: box.y + pitch / 2 };
   if (beadShape === 'ring') {
@@ -49,12 +49,14 @@ function drawBead(box: Box, colour: ChartColour, options: ChartOptions): string 
   if (!showCodes) return shape;
   const maxWidth = pitch * (beadShape === 'disc' ? 0.74 : 0.84);
   const style = { fontPath, size: pitch * codeSize, color: colour.textColor, maxWidth };
-  return shape + drawText(colour.printedCode, centre.cx, centre.cy, style);
+  return (
+    shape + drawText(colour.printedCode, centre.cx, centre.cy, { ...style, ...options.codeOutline })
+  );
 }
 
 /** Draws the lattice lines within `box`, which is measured in cells. */
 function drawLines(
-  box: Box,
+  box: Rect,
   pitch: number,
   line: LineOptions & { interval?: number; offset?: number; dashed?: boolean },
 ): string {
@@ -84,7 +86,7 @@ function drawRuler(side: Side, rulers: RulerOptions, options: ChartOptions): str
   }[side];
   const cellCount = box.width * box.height;
   const descending = rulers.reversed && (side === 'bottom' || side === 'right');
-  const color = getTextColor(rulers.fill ?? '#FFFFFF');
+  const color = getTextColor(rulers.fill ?? options.pageFill);
   const style = { fontPath, size: pitch * options.codeSize, color, maxWidth: pitch * 0.85 };
   const cells = range(cellCount).map((index) => {
     const cell = getCellBox(

@@ -1,10 +1,11 @@
 import { compact, groupBy } from 'es-toolkit';
+import type { ImageSize } from '@/recognition/types';
 import type { ChartOptions, LegendOptions } from './chartOptions';
-import type { ChartColour, ChartPattern } from './chartPattern';
-import { drawElement, drawText, translateContent, type Size } from './svg';
+import { getTextColor, type ChartColour, type ChartPattern } from './chartPattern';
+import { drawElement, drawText, translateContent } from './svg';
 
 /** In units of the font size, spacing included. */
-const ENTRY_SIZES: Record<LegendOptions['style'], Size> = {
+const ENTRY_SIZES: Record<LegendOptions['style'], ImageSize> = {
   chips: { width: 7.9, height: 2.3 },
   swatches: { width: 3.7, height: 4.9 },
   list: { width: 9.3, height: 2.1 },
@@ -15,9 +16,9 @@ function drawEntry(
   colour: ChartColour,
   count: number,
   legend: LegendOptions,
-  fontPath: string,
+  { fontPath, pageFill }: ChartOptions,
 ): string {
-  const pageText = { fontPath, size: 1, color: '#222222' };
+  const pageText = { fontPath, size: 1, color: getTextColor(pageFill) };
   const swatchText = { ...pageText, color: colour.textColor, maxWidth: 2.5 };
   const drawSwatch = (width: number, height: number, rx: number) => {
     const stroke = { stroke: '#CCCCCC', 'stroke-width': 0.05 };
@@ -50,8 +51,8 @@ export function drawLegend(
   pattern: ChartPattern,
   options: ChartOptions,
   fontSize: number,
-): Size & { content: string } {
-  const { legend, cols, rows, pitch, fontPath } = options;
+): ImageSize & { content: string } {
+  const { legend, cols, rows, pitch } = options;
   if (!legend) return { width: 0, height: 0, content: '' };
   const groups = Object.values(groupBy(compact(pattern), (colour) => colour.code));
   const { width, height } = ENTRY_SIZES[legend.style];
@@ -63,7 +64,7 @@ export function drawLegend(
     translateContent(
       (index % columnCount) * width,
       Math.floor(index / columnCount) * height,
-      drawEntry(beads[0], beads.length, legend, fontPath),
+      drawEntry(beads[0], beads.length, legend, options),
     ),
   );
   return {

@@ -1,17 +1,18 @@
 import { compact, range } from 'es-toolkit';
+import type { ImageSize } from '@/recognition/types';
 import type { ChartOptions, Side } from './chartOptions';
-import type { ChartPattern } from './chartPattern';
+import { getTextColor, type ChartPattern } from './chartPattern';
 import { drawBoard } from './drawBoard';
 import { drawLegend } from './drawLegend';
 import type { Random } from './random';
-import { drawElement, drawRectangle, drawText, translateContent, type Box, type Size } from './svg';
+import { drawElement, drawRectangle, drawText, translateContent, type Rect } from './svg';
 
-export interface Page extends Size {
+export interface Page extends ImageSize {
   content: string;
-  gridBox: Box;
+  gridBox: Rect;
 }
 
-function drawWatermark(box: Box, options: ChartOptions, random: Random): string {
+function drawWatermark(box: Rect, options: ChartOptions, random: Random): string {
   const { watermark, pitch, fontPath } = options;
   if (!watermark) return '';
   const color = random.pickItem(['#000000', '#777777', '#FFFFFF', '#D03050']);
@@ -95,12 +96,12 @@ export function drawPage(pattern: ChartPattern, options: ChartOptions, random: R
   const titleStyle = {
     fontPath,
     size: titleHeight * 0.6,
-    color: '#444444',
+    color: getTextColor(options.pageFill),
     maxWidth: cols * pitch,
   };
   const transparent = options.emptyStyle === 'transparent' && !options.screenshot;
   const content = [
-    transparent ? '' : drawRectangle({ x: 0, y: 0, width, height }, '#FFFFFF'),
+    transparent ? '' : drawRectangle({ x: 0, y: 0, width, height }, options.pageFill),
     options.title
       ? drawText(title, gridBox.x, margin + titleHeight / 2, { ...titleStyle, anchor: 'start' })
       : '',

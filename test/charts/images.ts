@@ -1,4 +1,5 @@
 import type { RgbaImage } from '@/recognition/types';
+import type { Rect } from './svg';
 
 /** Returns an opaque image. `getPixel` returns 0xRRGGBB. */
 export function createImage(
@@ -12,4 +13,15 @@ export function createImage(
       view.setUint32(4 * (y * width + x), (getPixel(x, y) << 8) | 0xff);
   }
   return { width, height, data: new Uint8Array(view.buffer) };
+}
+
+export function fillRectangle(
+  image: RgbaImage,
+  { x, y, width, height }: Rect,
+  rgba: number[],
+): void {
+  const pixels = Array.from({ length: width }, () => rgba).flat();
+  for (let row = 0; row < height; row++) {
+    image.data.set(pixels, 4 * ((Math.round(y) + row) * image.width + Math.round(x)));
+  }
 }

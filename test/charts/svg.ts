@@ -1,13 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { memoize, sumBy } from 'es-toolkit';
 import { parse } from 'opentype.js';
+import type { ImageSize } from '@/recognition/types';
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface Box extends Size {
+export interface Rect extends ImageSize {
   x: number;
   y: number;
 }
@@ -16,6 +12,7 @@ export interface TextStyle {
   fontPath: string;
   size: number;
   color: string;
+  outlineColor?: string;
   anchor?: 'start' | 'middle';
   /** Wider text shrinks to this width. */
   maxWidth?: number;
@@ -24,6 +21,7 @@ export interface TextStyle {
 type Attributes = Record<string, string | number>;
 
 const OUTLINE_FONT_SIZE = 1000;
+const TEXT_STROKE_WIDTH = 0.18 * OUTLINE_FONT_SIZE;
 
 const loadFont = memoize((fontPath: string) => {
   const font = parse(new Uint8Array(readFileSync(fontPath)).buffer);
@@ -46,7 +44,7 @@ export function drawElement(name: string, attributes: Attributes, children = '')
 }
 
 /** Snaps to whole pixels, so that adjacent rectangles leave no seam. */
-export function drawRectangle(box: Box, fill: string): string {
+export function drawRectangle(box: Rect, fill: string): string {
   return drawElement('rect', { ...box, fill, 'shape-rendering': 'crispEdges' });
 }
 
@@ -61,5 +59,12 @@ export function drawText(text: string, x: number, y: number, style: TextStyle): 
   const scale = Math.min(style.size / OUTLINE_FONT_SIZE, (style.maxWidth ?? Infinity) / width);
   const left = style.anchor === 'start' ? x : x - (width * scale) / 2;
   const transform = `translate(${left} ${y + (capHeight * scale) / 2}) scale(${scale})`;
-  return drawElement('path', { d: pathData, fill: style.color, transform });
+  const glyphs = drawElement('path', { d: pathData, fill: style.color, transform });
+  if (!style.outlineColor) return glyphs;
+  const stroke = {
+    stroke: style.outlineColor,
+    'stroke-width': TEXT_STROKE_WIDTH,
+    'stroke-linejoin': 'round',
+  };
+  return drawElement('path', { d: pathData, ...stroke, transform }) + glyphs;
 }

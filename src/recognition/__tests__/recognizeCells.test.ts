@@ -1,20 +1,23 @@
-import { range } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 
 import { CATALOGUES, DEFAULT_CATALOGUE, findCatalogues } from '@/core/catalogue';
 import { computeHomography, createRectangleCorners, projectPoint } from '@/core/homography';
 import { PLAIN_CHART_OPTIONS, type ChartOptions } from '@test/charts/chartOptions';
 import { generateChart } from '@test/charts/generateChart';
 import { HELD_OUT_FONT_PATHS } from '@test/charts/heldOutFonts';
+import { fillRectangle } from '@test/charts/images';
 import { createRandom } from '@test/charts/random';
 
-import { describeResult } from '../../../scripts/recognize/recognizeFile';
+import { describeResult } from '../../../scripts/recognize/describeResult';
 import { recognizeCells } from '../recognizeCells';
+import { createCellLocator } from '../sampling/cellFrames';
 import { WARNING_CONFIDENCE } from '../summariseClusters';
 import { runTaskSync } from '../task';
 import type { Grid, RgbaImage } from '../types';
 
 const [HAMA] = findCatalogues('Hama');
 const RED = [231, 0, 47, 255];
+const BLACK = [0, 0, 0, 255];
 const WHITE = [255, 255, 255, 255];
 
 const CODED_OPTIONS: Partial<ChartOptions> = {
@@ -56,6 +59,10 @@ function recognizeSquare(inner: number[], outer: number[], pitch = 10) {
   return recognizeImage({ width: size, height: size, data: Uint8Array.from(pixels) }, grid);
 }
 
+function isFlagged({ confidence }: { confidence: number }) {
+  return confidence < WARNING_CONFIDENCE;
+}
+
 function selectColours(codes: string[], hex?: string) {
   const colours = DEFAULT_CATALOGUE.colours
     .filter((colour) => codes.includes(colour.code))
@@ -71,6 +78,7 @@ describe('a chart with codes', () => {
   test.each<[string, Partial<ChartOptions>]>([
     ['fills far from the catalogue', { fillDeviation: 16 }],
     ['zero-padded codes', { zeroPadded: true }],
+    ['outlined codes', { codeOutline: { color: '#FFFFFF', outlineColor: '#000000' } }],
     ['round beads', { beadShape: 'disc' }],
     [
       'a checkerboard and a shadow in empty cells',
@@ -101,6 +109,28 @@ describe('a chart with codes', () => {
     const colours = HAMA.colours.map((colour) => ({ ...colour, code: colour.code.slice(1) }));
     const { cells, labels } = await recognizeChart(3, { catalogue: { ...HAMA, colours } }, HAMA);
     expect(cells).toEqual(labels.cells.map((code) => code && `H${code}`));
+  });
+
+  test('tells a Q whose tail crosses the bowl from a G', async () => {
+    const fontPath = HELD_OUT_FONT_PATHS.find((path) => path.includes('AtkinsonHyperlegible'));
+    const options = { ...selectColours(['Q1', 'Q2', 'G1', 'G2'], '#FFFFFF'), fontPath };
+    const { cells, labels } = await recognizeChart(4, options, DEFAULT_CATALOGUE);
+    expect(cells).toEqual(labels.cells);
+  });
+
+  test('keeps and flags the beads of a colour whose code is illegible', async () => {
+    const { image, labels } = await generateChart(1, {
+      ...CODED_OPTIONS,
+      ...selectColours(['A7', 'B8', 'C3', 'E2']),
+      fullCoverage: true,
+    });
+    const locateCell = createCellLocator(labels.grid);
+    const cellIndices = range(labels.cells.length).filter((index) => labels.cells[index] === 'A7');
+    for (const { centre } of cellIndices.map(locateCell)) {
+      fillRectangle(image, { x: centre.x - 8, y: centre.y - 5, width: 16, height: 10 }, BLACK);
+    }
+    const flaggedRows = recognizeImage(image, labels.grid).colours.filter(isFlagged);
+    expect(sumBy(flaggedRows, (row) => row.count)).toBe(labels.counts.A7);
   });
 
   test('separates codes and empty cells that all have a white fill', async () => {
@@ -147,14 +177,8 @@ describe('a legend', () => {
       margin: 1,
       fullCoverage: true,
     });
-    const { x, y } = labels.grid.corners.topLeft;
-    for (const row of range(26)) {
-      const offset = 4 * ((Math.round(y) + row) * image.width + Math.round(x));
-      image.data.fill(255, offset, offset + 4 * 26);
-    }
-    const flaggedRows = recognizeImage(image, labels.grid).colours.filter(
-      (row) => row.confidence < WARNING_CONFIDENCE,
-    );
+    fillRectangle(image, { ...labels.grid.corners.topLeft, width: 26, height: 26 }, WHITE);
+    const flaggedRows = recognizeImage(image, labels.grid).colours.filter(isFlagged);
     expect(flaggedRows.map((row) => row.code)).toEqual([labels.cells[0]]);
   });
 

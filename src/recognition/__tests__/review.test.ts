@@ -89,10 +89,13 @@ test('clears the flag of a row once its flagged cells are reassigned', () => {
   expect(getRow(assignCells(createReview(), [6], 'navy'), 'blue').isFlagged).toBe(false);
 });
 
-test('flags a row that differs from the legend until the user confirms it', () => {
+test('flags a row that differs from the legend', () => {
+  expect(getRow(createReview({ red: 5 }), 'red').isFlagged).toBe(true);
+});
+
+test('clears the flag of a row that the user confirms against the legend', () => {
   const review = createReview({ red: 5 });
 
-  expect(getRow(review, 'red').isFlagged).toBe(true);
   expect(getRow(assignRow(review, 'red', 'red'), 'red')).toMatchObject({
     isFlagged: false,
     legendCount: 5,

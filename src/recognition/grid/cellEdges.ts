@@ -1,6 +1,7 @@
+import { computeLuma } from '../packedPixels';
 import { spreadIndices } from '../statistics';
-import { countCells, getPosition, type Lattice } from './lattice';
-import { computePixelLuma, type Raster } from './raster';
+import { countAxisCells, getPosition, type Lattice } from './lattice';
+import type { Raster } from './raster';
 
 /** Offsets along a side from its middle, in cells, that are clear of codes and crossing lines. */
 const EDGE_INNER_OFFSET = 0.26;
@@ -17,8 +18,8 @@ const MAX_LINE_CONTRAST_RATIO = 3;
 
 /** Returns the mean luma near the lower end of a side, or its upper end if `height` is negative. */
 function readEndLuma({ readPixel }: Raster, x: number, y: number, height: number): number {
-  const inner = computePixelLuma(readPixel(x, y + EDGE_INNER_OFFSET * height));
-  return (inner + computePixelLuma(readPixel(x, y + EDGE_OUTER_OFFSET * height))) / 2;
+  const inner = computeLuma(readPixel(x, y + EDGE_INNER_OFFSET * height));
+  return (inner + computeLuma(readPixel(x, y + EDGE_OUTER_OFFSET * height))) / 2;
 }
 
 function isConsistentContrast(upper: number, lower: number): boolean {
@@ -31,15 +32,12 @@ function isConsistentContrast(upper: number, lower: number): boolean {
   );
 }
 
-/** Tests the vertical side whose midpoint is (x, y), of a cell of the given size. */
-export function hasVerticalEdge(
-  raster: Raster,
-  x: number,
-  y: number,
-  width: number,
-  height: number,
-): boolean {
-  const clearance = Math.max(MIN_EDGE_CLEARANCE_PIXELS, EDGE_CLEARANCE_CELLS * width);
+/** Tests whether a line or a change of fill runs along the left side of a cell. */
+export function hasLeftEdge(raster: Raster, lattice: Lattice, col: number, row: number): boolean {
+  const x = getPosition(lattice.x, col);
+  const y = getPosition(lattice.y, row + 0.5);
+  const height = lattice.y.pitch;
+  const clearance = Math.max(MIN_EDGE_CLEARANCE_PIXELS, EDGE_CLEARANCE_CELLS * lattice.x.pitch);
   const upperLeft = readEndLuma(raster, x - clearance, y, -height);
   const lowerLeft = readEndLuma(raster, x - clearance, y, height);
   const upperRight = readEndLuma(raster, x + clearance, y, -height);
@@ -64,13 +62,12 @@ export function hasVerticalEdge(
 }
 
 /** Returns the share of the raster's cells that have an edge on their left side. */
-export function measureEdgeShare(raster: Raster, { x, y }: Lattice, sampleCount: number): number {
-  const colCount = countCells(x, raster.width);
-  const cellIndices = spreadIndices(colCount * countCells(y, raster.height), sampleCount);
-  const edgeIndices = cellIndices.filter((index) => {
-    const left = getPosition(x, index % colCount);
-    const middle = getPosition(y, Math.floor(index / colCount) + 0.5);
-    return hasVerticalEdge(raster, left, middle, x.pitch, y.pitch);
-  });
+export function measureEdgeShare(raster: Raster, lattice: Lattice, sampleCount: number): number {
+  const colCount = countAxisCells(lattice.x, raster.width);
+  const rowCount = countAxisCells(lattice.y, raster.height);
+  const cellIndices = spreadIndices(colCount * rowCount, sampleCount);
+  const edgeIndices = cellIndices.filter((index) =>
+    hasLeftEdge(raster, lattice, index % colCount, Math.floor(index / colCount)),
+  );
   return edgeIndices.length / (cellIndices.length || 1);
 }

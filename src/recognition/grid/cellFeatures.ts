@@ -1,17 +1,17 @@
 import type { Point } from '@/core/homography';
-import { hasVerticalEdge } from './cellEdges';
-import { countCells, getPosition, type Lattice } from './lattice';
-import { measureContrast, transposeRaster, type Raster } from './raster';
+import { measureContrast } from '../packedPixels';
+import { hasLeftEdge } from './cellEdges';
+import { countAxisCells, getPosition, transposeLattice, type Lattice } from './lattice';
+import { transposeRaster, type Raster } from './raster';
 import type { Steps } from './steps';
 
 /** `misaligned` content, such as a title or a legend, takes no account of the cell's outline. */
 export type CellContent = 'blank' | 'outlined' | 'centredMark' | 'roundBead' | 'misaligned';
 
 export interface CellFeatures {
-  /** 0xRRGGBB. */
+  /** 0xBBGGRR. */
   fill: number;
   content: CellContent;
-  /** Whether a line or a change of fill runs along the whole side. */
   hasLeftEdge: boolean;
   hasTopEdge: boolean;
 }
@@ -141,33 +141,38 @@ function classifyInk(raster: Raster, box: CellBox, fill: number, fillSpread: num
   return isRepeated ? 'centredMark' : 'misaligned';
 }
 
-function measureCell(raster: Raster, transposed: Raster, box: CellBox): CellFeatures {
-  const { x, y, width, height } = box;
-  const hasLeftEdge = hasVerticalEdge(raster, x - width / 2, y, width, height);
-  const hasTopEdge = hasVerticalEdge(transposed, y - height / 2, x, height, width);
+function measureCell(
+  raster: Raster,
+  box: CellBox,
+  isLeftRuled: boolean,
+  isTopRuled: boolean,
+): CellFeatures {
   const fillPixels = readDiagonals(raster, box, FILL_OFFSET);
   const fill = selectFill(fillPixels);
   const fillSpread = measureSpread(fillPixels, fill);
   let content: CellContent = 'outlined';
   if (isRoundBead(raster, box, fill, fillSpread)) content = 'roundBead';
-  else if (!hasLeftEdge || !hasTopEdge) content = classifyInk(raster, box, fill, fillSpread);
-  return { fill, content, hasLeftEdge, hasTopEdge };
+  else if (!isLeftRuled || !isTopRuled) content = classifyInk(raster, box, fill, fillSpread);
+  return { fill, content, hasLeftEdge: isLeftRuled, hasTopEdge: isTopRuled };
 }
 
 /** Describes every cell of `lattice` within the raster, indexed by row and then by column. */
 export function* measureCellFeatures(raster: Raster, lattice: Lattice): Steps<CellFeatures[][]> {
-  const transposed = transposeRaster(raster);
+  const transposedRaster = transposeRaster(raster);
+  const transposedLattice = transposeLattice(lattice);
   const width = lattice.x.pitch;
   const height = lattice.y.pitch;
-  const colCount = countCells(lattice.x, raster.width);
-  const rowCount = countCells(lattice.y, raster.height);
+  const colCount = countAxisCells(lattice.x, raster.width);
+  const rowCount = countAxisCells(lattice.y, raster.height);
   const cells: CellFeatures[][] = [];
   for (let row = 0; row < rowCount; row++) {
     const y = getPosition(lattice.y, row + 0.5);
     cells.push([]);
     for (let col = 0; col < colCount; col++) {
       const x = getPosition(lattice.x, col + 0.5);
-      cells[row].push(measureCell(raster, transposed, { x, y, width, height }));
+      const isLeftRuled = hasLeftEdge(raster, lattice, col, row);
+      const isTopRuled = hasLeftEdge(transposedRaster, transposedLattice, row, col);
+      cells[row].push(measureCell(raster, { x, y, width, height }, isLeftRuled, isTopRuled));
     }
     yield;
   }

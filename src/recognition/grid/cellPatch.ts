@@ -1,7 +1,9 @@
 import { mean, median, range } from 'es-toolkit';
+import { computeLuma } from '../packedPixels';
 import { createGreyImage, type GreyImage } from '../sampling/greyImage';
-import { getPosition, type Lattice } from './lattice';
-import { computePixelLuma, type Raster } from './raster';
+import { MIN_TEXT_CONTRAST } from '../sampling/luma';
+import { getPosition, MARGIN_OFFSETS, type Lattice } from './lattice';
+import type { Raster } from './raster';
 
 /** A small greyscale bitmap of the inside of a cell. */
 export interface CellPatch {
@@ -15,8 +17,6 @@ export interface CellPatch {
 
 /** Sample positions along each axis of a cell, clear of its lines. */
 const PATCH_OFFSETS = range(10).map((index) => 0.2 + (0.6 * index) / 9);
-const MARGIN_OFFSETS = [0.17, 0.83];
-export const MIN_TEXT_CONTRAST = 30;
 const CELL_IMAGE_SIZE = 32;
 
 function interpolateLuma({ readPixel }: Raster, x: number, y: number): number {
@@ -25,8 +25,8 @@ function interpolateLuma({ readPixel }: Raster, x: number, y: number): number {
   const weightX = x - 0.5 - left;
   const weightY = y - 0.5 - top;
   const readRow = (row: number) =>
-    computePixelLuma(readPixel(left, row)) * (1 - weightX) +
-    computePixelLuma(readPixel(left + 1, row)) * weightX;
+    computeLuma(readPixel(left, row)) * (1 - weightX) +
+    computeLuma(readPixel(left + 1, row)) * weightX;
   return readRow(top) * (1 - weightY) + readRow(top + 1) * weightY;
 }
 

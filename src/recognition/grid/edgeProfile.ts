@@ -1,7 +1,14 @@
 import { range } from 'es-toolkit';
+import { measureContrast } from '../packedPixels';
 import { spreadIndices } from '../statistics';
-import { getPosition, getRangeLength, type CellRange, type LatticeAxis } from './lattice';
-import { measureContrast, transposeRaster, type Raster } from './raster';
+import {
+  getPosition,
+  getRangeLength,
+  MARGIN_OFFSETS,
+  type CellRange,
+  type LatticeAxis,
+} from './lattice';
+import { transposeRaster, type Raster } from './raster';
 import type { Steps } from './steps';
 
 /** Element `i` is the mean strength of the edge between pixels `i - 1` and `i`. */
@@ -13,9 +20,7 @@ export interface EdgeProfiles {
 }
 
 const SCANLINE_COUNT = 160;
-const SCANLINES_PER_SLICE = 8;
-/** Positions within a cell that pass either side of its code. */
-const MARGIN_OFFSETS = [0.18, 0.82];
+const SCANLINES_PER_STEP = 8;
 /** The square root keeps faint grid lines significant beside black text and bold lines. */
 const STRENGTH_BY_CONTRAST = Float64Array.from(range(256), Math.sqrt);
 
@@ -30,7 +35,7 @@ export function* measureEdgeProfile(raster: Raster, scanlines: number[]): Steps<
       if (pixel !== previous) profile[x] += STRENGTH_BY_CONTRAST[measureContrast(pixel, previous)];
       previous = pixel;
     }
-    if (index % SCANLINES_PER_SLICE === 0) yield;
+    if (index % SCANLINES_PER_STEP === 0) yield;
   }
   return profile.map((total) => total / scanlines.length);
 }

@@ -11,7 +11,7 @@ import type { Raster } from './raster';
 
 /** In cells. */
 const MAX_FRAME_OFFSET = 0.1;
-const MIN_RULED_SHARE = 0.35;
+const MIN_OUTLINED_SHARE = 0.35;
 
 function tilesLength(axis: LatticeAxis, cellCount: number, length: number): boolean {
   const offset = Math.max(Math.abs(axis.origin), Math.abs(getPosition(axis, cellCount) - length));
@@ -46,7 +46,7 @@ export function extendToFrame(
       if (hasLeftEdge && hasTopEdge) outlinedCount++;
     }
   }
-  const isRuled = outlinedCount >= MIN_RULED_SHARE * getRangeLength(cols) * getRangeLength(rows);
+  const isRuled = outlinedCount >= MIN_OUTLINED_SHARE * getRangeLength(cols) * getRangeLength(rows);
   if (isRuled && cols.start > 0 && rows.start > 0) return extent;
   return { cols: { start: 0, end: colCount }, rows: { start: 0, end: cells.length } };
 }

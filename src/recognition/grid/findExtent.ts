@@ -1,12 +1,7 @@
 import type { CellFeatures } from './cellFeatures';
 import type { CellRange, Extent } from './lattice';
-import {
-  measureLineVisibility,
-  STRIPS_PER_SLICE,
-  type EdgeName,
-  type LineVisibility,
-} from './lineVisibility';
-import type { Steps } from './steps';
+import { measureLineVisibility, type EdgeName, type LineVisibility } from './lineVisibility';
+import { STRIPS_PER_STEP, type Steps } from './steps';
 import { trimLegend } from './trimLegend';
 
 /**
@@ -75,7 +70,7 @@ function* findBestRange(
     } else if (total > bestRange.total) {
       bestRange = { start, end: strip + 1, total };
     }
-    if (strip % STRIPS_PER_SLICE === 0) yield;
+    if (strip % STRIPS_PER_STEP === 0) yield;
   }
   return bestRange;
 }

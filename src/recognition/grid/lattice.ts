@@ -26,6 +26,8 @@ export interface Extent {
 
 /** Fewer repetitions than this do not establish a period. */
 export const MIN_GRID_SIZE = 3;
+/** Positions within a cell that pass either side of its code. */
+export const MARGIN_OFFSETS = [0.18, 0.82];
 /** Share of a cell that may lie outside the image. */
 const MAX_CELL_OVERHANG = 0.2;
 
@@ -47,7 +49,7 @@ export function normaliseOrigin({ origin, pitch }: LatticeAxis): LatticeAxis {
 }
 
 /** Counts the cells from the origin to the position `length`. */
-export function countCells({ origin, pitch }: LatticeAxis, length: number): number {
+export function countAxisCells({ origin, pitch }: LatticeAxis, length: number): number {
   return Math.floor((length - origin) / pitch + MAX_CELL_OVERHANG);
 }
 

@@ -1,7 +1,8 @@
 import { range, sumBy } from 'es-toolkit';
+import { measureContrast } from '../packedPixels';
 import { spreadIndices } from '../statistics';
-import { countCells, getPosition, type Lattice } from './lattice';
-import { measureContrast, type Raster } from './raster';
+import { countAxisCells, getPosition, type Lattice } from './lattice';
+import type { Raster } from './raster';
 
 export interface FillSeparation {
   /**
@@ -75,8 +76,8 @@ export function measureSelfSimilarity({ width, height, readPixel }: Raster, pitc
 /** Samples the centres of quarter cells. Returns totals for each half column with any change. */
 function sampleChanges(raster: Raster, { x, y }: Lattice, sampleCount: number): ChangeTotals[] {
   const { readPixel } = raster;
-  const halfColCount = 2 * countCells(x, raster.width);
-  const halfRowCount = 2 * countCells(y, raster.height);
+  const halfColCount = 2 * countAxisCells(x, raster.width);
+  const halfRowCount = 2 * countAxisCells(y, raster.height);
   const sampleIndices = spreadIndices(halfColCount * halfRowCount, sampleCount);
   const columns = range(halfColCount).map(() => ({ total: 0, difference: 0, variance: 0 }));
   for (const index of sampleIndices) {
@@ -130,8 +131,11 @@ export function measureFillSeparation(
  * Returns the share of cells that differ from a neighbour, or 0 unless every cell has one colour.
  */
 export function measureFlatCellChanges(raster: Raster, { x, y }: Lattice): number {
-  const colCount = countCells(x, raster.width);
-  const cellIndices = spreadIndices(colCount * countCells(y, raster.height), FLATNESS_SAMPLE_COUNT);
+  const colCount = countAxisCells(x, raster.width);
+  const cellIndices = spreadIndices(
+    colCount * countAxisCells(y, raster.height),
+    FLATNESS_SAMPLE_COUNT,
+  );
   let changeCount = 0;
   for (const index of cellIndices) {
     const col = index % colCount;

@@ -1,8 +1,8 @@
 import { sum } from 'es-toolkit';
+import { measureContrast } from '../packedPixels';
 import type { CellFeatures } from './cellFeatures';
 import type { Extent } from './lattice';
-import { measureContrast } from './raster';
-import type { Steps } from './steps';
+import { STRIPS_PER_STEP, type Steps } from './steps';
 
 export type EdgeName = 'hasLeftEdge' | 'hasTopEdge';
 
@@ -16,7 +16,6 @@ const MAX_SAME_FILL_CONTRAST = 8;
 const FILL_BIN_COUNT = 64;
 /** A fill with fewer pairs of cells than this takes most of its line visibility from the mean. */
 const PRIOR_PAIR_COUNT = 3;
-export const STRIPS_PER_SLICE = 32;
 
 /** Keeps the top two bits of each channel. */
 function getFillBin(fill: number): number {
@@ -44,7 +43,7 @@ function* measureVisibilityByBin(
       pairCounts[bin]++;
       if (cell[edgeName]) lineCounts[bin]++;
     }
-    if (row % STRIPS_PER_SLICE === 0) yield;
+    if (row % STRIPS_PER_STEP === 0) yield;
   }
   const priorLineCount = (PRIOR_PAIR_COUNT * sum(lineCounts)) / (sum(pairCounts) || 1);
   return lineCounts.map(

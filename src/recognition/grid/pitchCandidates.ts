@@ -19,7 +19,7 @@ const MAX_IMAGE_CELL_COUNT = 250_000;
 /** As a share of the profile's length. */
 const LOCAL_MEAN_RADIUS = 0.05;
 const MAX_LAG = 720;
-const LAGS_PER_SLICE = 64;
+const LAGS_PER_STEP = 64;
 /** One step moves the last multiple of a pitch within `MAX_LAG` by less than a pixel. */
 const PITCH_STEP_RATIO = 1.001;
 /** Resizing rounds each side separately, so even square cells differ slightly between the axes. */
@@ -49,7 +49,7 @@ function* computeAutocorrelation(profile: EdgeProfile): Steps<Float64Array> {
     let total = 0;
     for (let index = lag; index < length; index++) total += centred[index] * centred[index - lag];
     products[lag] = total;
-    if (lag % LAGS_PER_SLICE === 0) yield;
+    if (lag % LAGS_PER_STEP === 0) yield;
   }
   return products.map((total) => total / (products[0] || 1));
 }

@@ -20,7 +20,7 @@ const INK_BLUR_SHARE = 0.35;
 /** Share of a strip's cells that must fit a ruler. A watermark or logo may cover the rest. */
 const MIN_CONFORMING_SHARE = 0.8;
 const SPARSE_LABEL_INTERVALS = [2, 5, 10];
-const MIN_LABEL_COUNT = 2;
+export const MIN_LABEL_COUNT = 2;
 /** More than the dot that marks an empty cell. */
 const MIN_LABEL_INK = 4;
 const MAX_INNER_DIFFERENCE_RATIO = 1.3;

@@ -1,7 +1,7 @@
 import { maxBy, range, uniqWith } from 'es-toolkit';
 import { measureEdgeShare } from './cellEdges';
 import { measureMarginProfile, type EdgeProfile } from './edgeProfile';
-import { countCells, normaliseOrigin, type Lattice, type LatticeAxis } from './lattice';
+import { countAxisCells, normaliseOrigin, type Lattice, type LatticeAxis } from './lattice';
 import { measureFillSeparation } from './latticeEvidence';
 import type { Raster } from './raster';
 import { integrateValues, interpolateValue } from './signal';
@@ -119,7 +119,7 @@ export function* refineOrigin(
   lattice: Lattice,
   axes: number[],
 ): Steps<OriginMatch> {
-  const rows = { start: 0, end: countCells(lattice.y, raster.height) };
+  const rows = { start: 0, end: countAxisCells(lattice.y, raster.height) };
   const profile = yield* measureMarginProfile(raster, lattice.y, rows, MARGIN_SCANLINE_COUNT);
   const [marginAxis] = findSymmetryAxes(profile, lattice.x.pitch);
   return yield* selectOrigin(raster, lattice, [axes[0], marginAxis, ...axes.slice(1)]);

@@ -17,9 +17,7 @@ const SCANLINES_PER_BAND = 8;
 const MAX_SHEAR_BY_PASS = [0.06, 0.015];
 const SHEAR_STEP_COUNT = 20;
 
-/**
- * Returns the variance, from `start` to `end`, of the sum of the bands shifted by `shear` pixels.
- */
+/** Sums the bands, sheared by `shear` pixels, and returns the squared deviations from the mean. */
 function measureSharpness(bands: EdgeProfile[], start: number, end: number, shear: number): number {
   const totals = new Float64Array(end - start);
   bands.forEach((band, bandIndex) => {

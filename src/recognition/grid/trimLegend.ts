@@ -1,8 +1,8 @@
-import { partition, uniqWith } from 'es-toolkit';
+import { medianBy, partition, uniqWith } from 'es-toolkit';
+import { measureContrast } from '../packedPixels';
 import type { CellFeatures } from './cellFeatures';
 import { MIN_GRID_SIZE, type CellRange, type Extent } from './lattice';
 import { hasSameFill, type EdgeName, type LineVisibility } from './lineVisibility';
-import { measureContrast } from './raster';
 
 /** A `sparse` strip is a gap, or has too few swatches to tell from beads. */
 type StripKind = 'cells' | 'legend' | 'sparse';
@@ -14,19 +14,37 @@ const MIN_DISTINCT_SHARE = 0.75;
 const MIN_SWATCH_CONTRAST = 20;
 const MIN_UNRULED_CELL_COUNT = 2;
 const MIN_LINE_VISIBILITY = 0.7;
+const MIN_RULED_VISIBILITY = 0.5;
+
+/** Lists the cells that lack the lines of a ruled chart. `outerCell` lies on its page. */
+function listUnruledCells(
+  strip: CellFeatures[],
+  edgeName: EdgeName,
+  getVisibility: LineVisibility,
+  outerCell: CellFeatures | undefined,
+): CellFeatures[] {
+  const getCellVisibility = (cell: CellFeatures) => getVisibility(cell.fill, edgeName);
+  const hasPageFill = (cell: CellFeatures) =>
+    outerCell !== undefined && hasSameFill(cell, outerCell);
+  const filledCells = strip.filter((cell) => !hasPageFill(cell));
+  const isRuled = medianBy(filledCells, getCellVisibility) >= MIN_RULED_VISIBILITY;
+  return strip.filter(
+    (cell) =>
+      !cell[edgeName] &&
+      cell.content !== 'roundBead' &&
+      // A page in the colour of the lines shows none, so only its fill tells it from the cells.
+      (getCellVisibility(cell) >= MIN_LINE_VISIBILITY || (isRuled && hasPageFill(cell))),
+  );
+}
 
 /** A legend shows each colour once, on a page that lacks the grid's lines. */
 function classifyStrip(
   strip: CellFeatures[],
   edgeName: EdgeName,
   getVisibility: LineVisibility,
+  outerCell: CellFeatures | undefined,
 ): StripKind {
-  const unruledCells = strip.filter(
-    (cell) =>
-      !cell[edgeName] &&
-      cell.content !== 'roundBead' &&
-      getVisibility(cell.fill, edgeName) >= MIN_LINE_VISIBILITY,
-  );
+  const unruledCells = listUnruledCells(strip, edgeName, getVisibility, outerCell);
   if (unruledCells.length < MIN_UNRULED_CELL_COUNT) return 'cells';
   const pageCell = unruledCells[unruledCells.length - 1];
   const [pageCells, swatches] = partition(strip, (cell) => hasSameFill(cell, pageCell));
@@ -66,11 +84,16 @@ export function trimLegend(
   { cols, rows }: Extent,
   getVisibility: LineVisibility,
 ): Extent {
+  const outerCell = cells[rows.start - 1]?.[cols.start - 1];
   const getRow = (row: number) => cells[row].slice(cols.start, cols.end);
   const getCol = (col: number) =>
     cells.slice(rows.start, rows.end).map((rowCells) => rowCells[col]);
   return {
-    cols: trimRange(cols, (col) => classifyStrip(getCol(col), 'hasTopEdge', getVisibility)),
-    rows: trimRange(rows, (row) => classifyStrip(getRow(row), 'hasLeftEdge', getVisibility)),
+    cols: trimRange(cols, (col) =>
+      classifyStrip(getCol(col), 'hasTopEdge', getVisibility, outerCell),
+    ),
+    rows: trimRange(rows, (row) =>
+      classifyStrip(getRow(row), 'hasLeftEdge', getVisibility, outerCell),
+    ),
   };
 }

@@ -1,16 +1,11 @@
 import { range } from 'es-toolkit';
 import { computeMedianFill, readPatch, type CellPatch } from './cellPatch';
-import {
-  getRangeLength,
-  transposeLattice,
-  type CellRange,
-  type Extent,
-  type Lattice,
-} from './lattice';
-import { transposeRaster, type Raster } from './raster';
+import { getRangeLength, type Extent, type Lattice } from './lattice';
+import type { Raster } from './raster';
 import { assessRuler, type RulerAssessment, type RulerEvidence } from './rulerEvidence';
-import { assessLabels, type Strip } from './rulerLabels';
 import type { Steps } from './steps';
+import { insetExtent, listOuterStrips, shiftStrip, type Strip } from './strip';
+import { assessLabels } from './stripLabels';
 
 /** Cells examined at each end of a strip. */
 const STRIP_END_LENGTH = 20;
@@ -34,27 +29,12 @@ function readRow({ raster, lattice, cols, row }: Strip): CellPatch[] {
 }
 
 /** Judges a strip whose labels are illegible by its fill and the distribution of its ink. */
-function* assessPatches(strip: Strip, innerRow: number): Steps<RulerAssessment> {
+function* assessPatches(strip: Strip): Steps<RulerAssessment> {
   const patches = readRow(strip);
   yield;
-  const evidence = assessRuler(patches, readRow({ ...strip, row: innerRow }));
+  const evidence = assessRuler(patches, readRow(shiftStrip(strip, 1)));
   yield;
   return { evidence, fillLuma: computeMedianFill(patches) };
-}
-
-function* assessOuterRows(
-  view: Omit<Strip, 'row'>,
-  { start, end }: CellRange,
-): Steps<RulerAssessment[]> {
-  const assessments = [];
-  for (const [row, innerRow] of [
-    [start, start + 1],
-    [end - 1, end - 2],
-  ]) {
-    const strip = { ...view, row };
-    assessments.push((yield* assessLabels(strip)) ?? (yield* assessPatches(strip, innerRow)));
-  }
-  return assessments;
 }
 
 /** A watermark or a row of beads can pass for one ruler, but rulers come alike on both axes. */
@@ -68,37 +48,16 @@ function isRuler({ evidence, fillLuma }: RulerAssessment, crossStrips: RulerAsse
   );
 }
 
-function trimRange(
-  { start, end }: CellRange,
-  [first, last]: RulerAssessment[],
-  crossStrips: RulerAssessment[],
-): CellRange {
-  return {
-    start: isRuler(first, crossStrips) ? start + 1 : start,
-    end: isRuler(last, crossStrips) ? end - 1 : end,
-  };
-}
-
-/**
- * Removes each outer row and column that has one fill and carries numbers at a regular interval.
- */
-export function* trimRulers(
-  raster: Raster,
-  lattice: Lattice,
-  { cols, rows }: Extent,
-): Steps<Extent> {
-  const outerRows = yield* assessOuterRows({ raster, lattice, isTransposed: false, cols }, rows);
-  const outerCols = yield* assessOuterRows(
-    {
-      raster: transposeRaster(raster),
-      lattice: transposeLattice(lattice),
-      isTransposed: true,
-      cols: rows,
-    },
-    cols,
-  );
-  return {
-    cols: trimRange(cols, outerCols, outerRows),
-    rows: trimRange(rows, outerRows, outerCols),
-  };
+/** Removes each outer row and column that has one fill and numbers at a regular interval. */
+export function* trimRulers(raster: Raster, lattice: Lattice, extent: Extent): Steps<Extent> {
+  const outerRows: RulerAssessment[] = [];
+  const outerCols: RulerAssessment[] = [];
+  for (const strip of listOuterStrips(raster, lattice, extent)) {
+    const assessment = (yield* assessLabels(strip)) ?? (yield* assessPatches(strip));
+    (strip.isTransposed ? outerCols : outerRows).push(assessment);
+  }
+  return insetExtent(extent, [
+    ...outerRows.map((row) => Number(isRuler(row, outerCols))),
+    ...outerCols.map((col) => Number(isRuler(col, outerRows))),
+  ]);
 }

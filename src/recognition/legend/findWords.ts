@@ -8,6 +8,7 @@ import {
   type GreyImage,
   type TextRegion,
 } from '../sampling/greyImage';
+import { MIN_TEXT_CONTRAST } from '../sampling/luma';
 import { computeQuantile } from '../statistics';
 import type { Task } from '../task';
 import { findGlyphs, type Glyph } from './findGlyphs';
@@ -16,7 +17,6 @@ interface Seed extends TextRegion {
   contrast: number;
 }
 
-const MIN_TEXT_CONTRAST = 30;
 /** A large component that fills most of its box is a swatch. */
 const MIN_SWATCH_SIZE = 12;
 const MIN_SWATCH_COVERAGE = 0.7;
@@ -85,12 +85,12 @@ function growHorizontally(luma: GreyImage, seed: Seed, box: Box): Box {
 }
 
 function growVertically(luma: GreyImage, seed: Seed, box: Box): Box | null {
-  const hasInk = (y: number) =>
+  const hasInkInRow = (y: number) =>
     containsInk(luma, seed, y * luma.width + box.left, y * luma.width + box.right, 1);
   const maxHeight = (1 + MAX_VERTICAL_GROWTH) * getBoxHeight(box);
   let { top, bottom } = box;
-  while (bottom - top < maxHeight && top > 0 && hasInk(top - 1)) top--;
-  while (bottom - top < maxHeight && bottom < luma.height && hasInk(bottom)) bottom++;
+  while (bottom - top < maxHeight && top > 0 && hasInkInRow(top - 1)) top--;
+  while (bottom - top < maxHeight && bottom < luma.height && hasInkInRow(bottom)) bottom++;
   return bottom - top < maxHeight ? { ...box, top, bottom } : null;
 }
 

@@ -1,16 +1,16 @@
 import type { Colour } from '@/core/colour';
 
 import { listCellIndices, type CellGroup } from '../clustering/cellGroup';
-import type { GroupReading } from '../reading/readGroup';
+import type { GroupReading } from '../reading/readGroups';
 import { pickEvenly } from '../statistics';
 import type { Task } from '../task';
 import type { CellCluster, Grid } from '../types';
+import type { ChartEvidence } from './chartEvidence';
 import {
   computeColourWeight,
   computeEmptyWeight,
   computeUnknownCodeWeight,
   hasBeadFill,
-  type ChartEvidence,
 } from './codeWeights';
 import { markDoubtful } from './confidence';
 import { rankColours } from './rankColours';

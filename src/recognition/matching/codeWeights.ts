@@ -5,20 +5,10 @@ import { computeDeltaE, type Lab } from '@/core/colourSpace';
 
 import type { CellGroup } from '../clustering/cellGroup';
 import { MIN_CODE_PROBABILITY } from '../reading/lexicon';
-import type { GroupReading } from '../reading/readGroup';
+import type { GroupReading } from '../reading/readGroups';
 import { computeInkDistance } from '../sampling/sampleInk';
-import { computeFillDensity, type FillModel, type FillTable } from './fillModel';
-
-export interface ChartEvidence {
-  fillModel: FillModel;
-  legendFills: FillTable;
-  /** Typical ΔE between two groups of one colour. */
-  fillNoise: number;
-  /** Typical ink contrast of a code. */
-  codeContrast: number;
-  /** Fills of the empty cells. */
-  backgrounds: Lab[];
-}
+import type { ChartEvidence } from './chartEvidence';
+import { computeFillDensity, getTableFill } from './fillModel';
 
 /** Tempers the network, which is overconfident on typefaces that it has not seen. */
 const READING_EXPONENT = 0.85;
@@ -61,7 +51,7 @@ const UNKNOWN_CODE_WEIGHT = 2e-10;
 
 function computeNewColourWeight(colour: Colour, fill: Lab, evidence: ChartEvidence): number {
   const { fillModel, legendFills, fillNoise } = evidence;
-  const deltaE = computeDeltaE(fill, fillModel.table.get(colour) ?? colour.lab);
+  const deltaE = computeDeltaE(fill, getTableFill(fillModel.table, colour));
   const prior = NEW_COLOUR_PRIOR * (colour.surfaceFinish === 'solid' ? 1 : SPECIAL_FINISH_FACTOR);
   const weight = prior * computeFillDensity(deltaE, fillModel.scale);
   const legendFill = legendFills.get(colour);

@@ -25,6 +25,7 @@ export interface FillModel {
   scale: number;
 }
 
+const SCALE_PER_MEDIAN_ERROR = 0.7;
 const MIN_SCALE = 0.7;
 const MAX_SCALE = 20;
 /** The ΔE between a fill and its catalogue colour in a typical chart. */
@@ -52,6 +53,10 @@ const loadMardTables = once((): FillTable[] => {
 export function listFillTables(catalogue: Catalogue): FillTable[] {
   const ownTable = new Map(catalogue.colours.map((colour) => [colour, colour.lab]));
   return catalogue === DEFAULT_CATALOGUE ? [ownTable, ...loadMardTables()] : [ownTable];
+}
+
+export function getTableFill(table: FillTable, colour: Colour): Lab {
+  return table.get(colour) ?? colour.lab;
 }
 
 /** The trivariate Cauchy density, whose heavy tail never lets a fill veto a clear code. */
@@ -85,10 +90,14 @@ export function fitFillModel(observations: FillObservation[], tables: FillTable[
   const fits = tables.map((table) => ({
     table,
     errors: observations.map(({ colour, fill }) =>
-      computeDeltaE(fill, table.get(colour) ?? colour.lab),
+      computeDeltaE(fill, getTableFill(table, colour)),
     ),
   }));
   const { table, errors } = minBy(fits, (fit) => sumBy(fit.errors, Math.log1p)) ?? fits[0];
   const medianError = errors.length > 0 ? computeQuantile(errors, 0.5) : TYPICAL_FILL_ERROR;
-  return { table, medianError, scale: clamp(0.7 * medianError, MIN_SCALE, MAX_SCALE) };
+  return {
+    table,
+    medianError,
+    scale: clamp(SCALE_PER_MEDIAN_ERROR * medianError, MIN_SCALE, MAX_SCALE),
+  };
 }

@@ -10,6 +10,7 @@ import type { CellCluster } from '../types';
 import {
   computeFillDensity,
   fitFillModel,
+  getTableFill,
   listFillTables,
   type FillModel,
   type FillTable,
@@ -39,7 +40,7 @@ function* selectFillModel(
     yield { stage: 'reading', fraction: 0 };
     const observations = groups.slice(0, FITTED_GROUP_COUNT).map(({ fill }) => ({
       colour:
-        minBy(colours, (colour) => computeDeltaE(fill.lab, table.get(colour) ?? colour.lab)) ??
+        minBy(colours, (colour) => computeDeltaE(fill.lab, getTableFill(table, colour))) ??
         colours[0],
       fill: fill.lab,
     }));
@@ -62,7 +63,7 @@ export function* matchFills(
   for (const group of groups) {
     yield { stage: 'reading', fraction: clusters.length / groups.length };
     const measureError = (colour: Colour) =>
-      computeDeltaE(group.fill.lab, legendFills.get(colour) ?? table.get(colour) ?? colour.lab);
+      computeDeltaE(group.fill.lab, legendFills.get(colour) ?? getTableFill(table, colour));
     const { colour, weight, totalWeight, alternativeColourIds } = rankColours(
       colours,
       (candidate) =>

@@ -4,6 +4,7 @@ import type { Colour } from '@/core/colour';
 import { computeDeltaE, type Lab } from '@/core/colourSpace';
 
 import { averageAppearance, type CellGroup } from '../clustering/cellGroup';
+import { computeChroma } from '../sampling/fill';
 import type { CellSample } from '../sampling/sampleCells';
 import type { Task } from '../task';
 
@@ -17,8 +18,9 @@ const CHROMA_GAINS = [1, 0.9, 0.8, 1.1];
 const FITTED_GROUP_COUNT = 8;
 
 /** Shrinks differences of lightness and chroma, which lighting causes, relative to those of hue. */
-function discountShading([lightness, a, b]: Lab): Lab {
-  const chroma = CHROMA_COMPRESSION * Math.hypot(a, b) + Number.EPSILON;
+function discountShading(lab: Lab): Lab {
+  const [lightness, a, b] = lab;
+  const chroma = CHROMA_COMPRESSION * computeChroma(lab) + Number.EPSILON;
   const gain = Math.log1p(chroma) / chroma;
   return [SHADING_LIGHTNESS_WEIGHT * lightness, gain * a, gain * b];
 }

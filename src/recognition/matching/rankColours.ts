@@ -1,3 +1,5 @@
+import { sum } from 'es-toolkit';
+
 import type { Colour } from '@/core/colour';
 
 const ALTERNATIVE_COUNT = 5;
@@ -16,6 +18,7 @@ export function rankColours(
   computeWeight: (colour: Colour) => number,
 ): ColourRanking {
   const weights = colours.map(computeWeight);
+  // A typed array sorts natively, so only the best few colours need the slower comparator.
   const minWeight = new Float64Array(weights).sort().reverse()[ALTERNATIVE_COUNT] ?? 0;
   const [best, ...others] = colours
     .map((colour, index) => ({ colour, weight: weights[index] }))
@@ -23,7 +26,7 @@ export function rankColours(
     .sort((first, second) => second.weight - first.weight);
   return {
     ...best,
-    totalWeight: weights.reduce((total, weight) => total + weight),
+    totalWeight: sum(weights),
     alternativeColourIds: others.slice(0, ALTERNATIVE_COUNT).map(({ colour }) => colour.id),
   };
 }

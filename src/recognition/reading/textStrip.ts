@@ -1,6 +1,8 @@
 import {
   accumulateFrame,
   createGreyImage,
+  getBoxHeight,
+  getBoxWidth,
   type Box,
   type GreyImage,
   type TextRegion,
@@ -14,15 +16,15 @@ const HORIZONTAL_STRETCH = 1.15;
 
 /** Returns the image pixels in one column of the strip. */
 export function getColumnStep(box: Box): number {
-  return (box.bottom - box.top) / TEXT_HEIGHT / HORIZONTAL_STRETCH;
+  return getBoxHeight(box) / TEXT_HEIGHT / HORIZONTAL_STRETCH;
 }
 
 /** Returns the network's input: ink from 0 to 1, column-major, `STRIP_HEIGHT` values a column. */
 export function extractTextStrip(image: GreyImage, region: TextRegion): Float32Array {
   const { box, backgroundLuma, polarity } = region;
-  const rowStep = (box.bottom - box.top) / TEXT_HEIGHT;
+  const rowStep = getBoxHeight(box) / TEXT_HEIGHT;
   const columnStep = getColumnStep(box);
-  const columnCount = Math.ceil((box.right - box.left) / columnStep) + 2 * SIDE_MARGIN;
+  const columnCount = Math.ceil(getBoxWidth(box) / columnStep) + 2 * SIDE_MARGIN;
   const transposed = createGreyImage(STRIP_HEIGHT, columnCount);
   // Text much taller than the strip is supersampled, or its thin strokes would fall between samples.
   const offsets = rowStep > 1.5 ? [-rowStep / 4, rowStep / 4] : [0];

@@ -1,9 +1,8 @@
+import type { ImageSize } from '../types';
 import type { Frame } from './cellFrames';
 
 /** One value a pixel, row-major. */
-export interface GreyImage {
-  width: number;
-  height: number;
+export interface GreyImage extends ImageSize {
   data: Uint8Array | Float32Array;
 }
 

@@ -4,6 +4,7 @@ import { computeQuantile, pickEvenly } from '../statistics';
 import type { Task } from '../task';
 import type { Grid, RgbaImage } from '../types';
 import { computeCellPitch, createCellLocator, type Frame } from './cellFrames';
+import type { Fill } from './fill';
 import { findCellText } from './findCellText';
 import {
   accumulateFrame,
@@ -14,7 +15,7 @@ import {
   type GreyImage,
 } from './greyImage';
 import { convertToLuma } from './luma';
-import { CELL_FILL_POINTS, sampleFill, type Fill } from './sampleFill';
+import { CELL_FILL_POINTS, createFillSampler } from './sampleFill';
 import { createInkSampler, type Ink } from './sampleInk';
 
 export interface CellSample {
@@ -36,10 +37,9 @@ export interface SampledChart {
   cells: CellSample[];
 }
 
-/** In pixels. Smaller cells are matched by their fill alone. */
-export const MIN_LEGIBLE_PITCH = 9;
-
 const CELLS_PER_STEP = 128;
+/** More points would only read the pixels of a small cell again. */
+const MAX_FILL_POINTS_PER_PITCH = 3;
 const PROBE_CELL_COUNT = 200;
 const PROBE_SIZE = 24;
 const MIN_PROBE_CONTRAST = 50;
@@ -81,6 +81,8 @@ export function* sampleCells(image: RgbaImage, grid: Grid): Task<SampledChart> {
   const luma = yield* convertToLuma(image);
   const pitch = computeCellPitch(grid);
   const locateCell = createCellLocator(grid);
+  const fillPoints = pickEvenly(CELL_FILL_POINTS, Math.ceil(MAX_FILL_POINTS_PER_PITCH * pitch));
+  const sampleFill = createFillSampler(image, fillPoints);
   const cellCount = grid.cols * grid.rows;
 
   const opaqueCells: { cellIndex: number; frame: Frame; fill: Fill }[] = [];
@@ -89,7 +91,7 @@ export function* sampleCells(image: RgbaImage, grid: Grid): Task<SampledChart> {
       yield { stage: 'sampling', fraction: cellIndex / cellCount / 2 };
     }
     const frame = locateCell(cellIndex);
-    const fill = sampleFill(image, frame, CELL_FILL_POINTS);
+    const fill = sampleFill(frame);
     if (fill) opaqueCells.push({ cellIndex, frame, fill });
   }
 

@@ -1,26 +1,16 @@
 import { range } from 'es-toolkit';
 
-import { convertRgbToLab, type Lab } from '@/core/colourSpace';
+import { convertRgbToLab } from '@/core/colourSpace';
 import type { Point } from '@/core/homography';
 
+import { computeLuma, getPackedPixels } from '../packedPixels';
 import type { RgbaImage } from '../types';
 import type { Frame } from './cellFrames';
-import { computeLuma } from './luma';
-
-export interface Fill {
-  lab: Lab;
-  luma: number;
-}
+import type { Fill } from './fill';
 
 const MIN_OPAQUE_ALPHA = 96;
 /** The fill is the mean of this share of the samples, those closest together in luma. */
 const MODE_SHARE = 0.4;
-const MIN_PAGE_LIGHTNESS = 86;
-const MAX_PAGE_CHROMA = 5;
-
-export function hasPageColour({ fill: { lab } }: { fill: Fill }): boolean {
-  return lab[0] > MIN_PAGE_LIGHTNESS && Math.hypot(lab[1], lab[2]) < MAX_PAGE_CHROMA;
-}
 
 function createCircle(radius: number, pointCount: number): Point[] {
   return range(pointCount).map((index) => {
@@ -40,46 +30,53 @@ export const CELL_FILL_POINTS = [
 ].filter((point) => Math.abs(point.y) > 0.14);
 
 /**
- * Returns the dominant colour at up to 256 `points`, which are offsets from the centre of `frame`
- * in units of its axes. Returns null where most of them are transparent or outside `image`.
+ * Returns a function that gives the dominant colour at up to 256 `points`, which are offsets from
+ * the centre of a frame in units of its axes. It gives null where most of them are transparent or
+ * outside `image`.
  */
-export function sampleFill(
-  { width, height, data }: RgbaImage,
-  { centre, xAxis, yAxis }: Frame,
+export function createFillSampler(
+  image: RgbaImage,
   points: readonly Point[],
-): Fill | null {
-  const offsets: number[] = [];
-  // Luma in the high byte and an index into `offsets` in the low byte: sorting needs no comparator.
-  const keyBuffer = new Uint16Array(points.length);
-  for (let index = 0; index < points.length; index++) {
-    const { x: u, y: v } = points[index];
-    const x = centre.x + u * xAxis.x + v * yAxis.x;
-    const y = centre.y + u * xAxis.y + v * yAxis.y;
-    const offset = 4 * ((y | 0) * width + (x | 0));
-    if (x < 0 || y < 0 || x >= width || y >= height || data[offset + 3] < MIN_OPAQUE_ALPHA)
-      continue;
-    const luma = computeLuma(data[offset], data[offset + 1], data[offset + 2]);
-    keyBuffer[offsets.length] = (luma << 8) | offsets.length;
-    offsets.push(offset);
-  }
-  if (offsets.length < points.length / 2) return null;
+): (frame: Frame) => Fill | null {
+  const { width, height } = image;
+  const pixels = getPackedPixels(image);
+  const pointCount = points.length;
+  const samples = new Int32Array(pointCount);
+  // Luma in the high byte and an index into `samples` in the low byte: sorting needs no comparator.
+  const keys = new Uint16Array(pointCount);
+  return ({ centre, xAxis, yAxis }) => {
+    let sampleCount = 0;
+    for (let index = 0; index < pointCount; index++) {
+      const { x: u, y: v } = points[index];
+      const x = centre.x + u * xAxis.x + v * yAxis.x;
+      const y = centre.y + u * xAxis.y + v * yAxis.y;
+      if (x < 0 || y < 0 || x >= width || y >= height) continue;
+      const pixel = pixels[(y | 0) * width + (x | 0)];
+      if (pixel >>> 24 < MIN_OPAQUE_ALPHA) continue;
+      keys[sampleCount] = (computeLuma(pixel) << 8) | sampleCount;
+      samples[sampleCount++] = pixel;
+    }
+    if (sampleCount < pointCount / 2) return null;
+    return averageMode(samples, keys.subarray(0, sampleCount).sort());
+  };
+}
 
-  const keys = keyBuffer.subarray(0, offsets.length).sort();
-  const count = Math.ceil(keys.length * MODE_SHARE);
-  const start = findNarrowestRange(keys, count);
+function averageMode(samples: Int32Array, sortedKeys: Uint16Array): Fill {
+  const count = Math.ceil(sortedKeys.length * MODE_SHARE);
+  const start = findNarrowestRange(sortedKeys, count);
   let red = 0;
   let green = 0;
   let blue = 0;
+  let luma = 0;
   for (let index = start; index < start + count; index++) {
-    const offset = offsets[keys[index] & 0xff];
-    red += data[offset];
-    green += data[offset + 1];
-    blue += data[offset + 2];
+    const key = sortedKeys[index];
+    const pixel = samples[key & 255];
+    red += pixel & 255;
+    green += (pixel >> 8) & 255;
+    blue += (pixel >> 16) & 255;
+    luma += key >> 8;
   }
-  return {
-    lab: convertRgbToLab([red / count, green / count, blue / count]),
-    luma: computeLuma(red, green, blue) / count,
-  };
+  return { lab: convertRgbToLab([red / count, green / count, blue / count]), luma: luma / count };
 }
 
 /** Returns the start of the `count` consecutive values of `sorted` that span the least. */

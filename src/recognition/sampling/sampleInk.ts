@@ -1,5 +1,7 @@
 import { clamp } from 'es-toolkit';
 
+import type { Point } from '@/core/homography';
+
 import type { Frame } from './cellFrames';
 import { accumulateFrame, createGreyImage, type Box, type GreyImage } from './greyImage';
 
@@ -48,6 +50,23 @@ function describeInk({ width, height, data }: GreyImage): Ink {
   return { shape, contrast: Math.sqrt(variance) };
 }
 
+/** Tests whether the luma is constant at `pointCount` points along `axis` through `centre`. */
+function isFlatLine(
+  { width, data }: GreyImage,
+  centre: Point,
+  axis: Point,
+  pointCount: number,
+): boolean {
+  const centreLuma = data[(centre.y | 0) * width + (centre.x | 0)];
+  for (let index = 0; index < pointCount; index++) {
+    const offset = (index + 0.5) / pointCount - 0.5;
+    const x = centre.x + offset * axis.x;
+    const y = centre.y + offset * axis.y;
+    if (data[(y | 0) * width + (x | 0)] !== centreLuma) return false;
+  }
+  return true;
+}
+
 /** Returns a function that measures the ink within `textWindow` of a cell. */
 export function createInkSampler(
   luma: GreyImage,
@@ -66,14 +85,23 @@ export function createInkSampler(
   const width = right - left;
   // Includes some fill above and below, so that text blurred into a bar still has contrast.
   const height = Math.min(PADDED_HEIGHT_RATIO * (bottom - top), MAX_PADDED_HEIGHT, 1 - 2 * margin);
+  const flatInk = describeInk(samples);
+  if (pitch < MIN_INK_PITCH) return () => flatInk;
+  const pixelWidth = Math.ceil(width * pitch);
+  const pixelHeight = Math.ceil(height * pitch);
   return ({ centre, xAxis, yAxis }) => {
     const frame = {
       centre: { x: centre.x + u * xAxis.x + v * yAxis.x, y: centre.y + u * xAxis.y + v * yAxis.y },
       xAxis: { x: width * xAxis.x, y: width * xAxis.y },
       yAxis: { x: height * yAxis.x, y: height * yAxis.y },
     };
+    // Every code and symbol crosses one of the middle lines, which are much cheaper to test.
+    const isFlat =
+      isFlatLine(luma, frame.centre, frame.xAxis, pixelWidth) &&
+      isFlatLine(luma, frame.centre, frame.yAxis, pixelHeight);
+    if (isFlat) return flatInk;
     samples.data.fill(0);
-    if (pitch >= MIN_INK_PITCH) accumulateFrame(luma, frame, samples);
+    accumulateFrame(luma, frame, samples);
     return describeInk(samples);
   };
 }

@@ -1,14 +1,12 @@
 import { randomUUID } from 'expo-crypto';
-import { SaveFormat } from 'expo-image-manipulator';
 import { encode } from 'fast-png';
 
-import type { RgbaImage } from '@/recognition/types';
+import type { ImageSize, RgbaImage } from '@/recognition/types';
 import { computeWorkingSize } from '@/recognition/workingSize';
 
 import type { FileService } from '../device/types';
-import { JPEG_OPTIONS } from './encodePhoto';
-import type { ImageFile, ImageSize } from './imageFile';
-import { openImage, saveImage } from './renderImage';
+import type { ImageFile } from './imageFile';
+import { JPEG_OPTIONS, openImage, PNG_OPTIONS, saveImage } from './renderImage';
 import { resampleImage } from './resampleImage';
 
 /** Image views interpolate, so a sprite is enlarged towards this side length to keep its edges. */
@@ -17,7 +15,6 @@ const ENLARGED_SPRITE_SIZE = 512;
 const MAX_LOSSLESS_PIXELS = 500_000;
 /** Prime, so that the samples do not line up with the image's columns. */
 const ALPHA_SAMPLE_STRIDE = 61;
-const PNG_OPTIONS = { format: SaveFormat.PNG };
 
 function hasTransparency({ data }: RgbaImage): boolean {
   for (let offset = 3; offset < data.length; offset += 4 * ALPHA_SAMPLE_STRIDE) {

@@ -1,5 +1,6 @@
 import { convertIndexedToRgb, decode } from 'fast-png';
 
+import { getPackedPixels } from '@/recognition/packedPixels';
 import type { RgbaImage } from '@/recognition/types';
 
 /** Decodes an indexed PNG, or one of 1 to 4 channels of 8 or 16 bits. */
@@ -17,12 +18,15 @@ export function decodePng(bytes: Uint8Array): RgbaImage {
   // A greyscale pixel has one sample for red, green and blue.
   const channelStride = channelCount >= 3 ? 1 : 0;
   const hasAlpha = channelCount % 2 === 0;
-  const data = new Uint8Array(4 * width * height);
-  for (let source = 0, target = 0; target < data.length; source += channelCount, target += 4) {
-    data[target] = samples[source] >> shift;
-    data[target + 1] = samples[source + channelStride] >> shift;
-    data[target + 2] = samples[source + 2 * channelStride] >> shift;
-    data[target + 3] = hasAlpha ? samples[source + channelCount - 1] >> shift : 255;
+  const image = { width, height, data: new Uint8Array(4 * width * height) };
+  const pixels = getPackedPixels(image);
+  const pixelCount = pixels.length;
+  for (let index = 0, offset = 0; index < pixelCount; index++, offset += channelCount) {
+    const red = samples[offset] >> shift;
+    const green = samples[offset + channelStride] >> shift;
+    const blue = samples[offset + 2 * channelStride] >> shift;
+    const alpha = hasAlpha ? samples[offset + channelCount - 1] >> shift : 255;
+    pixels[index] = red | (green << 8) | (blue << 16) | (alpha << 24);
   }
-  return { width, height, data };
+  return image;
 }

@@ -1,12 +1,8 @@
-import { SaveFormat } from 'expo-image-manipulator';
-
 import type { FileService } from '../device/types';
 import type { ImageFile } from './imageFile';
-import { openImage, saveImage } from './renderImage';
+import { JPEG_OPTIONS, openImage, saveImage } from './renderImage';
 
 const MAX_PHOTO_SIZE = { width: 2048, height: 2048 };
-
-export const JPEG_OPTIONS = { format: SaveFormat.JPEG, compress: 0.85 };
 
 /** Returns an upright JPEG within `MAX_PHOTO_SIZE`, without location data. */
 export async function encodePhoto(files: FileService, image: ImageFile): Promise<Uint8Array> {

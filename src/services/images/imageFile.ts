@@ -1,7 +1,4 @@
-export interface ImageSize {
-  width: number;
-  height: number;
-}
+import type { ImageSize } from '@/recognition/types';
 
 /** A local image. Its size is in pixels, after its EXIF orientation is applied. */
 export interface ImageFile extends ImageSize {

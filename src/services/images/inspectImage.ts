@@ -1,9 +1,9 @@
 import { Image } from 'react-native';
 
 import { MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS } from '@/core/limits';
+import type { ImageSize } from '@/recognition/types';
 
 import type { FileService } from '../device/types';
-import type { ImageSize } from './imageFile';
 
 export type ImageRefusal = 'tooManyBytes' | 'tooManyPixels' | 'notAnImage';
 

@@ -1,12 +1,12 @@
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageRef } from 'expo-image-manipulator';
 
-import { TaskCancelledError } from '@/recognition/task';
-import type { RgbaImage } from '@/recognition/types';
+import { throwIfCancelled } from '@/recognition/task';
+import type { ImageSize, RgbaImage } from '@/recognition/types';
 
 import type { FileService } from '../device/types';
 import { decodePng } from './decodePng';
-import type { ImageFile, ImageSize } from './imageFile';
-import { openImage, renderImage, saveImage } from './renderImage';
+import type { ImageFile } from './imageFile';
+import { openImage, PNG_OPTIONS, renderImage, saveImage } from './renderImage';
 
 /** `decodePng` blocks the JavaScript thread, so an image is decoded in strips of this size. */
 const STRIP_PIXEL_COUNT = 500_000;
@@ -20,7 +20,7 @@ export interface ReadPixelsOptions {
 async function readStrip(files: FileService, bitmap: ImageRef, top: number, height: number) {
   const rectangle = { originX: 0, originY: top, width: bitmap.width, height };
   const context = ImageManipulator.manipulate(bitmap).crop(rectangle);
-  const { uri } = await saveImage(context, { format: SaveFormat.PNG });
+  const { uri } = await saveImage(context, PNG_OPTIONS);
   return decodePng(await files.readBytes(uri));
 }
 
@@ -38,7 +38,7 @@ export function readPixels(
     const data = new Uint8Array(4 * width * height);
     const stripHeight = Math.ceil(STRIP_PIXEL_COUNT / width);
     for (let top = 0; top < height; top += stripHeight) {
-      if (signal?.aborted) throw new TaskCancelledError('signal was aborted');
+      throwIfCancelled(signal);
       const strip = await readStrip(files, bitmap, top, Math.min(stripHeight, height - top));
       data.set(strip.data, 4 * width * top);
       onProgress?.((top + strip.height) / height);

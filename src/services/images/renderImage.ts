@@ -1,11 +1,17 @@
 import {
   ImageManipulator,
+  SaveFormat,
   type ImageManipulatorContext,
   type ImageRef,
   type SaveOptions,
 } from 'expo-image-manipulator';
 
-import type { ImageFile, ImageSize } from './imageFile';
+import type { ImageSize } from '@/recognition/types';
+
+import type { ImageFile } from './imageFile';
+
+export const PNG_OPTIONS: SaveOptions = { format: SaveFormat.PNG };
+export const JPEG_OPTIONS: SaveOptions = { format: SaveFormat.JPEG, compress: 0.85 };
 
 /** Decodes the image upright, and downsamples it while decoding if it exceeds `maxSize`. */
 export function openImage(uri: string, maxSize: ImageSize): ImageManipulatorContext {

@@ -62,6 +62,13 @@ test.each(Object.entries(CHARTS))('finds the exact grid of a chart with %s', asy
   expect(measureCornerError(grid!.corners, labels.grid.corners)).toBeLessThan(1);
 });
 
+test('finds a small chart above a legend that is three times as tall', async () => {
+  const { image, labels } = await generateChart(70042, { showCodes: true, beadShape: 'disc' });
+  const { cols, rows } = labels.grid;
+
+  expect(runTaskSync(detectGrid(image))).toMatchObject({ cols, rows });
+});
+
 function createRuledCheckerboard(cols: number, rows: number, pitch: number) {
   return createImage(cols * pitch, rows * pitch, (x, y) => {
     if (x % pitch === 0 || y % pitch === 0) return 0x000000;
@@ -76,15 +83,19 @@ test('counts every square of a checkerboard pattern', () => {
   });
 });
 
-test('leaves out a column of legend swatches that touches the cells', () => {
+test.each([
+  ['white', 0xffffff],
+  ['black', 0x000000],
+])('leaves out legend swatches that touch the cells on a %s page', (_, pageFill) => {
   const swatchFills = [0xe03030, 0x30a0e0, 0xf0e060, 0x40b050, 0xa060d0, 0xf09030, 0xf0a0c0];
   const image = createImage(300, 240, (pixelX, pixelY) => {
     const [x, y] = [pixelX - 20, pixelY - 20];
     const [col, row] = [Math.floor(x / 20), Math.floor(y / 20)];
     const isSwatch = col === 12 && row < swatchFills.length;
-    if (x < 0 || y < 0 || y > 200 || (x > 240 && !isSwatch)) return 0xffffff;
+    if (x < 0 || y < 0 || y > 200 || (x > 240 && !isSwatch)) return pageFill;
     if (x % 20 === 0 || y % 20 === 0) return 0x000000;
     if (isSwatch) return swatchFills[row];
+    if (Math.hypot(col - 6, row - 5) < 3) return 0x000000;
     return col > row ? swatchFills[0] : 0xffffff;
   });
 
@@ -105,8 +116,11 @@ test('keeps empty cells whose checkerboard is nearly as dark as the lines', () =
   expect(runTaskSync(detectGrid(image))).toMatchObject({ cols: 16, rows: 14 });
 });
 
-test('accepts 300 columns and refuses 301', () => {
+test('accepts 300 columns', () => {
   expect(runTaskSync(detectGrid(createRuledCheckerboard(300, 6, 8)))?.cols).toBe(300);
+});
+
+test('refuses 301 columns', () => {
   expect(runTaskSync(detectGrid(createRuledCheckerboard(301, 6, 8)))).toBeNull();
 });
 

@@ -1,8 +1,6 @@
-import { ALPHABET, computeTextProbability, decodeBestPath, encodeStates } from '../ctc';
+import { createSteps } from '@test/charts/readings';
 
-function createSteps(steps: Record<string, number>[]) {
-  return steps.map((step) => Float32Array.from(ALPHABET, (character) => step[character] ?? 0));
-}
+import { computeTextProbability, decodeBestPath, encodeStates } from '../ctc';
 
 test('sums the probabilities of all alignments of a text', () => {
   const steps = createSteps([

@@ -1,23 +1,15 @@
-import { range } from 'es-toolkit';
+import { MIN_LEGIBLE_PITCH, RELIABLE_PITCH } from '../legibility';
 import { decodeBestPath } from '../reading/ctc';
 import { readText } from '../reading/readText';
 import { findCellText } from '../sampling/findCellText';
-import { MIN_LEGIBLE_PITCH } from '../sampling/sampleCells';
+import { MIN_TEXT_CONTRAST } from '../sampling/luma';
 import { computeQuantile, pickEvenly } from '../statistics';
-import { MIN_TEXT_CONTRAST, readCellImage } from './cellPatch';
-import { getPosition, transposeLattice, type CellRange, type Lattice } from './lattice';
-import { computePixelLuma, transposeRaster, type Raster } from './raster';
-import type { RulerAssessment } from './rulerEvidence';
+import { readCellImage } from './cellPatch';
+import { transposeLattice } from './lattice';
+import { transposeRaster } from './raster';
+import { MIN_LABEL_COUNT, type RulerAssessment } from './rulerEvidence';
 import type { Steps } from './steps';
-
-/** A row of cells. For a column, `raster` and `lattice` are transposed. */
-export interface Strip {
-  raster: Raster;
-  lattice: Lattice;
-  isTransposed: boolean;
-  cols: CellRange;
-  row: number;
-}
+import { listInkedCols, type Strip } from './strip';
 
 interface Label {
   col: number;
@@ -28,23 +20,8 @@ interface Label {
 const MAX_READ_COUNT = 6;
 const CONCLUSIVE_LABEL_COUNT = 3;
 const MAX_FILL_DIFFERENCE = 12;
-/** Positions on the diagonals of a cell, close enough together to hit a single digit. */
-const PROBE_OFFSETS = range(13).map((index) => 0.29 + 0.035 * index);
+const NO_RULER: RulerAssessment = { evidence: 'none', fillLuma: 0 };
 const LETTER_CODE_PATTERN = /^[A-Z]+\d+$/;
-
-function hasLabel({ raster, lattice, row }: Strip, col: number): boolean {
-  const lumas = PROBE_OFFSETS.flatMap((offset) =>
-    [offset, 1 - offset].map((rowOffset) =>
-      computePixelLuma(
-        raster.readPixel(
-          getPosition(lattice.x, col + offset),
-          getPosition(lattice.y, row + rowOffset),
-        ),
-      ),
-    ),
-  );
-  return Math.max(...lumas) - Math.min(...lumas) >= MIN_TEXT_CONTRAST;
-}
 
 function readLabel({ raster, lattice, isTransposed, row }: Strip, col: number): Label {
   const image = isTransposed
@@ -67,14 +44,15 @@ function findSequence(labels: Label[], last: Label): Label[] {
 }
 
 /**
- * Reads a few cells of `strip`: a ruler counts its cells, whereas beads repeat a code. Returns null
- * if the texts show neither.
+ * Reads a few cells of `strip`: a ruler counts its cells, whereas beads repeat a code and empty
+ * cells hold no text. Returns null if the texts are inconclusive.
  */
 export function* assessLabels(strip: Strip): Steps<RulerAssessment | null> {
   if (strip.lattice.x.pitch < MIN_LEGIBLE_PITCH) return null;
-  const cols = range(strip.cols.start, strip.cols.end).filter((col) => hasLabel(strip, col));
+  const cols = listInkedCols(strip, MIN_TEXT_CONTRAST);
   // A short ruler that is numbered every five cells has only two labels.
-  const minSequenceLength = cols.length === 2 ? 2 : CONCLUSIVE_LABEL_COUNT;
+  const minSequenceLength =
+    cols.length === MIN_LABEL_COUNT ? MIN_LABEL_COUNT : CONCLUSIVE_LABEL_COUNT;
   const labels: Label[] = [];
   for (const col of pickEvenly(cols, MAX_READ_COUNT)) {
     yield;
@@ -84,7 +62,23 @@ export function* assessLabels(strip: Strip): Steps<RulerAssessment | null> {
     if (findSequence(labels, label).length >= minSequenceLength)
       return { evidence: 'strong', fillLuma };
     const repeatCount = labels.filter((other) => other.text === text).length;
-    if (repeatCount > 1 && LETTER_CODE_PATTERN.test(text)) return { evidence: 'none', fillLuma };
+    if (repeatCount > 1 && LETTER_CODE_PATTERN.test(text)) return NO_RULER;
   }
-  return null;
+  const isFullyRead = labels.length === cols.length && strip.lattice.x.pitch >= RELIABLE_PITCH;
+  const textCount = labels.filter(({ text }) => text !== '').length;
+  return isFullyRead && textCount < MIN_LABEL_COUNT ? NO_RULER : null;
+}
+
+/** Reads a few of the cells at `cols`, and counts those that hold a code and the others. */
+export function* countLabels(
+  strip: Strip,
+  cols: number[],
+): Steps<{ codeCount: number; otherCount: number }> {
+  const sampleCols = pickEvenly(cols, MAX_READ_COUNT);
+  let codeCount = 0;
+  for (const col of sampleCols) {
+    yield;
+    if (LETTER_CODE_PATTERN.test(readLabel(strip, col).text)) codeCount++;
+  }
+  return { codeCount, otherCount: sampleCols.length - codeCount };
 }
