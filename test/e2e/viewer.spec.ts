@@ -274,3 +274,32 @@ test('a rectangle of the mirrored view is copied to a new project', async ({ pag
       plannedUsage: createTestUsage({ A1: 2, B2: 4 }),
     });
 });
+
+for (const [name, viewportSize] of Object.entries({
+  'a phone in landscape': { width: 844, height: 390 },
+  'a tablet': { width: 1180, height: 820 },
+})) {
+  test(`the centred cell stays centred when the window becomes ${name}`, async ({ page }) => {
+    await openViewer(page, STRIPES, CENTRE_CELL);
+    await goToCurrentCell(page);
+
+    await page.setViewportSize(viewportSize);
+
+    await expect(async () => {
+      const cellCentre = await waitForCurrentCell(page);
+      expect(getDistance(cellCentre, await getElementCentre(page, 'pattern-canvas'))).toBeLessThan(
+        2,
+      );
+    }).toPass();
+  });
+}
+
+test('placing the last bead offers to complete the project', async ({ page }) => {
+  await openViewer(page, createTestGrid(['A1']));
+  await selectTool(page, 'Mark');
+
+  await page.getByTestId('pattern-canvas').tap();
+  await getButton(page, 'Complete').click();
+
+  await expect(page.getByLabel('A1 used')).toHaveValue('1');
+});

@@ -112,6 +112,8 @@ export function ColourList({ viewer, tools, usage, isVertical, onPress }: Colour
       )}
       <View style={styles.list}>
         <FlashList
+          // FlashList throws if `horizontal` changes.
+          key={String(isVertical)}
           horizontal={!isVertical}
           data={colours}
           drawDistance={DRAW_DISTANCE}

@@ -12,6 +12,7 @@ import type { Point } from '@/core/homography';
 import {
   alignPoints,
   clampTransform,
+  getCentre,
   getContentPoint,
   getFitScale,
   getFitTransform,
@@ -33,6 +34,21 @@ const TIMING = { duration: 240 };
 export function isZoomedIn(limits: ZoomLimits, scale: number): boolean {
   'worklet';
   return scale > getFitScale(limits) * FIT_TOLERANCE;
+}
+
+/** Fitted content is fitted again. Zoomed content keeps its centre if the width changes. */
+function getResizedTransform(
+  previousLimits: ZoomLimits,
+  limits: ZoomLimits,
+  transform: ZoomTransform,
+): ZoomTransform {
+  if (!isZoomedIn(previousLimits, transform.scale)) return getFitTransform(limits);
+  // A panel that opens below the viewport must not move the content.
+  if (limits.viewport.width === previousLimits.viewport.width) {
+    return clampTransform(limits, transform);
+  }
+  const centre = getContentPoint(transform, getCentre(previousLimits.viewport));
+  return alignPoints(limits, centre, getCentre(limits.viewport), transform.scale);
 }
 
 interface ZoomOptions {
@@ -160,13 +176,11 @@ export function useZoomGesture({
     },
   });
 
-  // After a resize, content that was fitted is fitted again.
   const previousLimits = useRef(limits);
   useEffect(() => {
     if (previousLimits.current === limits) return;
-    const wasZoomedIn = isZoomedIn(previousLimits.current, scale.get());
+    setTransform(getResizedTransform(previousLimits.current, limits, readTransform()));
     previousLimits.current = limits;
-    setTransform(wasZoomedIn ? clampTransform(limits, readTransform()) : getFitTransform(limits));
   });
 
   return {

@@ -8,6 +8,7 @@ export const viewer = {
   remaining: '{{remaining, number}} left',
   colourDone: 'Done',
   mirrored: 'Mirrored',
+  allPlaced: 'Every bead is placed',
   colourLimit: 'Up to {{max, number}} colours',
   goToCurrentCell: 'Go to current cell',
   zoomIn: 'Zoom in',

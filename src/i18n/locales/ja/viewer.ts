@@ -11,6 +11,7 @@ export const viewer: Translation<typeof en.viewer> = {
   remaining: '残り{{remaining, number}}',
   colourDone: '完了',
   mirrored: '左右反転',
+  allPlaced: 'すべてのビーズを置きました',
   colourLimit: '最大{{max, number}}色までです',
   goToCurrentCell: '現在のマスへ移動',
   zoomIn: '拡大',

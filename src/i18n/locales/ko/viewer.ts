@@ -11,6 +11,7 @@ export const viewer: Translation<typeof en.viewer> = {
   remaining: '{{remaining, number}}개 남음',
   colourDone: '완료',
   mirrored: '좌우 반전',
+  allPlaced: '비즈를 모두 놓았어요',
   colourLimit: '최대 {{max, number}}색까지 가능해요',
   goToCurrentCell: '현재 칸으로 이동',
   zoomIn: '확대',

@@ -11,6 +11,7 @@ export const viewer: Translation<typeof en.viewer> = {
   remaining: '还剩 {{remaining, number}}',
   colourDone: '已拼完',
   mirrored: '镜像',
+  allPlaced: '所有豆子都拼好了',
   colourLimit: '最多 {{max, number}} 种颜色',
   goToCurrentCell: '回到当前格',
   zoomIn: '放大',
