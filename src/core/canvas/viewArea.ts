@@ -71,3 +71,10 @@ export function getRulerNumber(area: ViewArea, axis: Axis, viewIndex: number): n
   const coordinate = convertToPatternCell(area, { col: viewIndex, row: viewIndex })[axis];
   return getPegIndex(area.isBoard ? area.layout : null, axis, coordinate) + 1;
 }
+
+/** Returns the free pegs between a board's left edge, as it is shown, and the area. */
+export function countLeadingPegs({ col, cols, layout, isBoard, isMirrored }: ViewArea): number {
+  if (!layout || !isBoard) return 0;
+  const firstPegIndex = getPegIndex(layout, 'col', col);
+  return isMirrored ? layout.boardSize - firstPegIndex - cols : firstPegIndex;
+}
