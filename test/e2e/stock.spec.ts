@@ -245,3 +245,15 @@ test('the colour picker opens on an owned brand, and searches and filters all of
   await expect(picker.getByText(/^Perler · /)).toHaveCount(2);
   await expect(picker.getByText('Corner Shop · Moss')).toBeVisible();
 });
+
+test('changing the brand clears a duplicate code error', async ({ page }) => {
+  await openSignedIn(page, await createTestAccount(), '/colour/new?code=A1');
+  await page.getByRole('textbox', { name: 'Hex value' }).fill('#112233');
+  await page.getByRole('textbox', { name: 'Brand' }).fill('MARD');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('MARD A1 already exists')).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'Brand' }).fill('Pyssla');
+
+  await expect(page.getByText('MARD A1 already exists')).toBeHidden();
+});

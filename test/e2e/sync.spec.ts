@@ -1,9 +1,17 @@
 import type { Page } from '@playwright/test';
 
+import { updateProject } from '@/actions/projects';
+import { swapColour } from '@/actions/swaps';
 import { i18n } from '@/i18n';
 
-import { addTestStock, createTestProject, getColourId } from '../factories';
-import { getCountButton, typeCount } from './controls';
+import {
+  addTestStock,
+  createTestProject,
+  createTestUsage,
+  getColourId,
+  getProject,
+} from '../factories';
+import { getCountButton, pickColour, pressButton, typeCount } from './controls';
 import { createTestAccount, expect, openSignedIn, test } from './fixtures';
 import { createNotesConflict } from './notesConflict';
 import { addPhoto, createTestPhoto } from './photos';
@@ -108,4 +116,52 @@ test('a refused photo is kept, and uploads when it is sent again', async ({ page
   await account.syncDatabase();
   const photoKey = account.database.getTables().project.get(projectId)?.photoKeys[0];
   expect((await account.client.get(`/media/${photoKey}`)).status).toBe(200);
+});
+
+test.describe('an open completion form, after a swap on another device,', () => {
+  async function swapDuringCompletion(page: Page, editForm: () => Promise<unknown>) {
+    const account = await createTestAccount();
+    const manualUsage = createTestUsage({ A1: 10, B2: 20 });
+    const projectId = createTestProject(account.database, { manualUsage });
+    await account.syncDatabase();
+    await openSignedIn(page, account, `/project/${projectId}/complete`);
+    await editForm();
+    const project = getProject(account.database, projectId);
+    swapColour(account.database, project, getColourId('B2'), getColourId('B3'));
+    await account.syncDatabase();
+    await page.getByLabel('B3 used').waitFor();
+  }
+
+  test('lists the substitute in place of the swapped colour', async ({ page }) => {
+    await swapDuringCompletion(page, () => page.getByLabel('B2 used').waitFor());
+    await expect(page.getByLabel('B3 used')).toHaveValue('20');
+    await expect(page.getByLabel('B2 used')).toBeHidden();
+  });
+
+  test('keeps a typed count', async ({ page }) => {
+    await swapDuringCompletion(page, () => page.getByLabel('A1 used').fill('12'));
+    await expect(page.getByLabel('A1 used')).toHaveValue('12');
+  });
+
+  test('keeps an added colour', async ({ page }) => {
+    await swapDuringCompletion(page, async () => {
+      await pressButton(page, i18n.t('projects.complete.addColour'));
+      await pickColour(page, 'C5');
+    });
+    await expect(page.getByLabel('C5 used')).toHaveValue('0');
+  });
+});
+
+test('an open colour list follows a rename on another device', async ({ page }) => {
+  const account = await createTestAccount();
+  const manualUsage = createTestUsage({ A1: 10 });
+  const projectId = createTestProject(account.database, { manualUsage });
+  await account.syncDatabase();
+  await openSignedIn(page, account, `/project/${projectId}/colour-list`);
+  await expect(page.getByLabel('Title')).toHaveValue('Test project');
+
+  updateProject(account.database, projectId, { title: 'Coaster' });
+  await account.syncDatabase();
+
+  await expect(page.getByLabel('Title')).toHaveValue('Coaster');
 });

@@ -55,7 +55,8 @@ export function ColourListForm({ savedList, onSubmit }: ColourListFormProps) {
   const [text, setText] = useState(initialText);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ title: createRequiredTextSchema(t, MAX_TITLE_LENGTH) })),
-    defaultValues: { title: savedList?.title ?? '' },
+    values: { title: savedList?.title ?? '' },
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const releaseGuard = useDiscardGuard(formState.isDirty || text !== initialText);
   const list = useColourList(text, brand);

@@ -39,7 +39,9 @@ export function useCompletionForm(project: Project) {
     resolver: zodResolver(
       z.object({ counts: z.record(z.string(), countSchema), deductsStock: z.boolean() }),
     ),
-    defaultValues: getDefaultValues(project),
+    // Counts that the user has not edited follow a change of the plan on another device.
+    values: getDefaultValues(project),
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
     mode: 'onTouched',
   });
   const submitOnce = useSubmitGuard();
@@ -87,7 +89,8 @@ export function useCompletionForm(project: Project) {
     deductsStock,
     submitForm,
     setDeductsStock: (value: boolean) => setValue('deductsStock', value, { shouldDirty: true }),
-    addColour: (colourId: string) => setValue(`counts.${colourId}`, countTexts[colourId] ?? '0'),
+    addColour: (colourId: string) =>
+      setValue(`counts.${colourId}`, countTexts[colourId] ?? '0', { shouldDirty: true }),
   };
 }
 

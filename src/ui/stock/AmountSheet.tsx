@@ -12,6 +12,7 @@ import { countBeads, type Usage } from '@/core/usage';
 import { selectSettings } from '@/db/selectors/settings';
 import { useTables } from '@/hooks/useDatabase';
 import { useSubmitGuard } from '@/hooks/useSubmitGuard';
+import { confirmDiscard } from '@/providers/confirmations';
 
 import { BottomSheet } from '../components/BottomSheet';
 import { Button } from '../components/Button';
@@ -70,6 +71,10 @@ export function AmountSheet({ title, colours, onSubmit, onClose }: AmountSheetPr
     });
   }
 
+  async function closeSheet() {
+    if (typedText === null || (await confirmDiscard())) onClose();
+  }
+
   const rateKey = unit === 'bags' ? 'stock.amount.bagRate' : 'stock.amount.gramRate';
   const rates =
     unit === 'beads'
@@ -78,7 +83,7 @@ export function AmountSheet({ title, colours, onSubmit, onClose }: AmountSheetPr
   return (
     <BottomSheet
       title={title}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={<Button label={t(`stock.amount.submit.${mode}`)} onPress={submitAmount} />}
     >
       <SegmentedControl

@@ -165,6 +165,7 @@ export function ColourForm({
             <FormField
               {...identityProps}
               name="brand"
+              dependentName="code"
               label={t('stock.brand')}
               autoCapitalize="words"
             />

@@ -38,7 +38,7 @@ export const stock = {
     favourites: 'Favourites',
     catalogueResults: 'From the catalogue',
     noMatchTitle: 'No colours match these filters',
-    noMatchMessage: 'Clear the filters to see every colour.',
+    noMatchMessage: 'Clear the filters to see your other colours.',
     clear: 'Clear filters',
     noResultMessage: 'Check the code, or add it as a colour of your own.',
   },

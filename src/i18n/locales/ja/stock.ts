@@ -40,7 +40,7 @@ export const stock: Translation<typeof en.stock> = {
     favourites: 'お気に入り',
     catalogueResults: 'カタログの色',
     noMatchTitle: '条件に合う色がありません',
-    noMatchMessage: '絞り込みを解除すると、すべての色が表示されます。',
+    noMatchMessage: '絞り込みを解除すると、ほかの色も表示されます。',
     clear: '絞り込みを解除',
     noResultMessage: '色番号を確認するか、自分の色として追加してください。',
   },

@@ -40,7 +40,7 @@ export const stock: Translation<typeof en.stock> = {
     favourites: '즐겨찾기',
     catalogueResults: '색상표에서 찾은 색',
     noMatchTitle: '조건에 맞는 색상이 없어요',
-    noMatchMessage: '필터를 지우면 모든 색상을 볼 수 있어요.',
+    noMatchMessage: '필터를 지우면 다른 색상도 볼 수 있어요.',
     clear: '필터 지우기',
     noResultMessage: '색상 번호를 확인하거나 내 색상으로 추가해 보세요.',
   },

@@ -40,7 +40,7 @@ export const stock: Translation<typeof en.stock> = {
     favourites: '收藏',
     catalogueResults: '色卡中的颜色',
     noMatchTitle: '没有符合筛选条件的颜色',
-    noMatchMessage: '清除筛选即可查看全部颜色。',
+    noMatchMessage: '清除筛选即可查看其他颜色。',
     clear: '清除筛选',
     noResultMessage: '请检查色号，或把它添加为自定义颜色。',
   },
