@@ -1,8 +1,7 @@
-import { chunk } from 'es-toolkit';
-
 import type { BoardLayout } from '../boards';
 import { cropCells, type CellPosition, type CellRect } from '../cellRect';
 import type { Point } from '../homography';
+import { mirrorCells } from '../mirror';
 import type { CellGrid } from '../pattern';
 import type { PlacedMask } from '../placement';
 
@@ -56,7 +55,7 @@ export function convertToViewCells(
   gridCols: number,
 ): number[] {
   const cells = cropCells(values, gridCols, area);
-  return area.isMirrored ? chunk(cells, area.cols).flatMap((row) => row.reverse()) : cells;
+  return area.isMirrored ? mirrorCells(cells, area.cols) : cells;
 }
 
 /** Returns the zero-based peg on its board of the pattern's column or row `coordinate`. */

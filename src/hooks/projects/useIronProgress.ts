@@ -14,12 +14,16 @@ export function useIronProgress(patternId: string, zoneCount: number) {
   const database = useDatabase();
   const ironedCount = useTables((tables) => selectPatternProgress(tables, patternId).ironProgress);
   /** Null until the user acts: a guide that opens at saved progress does not count down at once. */
-  const [countdownStartedAtMs, setCountdownStartedAtMs] = useState<number | null>(null);
+  const [countdown, setCountdown] = useState<{ zoneIndex: number; startedAtMs: number } | null>(
+    null,
+  );
+  // Another device may have moved on to a different zone.
+  const countdownStartedAtMs = countdown?.zoneIndex === ironedCount ? countdown.startedAtMs : null;
   const isAtIntro = ironedCount === 0 && countdownStartedAtMs === null;
 
   function goToZone(zoneIndex: number) {
     playHaptic('selection');
-    setCountdownStartedAtMs(zoneIndex === INTRO_INDEX ? null : database.getNow().getTime());
+    setCountdown({ zoneIndex, startedAtMs: database.getNow().getTime() });
     const ironProgress = Math.max(0, zoneIndex);
     if (ironProgress !== ironedCount) updatePatternProgress(database, patternId, { ironProgress });
   }

@@ -15,3 +15,8 @@ export function usePatternPreference<Value>(
   }
   return [entries.find((entry) => entry.patternId === patternId)?.value ?? defaultValue, setValue];
 }
+
+/** Whether the user places this pattern's beads mirrored. */
+export function useMirrorPreference(patternId: string) {
+  return usePatternPreference('viewerMirror', patternId, false);
+}

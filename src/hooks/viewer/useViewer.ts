@@ -10,7 +10,7 @@ import type { PatternProgressData } from '@/core/records';
 import { selectPatternProgress, selectPlacedMask } from '@/db/selectors/patterns';
 
 import { useDatabase, useTables } from '../useDatabase';
-import { usePatternPreference } from './usePatternPreference';
+import { useMirrorPreference, usePatternPreference } from './usePatternPreference';
 
 /** `centre` also zooms in until codes are readable; `reveal` pans no further than it must. */
 export interface FocusRequest {
@@ -26,7 +26,7 @@ export function useViewer(project: PatternProject) {
   const database = useDatabase();
   const progress = useTables((tables) => selectPatternProgress(tables, patternId));
   const placedMask = useTables((tables) => selectPlacedMask(tables, patternId));
-  const [isMirrored, setIsMirrored] = usePatternPreference('viewerMirror', patternId, false);
+  const [isMirrored, setIsMirrored] = useMirrorPreference(patternId);
   // A cell identifies the open board, because an edit or a shift can change a board's number.
   const [boardCell, setBoardCell] = usePatternPreference<CellPosition | null>(
     'viewerBoard',

@@ -2,15 +2,17 @@ import { delay } from 'es-toolkit';
 import { useLocales } from 'expo-localization';
 import Printer from 'lucide-react-native/icons/printer';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { mirrorBoardLayout, mirrorGrid } from '@/core/mirror';
 import type { CellGrid } from '@/core/pattern';
 import type { Language } from '@/core/settings';
 import { selectPatternProgress } from '@/db/selectors/patterns';
 import { useColourLookup } from '@/hooks/useColours';
 import { useTables } from '@/hooks/useDatabase';
 import { usePreference } from '@/hooks/usePreference';
+import { useMirrorPreference } from '@/hooks/viewer/usePatternPreference';
 import { useServices } from '@/providers/ServicesProvider';
 import { showToast } from '@/providers/toasts';
 import { getDefaultPaper, PAPER_NAMES } from '@/services/sharing/pdf/pageLayout';
@@ -64,10 +66,15 @@ export function PdfForm({ grid, patternId, ...layoutProps }: PdfFormProps) {
   const [{ regionCode }] = useLocales();
   const [paper, setPaper] = usePreference('printPaper', getDefaultPaper(regionCode));
   const [isTrueSize, setIsTrueSize] = usePreference('printTrueSize', false);
-  const plan = useMemo(
-    () => planPrint({ title, grid, boardLayout, getColour, paper, isTrueSize }),
-    [title, grid, boardLayout, getColour, paper, isTrueSize],
-  );
+  const [isMirrored, setIsMirrored] = useMirrorPreference(patternId);
+  const plan = planPrint({
+    title: isMirrored ? `${title} · ${t('viewer.mirrored')}` : title,
+    grid: isMirrored ? mirrorGrid(grid) : grid,
+    boardLayout: isMirrored ? mirrorBoardLayout(boardLayout, grid.cols) : boardLayout,
+    getColour,
+    paper,
+    isTrueSize,
+  });
 
   if (typeof plan === 'string') {
     return (
@@ -112,6 +119,12 @@ export function PdfForm({ grid, patternId, ...layoutProps }: PdfFormProps) {
           subtitle={t('sharing.print.trueSizeHint', { pitch: plan.pegPitch })}
           value={isTrueSize}
           onChange={setIsTrueSize}
+        />
+        <SwitchRow
+          title={t('viewer.mirrored')}
+          subtitle={t('viewer.menu.mirrorDescription')}
+          value={isMirrored}
+          onChange={setIsMirrored}
         />
       </RowGroup>
       {isTrueSize && <Banner icon={Ruler} message={t('sharing.print.trueSizeAdvice')} />}

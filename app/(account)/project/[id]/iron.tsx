@@ -1,12 +1,10 @@
 import Route from 'lucide-react-native/icons/route';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isWithinLimit } from '@/core/entitlement';
-import { findMainBeadSize, planIronRoute } from '@/core/ironing';
-import { isPatternPending, type Project } from '@/core/project';
+import { hasPattern, isPatternPending, type PatternProject, type Project } from '@/core/project';
 import { useTier } from '@/hooks/billing/useEntitlement';
-import { useColourLookup } from '@/hooks/useColours';
+import { useIronRoute } from '@/hooks/projects/useIronRoute';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { LockedState } from '@/ui/components/LockedState';
 import { IronAdvice } from '@/ui/iron/IronAdvice';
@@ -16,31 +14,29 @@ import { RouteMap } from '@/ui/iron/RouteMap';
 import { PatternPendingState } from '@/ui/projects/PatternPendingState';
 import { ProjectRoute } from '@/ui/projects/ProjectRoute';
 
-function ProjectIronGuide({ project }: { project: Project }) {
+function NoRouteState({ project }: { project: Project }) {
   const { t } = useTranslation();
-  const getColour = useColourLookup();
-  const isUnlocked = isWithinLimit(useTier(), 'ironGuide');
-  const { swappedGrid: grid, patternId } = project;
-  const beadSizeMm = findMainBeadSize(project.plannedUsage, getColour);
-  const route = useMemo(() => grid && planIronRoute(grid, beadSizeMm), [grid, beadSizeMm]);
+  return (
+    <IronScreen>
+      {isPatternPending(project) ? (
+        <PatternPendingState />
+      ) : (
+        <EmptyState icon={Route} title={t('iron.empty.title')} message={t('iron.empty.message')} />
+      )}
+      <IronAdvice stage="before" />
+    </IronScreen>
+  );
+}
 
-  if (!grid || !route || patternId === null) {
-    return (
-      <IronScreen>
-        {isPatternPending(project) ? (
-          <PatternPendingState />
-        ) : (
-          <EmptyState
-            icon={Route}
-            title={t('iron.empty.title')}
-            message={t('iron.empty.message')}
-          />
-        )}
-        <IronAdvice stage="before" />
-      </IronScreen>
-    );
+function PatternIronGuide({ project }: { project: PatternProject }) {
+  const { t } = useTranslation();
+  const isUnlocked = isWithinLimit(useTier(), 'ironGuide');
+  const { grid, route, toggleSide } = useIronRoute(project);
+
+  if (!route) return <NoRouteState project={project} />;
+  if (isUnlocked) {
+    return <IronGuide project={project} grid={grid} route={route} onToggleSide={toggleSide} />;
   }
-  if (isUnlocked) return <IronGuide patternId={patternId} grid={grid} route={route} />;
   return (
     <IronScreen>
       <LockedState
@@ -54,5 +50,15 @@ function ProjectIronGuide({ project }: { project: Project }) {
 }
 
 export default function IronGuideScreen() {
-  return <ProjectRoute>{(project) => <ProjectIronGuide project={project} />}</ProjectRoute>;
+  return (
+    <ProjectRoute>
+      {(project) =>
+        hasPattern(project) ? (
+          <PatternIronGuide project={project} />
+        ) : (
+          <NoRouteState project={project} />
+        )
+      }
+    </ProjectRoute>
+  );
 }

@@ -16,6 +16,7 @@ export const iron = {
   wasReset: 'Back at the start',
   finished: 'Every zone is ironed',
   secondSide: 'Second side',
+  otherSide: 'Show the other side',
   before: 'Before you start',
   after: 'To finish',
   advice: {
@@ -41,7 +42,7 @@ export const iron = {
     },
     secondSide: {
       title: 'Iron the second side',
-      text: 'For a stronger piece, take it off the board, turn it over and repeat.',
+      text: 'For a stronger piece, take it off the board, turn it over from left to right, and repeat.',
     },
   },
   empty: {

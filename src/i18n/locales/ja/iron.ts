@@ -19,6 +19,7 @@ export const iron: Translation<typeof en.iron> = {
   wasReset: '最初に戻りました',
   finished: 'すべてのエリアが終わりました',
   secondSide: '裏面へ進む',
+  otherSide: '反対の面を表示',
   before: '始める前に',
   after: '仕上げ',
   advice: {
@@ -44,7 +45,7 @@ export const iron: Translation<typeof en.iron> = {
     },
     secondSide: {
       title: '裏面にもかける',
-      text: '丈夫にしたいときは、プレートから外して裏返し、同じようにかけます。',
+      text: '丈夫にしたいときは、プレートから外して左右に裏返し、同じようにかけます。',
     },
   },
   empty: {

@@ -19,6 +19,7 @@ export const iron: Translation<typeof en.iron> = {
   wasReset: '처음으로 돌아왔어요',
   finished: '모든 구역을 다렸어요',
   secondSide: '뒷면 다리기',
+  otherSide: '반대쪽 면 보기',
   before: '시작하기 전에',
   after: '마무리',
   advice: {
@@ -44,7 +45,7 @@ export const iron: Translation<typeof en.iron> = {
     },
     secondSide: {
       title: '뒷면도 다리세요',
-      text: '더 튼튼하게 하려면 보드에서 떼어 뒤집은 뒤 한 번 더 다려요.',
+      text: '더 튼튼하게 하려면 보드에서 떼어 좌우로 뒤집은 뒤 한 번 더 다려요.',
     },
   },
   empty: {

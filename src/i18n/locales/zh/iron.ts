@@ -19,6 +19,7 @@ export const iron: Translation<typeof en.iron> = {
   wasReset: '已回到开头',
   finished: '所有区域都熨好了',
   secondSide: '熨另一面',
+  otherSide: '显示另一面',
   before: '开始之前',
   after: '最后几步',
   advice: {
@@ -44,7 +45,7 @@ export const iron: Translation<typeof en.iron> = {
     },
     secondSide: {
       title: '再熨另一面',
-      text: '想更结实，就从豆板上取下，翻面再熨一遍。',
+      text: '想更结实，就从豆板上取下，左右翻面再熨一遍。',
     },
   },
   empty: {
