@@ -15,6 +15,9 @@ import { writeWithUndo, type Undo } from './undo';
 
 type SwapIdentity = Pick<SwapData, 'projectId' | 'fromColourId'>;
 
+/** The id of each substitute, by the id of the shown colour that it replaces. */
+type SubstituteIds = Readonly<Record<string, string>>;
+
 export function buildSwapWrite(data: SwapData): RecordChange {
   return { type: 'swap', id: deriveSwapId(data.projectId, data.fromColourId), data };
 }
@@ -34,37 +37,44 @@ function findSourceColourIds(project: Project, shownColourId: string): string[] 
 function buildHighlightChanges(
   database: Database,
   { patternId }: Project,
-  shownColourId: string,
-  toColourId: string,
+  substituteIds: SubstituteIds,
 ): RecordChange[] {
   if (patternId === null) return [];
   const progress = selectPatternProgress(database.getTables(), patternId);
-  if (!progress.highlights.includes(shownColourId)) return [];
-  const highlights = uniq(
-    progress.highlights.map((id) => (id === shownColourId ? toColourId : id)),
-  );
+  if (!progress.highlights.some((id) => id in substituteIds)) return [];
+  const highlights = uniq(progress.highlights.map((id) => substituteIds[id] ?? id));
   return [buildProgressUpdate(database, patternId, { highlights })];
 }
 
 /**
- * Replaces every bead that the project shows as `shownColourId`. Swaps apply in one step, so those
- * that point to `shownColourId` are rewritten, and one that would point to its own source is removed.
+ * Replaces every bead of the shown colours. Swaps apply in one step, so those that point to a
+ * replaced colour are rewritten, and one that would point to its own source is removed.
  */
+export function swapColours(
+  database: Database,
+  project: Project,
+  substituteIds: SubstituteIds,
+): Undo {
+  const getColour = selectColourLookup(database.getTables());
+  const projectId = project.id;
+  const changes = Object.entries(substituteIds).flatMap(([shownColourId, toColourId]) =>
+    findSourceColourIds(project, shownColourId).map((fromColourId) => {
+      if (fromColourId === toColourId) return buildSwapRemoval({ projectId, fromColourId });
+      const deltaE = computeDeltaE(getColour(fromColourId).lab, getColour(toColourId).lab);
+      return buildSwapWrite({ projectId, fromColourId, toColourId, deltaE });
+    }),
+  );
+  const highlightChanges = buildHighlightChanges(database, project, substituteIds);
+  return writeWithUndo(database, [...changes, ...highlightChanges]);
+}
+
 export function swapColour(
   database: Database,
   project: Project,
   shownColourId: string,
   toColourId: string,
 ): Undo {
-  const getColour = selectColourLookup(database.getTables());
-  const projectId = project.id;
-  const changes = findSourceColourIds(project, shownColourId).map((fromColourId) => {
-    if (fromColourId === toColourId) return buildSwapRemoval({ projectId, fromColourId });
-    const deltaE = computeDeltaE(getColour(fromColourId).lab, getColour(toColourId).lab);
-    return buildSwapWrite({ projectId, fromColourId, toColourId, deltaE });
-  });
-  const highlightChanges = buildHighlightChanges(database, project, shownColourId, toColourId);
-  return writeWithUndo(database, [...changes, ...highlightChanges]);
+  return swapColours(database, project, { [shownColourId]: toColourId });
 }
 
 /** The substitute's highlight moves to the restored colour, unless other beads still show it. */
@@ -72,6 +82,6 @@ export function removeSwap(database: Database, project: Project, swap: SwapData)
   const isSubstituteShared = findSourceColourIds(project, swap.toColourId).length > 1;
   const highlightChanges = isSubstituteShared
     ? []
-    : buildHighlightChanges(database, project, swap.toColourId, swap.fromColourId);
+    : buildHighlightChanges(database, project, { [swap.toColourId]: swap.fromColourId });
   return writeWithUndo(database, [buildSwapRemoval(swap), ...highlightChanges]);
 }

@@ -64,3 +64,30 @@ export function findSimilarColours(
       };
     });
 }
+
+export interface Substitution {
+  target: Colour;
+  substitute: SimilarColour;
+}
+
+/**
+ * Gives each of `targets` that has no placed bead the nearest suggestion of its own finish with
+ * enough beads, if there is one. Beads that an earlier target takes are not offered again.
+ */
+export function proposeSubstitutions(
+  targets: readonly Colour[],
+  project: Project,
+  stock: StockState,
+): Substitution[] {
+  const reservedCounts = { ...stock.reservedCounts };
+  return targets.flatMap((target) => {
+    if (target.id in project.placedUsage) return [];
+    const substitute = findSimilarColours(target, project, { ...stock, reservedCounts }).find(
+      ({ hasTooFewForSwap, hasOtherFinish }) => !hasTooFewForSwap && !hasOtherFinish,
+    );
+    if (!substitute) return [];
+    const { id } = substitute.colour;
+    reservedCounts[id] = (reservedCounts[id] ?? 0) + project.plannedUsage[target.id];
+    return [{ target, substitute }];
+  });
+}

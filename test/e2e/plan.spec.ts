@@ -207,3 +207,12 @@ test('a form submits again after its paywall was dismissed', async ({ page }) =>
 
   await expect(page).toHaveURL('/paywall');
 });
+
+test('several short colours are swapped at once', async ({ page }) => {
+  await openPlanCheck(page, { C26: 100, F4: 100 }, { C5: 40, F5: 30 });
+
+  await pressButton(page, 'Use what I have');
+  await pressButton(page, 'Swap 2 colours');
+
+  await expect(page.getByTestId('plan-row')).toHaveText([/^C26 .*OK/, /^F4 .*OK/]);
+});

@@ -1,20 +1,36 @@
 import type { Project } from '@/core/project';
-import { findSimilarColours } from '@/core/similarColours';
+import { findSimilarColours, proposeSubstitutions } from '@/core/similarColours';
 
 import type { Tables } from '../tables';
 import { selectColourLookup } from './colours';
 import { createSelector } from './memoize';
-import { selectReservedCounts } from './plan';
+import { selectPlanRows, selectReservedCounts } from './plan';
 import { selectStockCounts } from './stock';
+
+const selectStockState = createSelector(
+  [selectStockCounts, selectReservedCounts, selectColourLookup],
+  (stockCounts, reservedCounts, getColour) => ({ stockCounts, reservedCounts, getColour }),
+);
 
 export const selectSimilarColours = createSelector(
   [
-    (tables: Tables) => selectStockCounts(tables),
-    (tables: Tables) => selectReservedCounts(tables),
-    (tables: Tables) => selectColourLookup(tables),
+    (tables: Tables) => selectStockState(tables),
     (_tables: Tables, project: Project) => project,
     (_tables: Tables, _project: Project, colourId: string) => colourId,
   ],
-  (stockCounts, reservedCounts, getColour, project, colourId) =>
-    findSimilarColours(getColour(colourId), project, { stockCounts, reservedCounts, getColour }),
+  (stock, project, colourId) => findSimilarColours(stock.getColour(colourId), project, stock),
+);
+
+/** A substitute for each short colour that has one, the most used colour first. */
+export const selectSubstitutions = createSelector(
+  [
+    (tables: Tables) => selectStockState(tables),
+    (_tables: Tables, project: Project) => project,
+    selectPlanRows,
+  ],
+  (stock, project, planRows) => {
+    const shortRows = planRows.filter(({ status }) => status !== 'ok');
+    const targets = shortRows.map(({ colourId }) => stock.getColour(colourId));
+    return proposeSubstitutions(targets, project, stock);
+  },
 );

@@ -1,7 +1,9 @@
 import { sumBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import ReplaceAll from 'lucide-react-native/icons/replace-all';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { updateProject } from '@/actions/projects';
@@ -25,9 +27,16 @@ import { Text } from '../components/Text';
 import { openDesign } from '../navigation';
 import { PlanRowView } from './PlanRowView';
 import { createPlanSections } from './planSections';
+import { SwapAllSheet } from './SwapAllSheet';
 import { SwapList } from './SwapList';
 
-function PlanSummary({ project, shortRows }: { project: Project; shortRows: PlanRow[] }) {
+interface PlanSummaryProps {
+  project: Project;
+  shortRows: PlanRow[];
+  onSwapAll: () => void;
+}
+
+function PlanSummary({ project, shortRows, onSwapAll }: PlanSummaryProps) {
   const { t } = useTranslation();
   const { title, plannedUsage } = project;
   const colourCount = Object.keys(plannedUsage).length;
@@ -55,6 +64,15 @@ function PlanSummary({ project, shortRows }: { project: Project; shortRows: Plan
           color="success"
           fraction={1 - lackingCount / beadCount}
         />
+        {shortRows.length > 1 && isActiveProject(project) && (
+          <Button
+            variant="secondary"
+            isCompact
+            icon={ReplaceAll}
+            label={t('plan.swapAll.title')}
+            onPress={onSwapAll}
+          />
+        )}
       </Card>
       {!isActiveProject(project) && <Banner message={t('plan.check.completed')} />}
       {isActiveProject(project) && !project.inPlan && (
@@ -82,6 +100,7 @@ export function PlanCheck({ project }: { project: Project }) {
   const database = useDatabase();
   const rows = useTables((tables) => selectPlanRows(tables, project));
   const shortRows = rows.filter((row) => row.status !== 'ok');
+  const [isSwapping, setIsSwapping] = useState(false);
   const sections = createPlanSections(t, rows, useColourLookup(), (row, showsBrand) => (
     <PlanRowView project={project} row={row} showsBrand={showsBrand} />
   ));
@@ -106,11 +125,20 @@ export function PlanCheck({ project }: { project: Project }) {
       }
     >
       <SectionedList
-        header={rows.length > 0 && <PlanSummary project={project} shortRows={shortRows} />}
+        header={
+          rows.length > 0 && (
+            <PlanSummary
+              project={project}
+              shortRows={shortRows}
+              onSwapAll={() => setIsSwapping(true)}
+            />
+          )
+        }
         sections={sections}
         footer={<SwapList project={project} />}
         emptyState={<EmptyPlan project={project} />}
       />
+      {isSwapping && <SwapAllSheet project={project} onClose={() => setIsSwapping(false)} />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
 import { removeSwap } from '@/actions/swaps';
+import type { Colour } from '@/core/colour';
 import { isActiveProject, type Project } from '@/core/project';
 import type { SwapData } from '@/core/records';
 import { useColourLookup } from '@/hooks/useColours';
@@ -16,6 +17,16 @@ import { IconButton } from '../components/IconButton';
 import { ListRow } from '../components/ListRow';
 import { Section } from '../components/Section';
 import { HStack } from '../components/Stack';
+
+export function SwapBeads({ fromColour, toColour }: { fromColour: Colour; toColour: Colour }) {
+  return (
+    <HStack gap="xs">
+      <Bead colour={fromColour} size={32} />
+      <Icon icon={ArrowRight} size={16} color="textSecondary" />
+      <Bead colour={toColour} size={32} />
+    </HStack>
+  );
+}
 
 function SwapRow({ project, swap }: { project: Project; swap: SwapData }) {
   const { t } = useTranslation();
@@ -31,13 +42,7 @@ function SwapRow({ project, swap }: { project: Project; swap: SwapData }) {
 
   return (
     <ListRow
-      leading={
-        <HStack gap="xs">
-          <Bead colour={fromColour} size={32} />
-          <Icon icon={ArrowRight} size={16} color="textSecondary" />
-          <Bead colour={toColour} size={32} />
-        </HStack>
-      }
+      leading={<SwapBeads fromColour={fromColour} toColour={toColour} />}
       title={t('plan.swaps.description', { from: fromColour.code, to: toColour.code })}
       subtitle={t('plan.deltaE', { value: swap.deltaE.toFixed(1) })}
       control={

@@ -59,6 +59,14 @@ export const plan = {
     unusedTitle: 'This project no longer uses {{code}}',
     unusedMessage: 'Choose another colour in Plan check.',
   },
+  swapAll: {
+    title: 'Use what I have',
+    submit_one: 'Swap {{count, number}} colour',
+    submit_other: 'Swap {{count, number}} colours',
+    done_one: '{{count, number}} colour swapped',
+    done_other: '{{count, number}} colours swapped',
+    none: 'No short colour has a close match with enough beads in your stock. For a colour that you have started placing, use Find similar.',
+  },
   swapScope: {
     title: 'Which beads change to {{to}}?',
     unplaced: 'Only the {{remaining, number}} not placed',

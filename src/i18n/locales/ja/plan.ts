@@ -62,6 +62,14 @@ export const plan: Translation<typeof en.plan> = {
     unusedTitle: 'この作品では{{code}}を使っていません',
     unusedMessage: '在庫チェックで別の色を選んでください。',
   },
+  swapAll: {
+    title: '手持ちの色で代用',
+    submit_one: '{{count, number}}色を置き換える',
+    submit_other: '{{count, number}}色を置き換える',
+    done_one: '{{count, number}}色を置き換えました',
+    done_other: '{{count, number}}色を置き換えました',
+    none: '在庫に、個数が足りる近い色がありません。置き始めた色は「近い色を探す」を使ってください。',
+  },
   swapScope: {
     title: 'どのビーズを{{to}}にしますか？',
     unplaced: 'まだ置いていない{{remaining, number}}個だけ',

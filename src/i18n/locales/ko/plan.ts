@@ -62,6 +62,14 @@ export const plan: Translation<typeof en.plan> = {
     unusedTitle: '이 작품은 더 이상 {{code}} 색상을 쓰지 않아요',
     unusedMessage: '계획 점검에서 다른 색상을 선택해 주세요.',
   },
+  swapAll: {
+    title: '가진 색으로 대체',
+    submit_one: '{{count, number}}색 대체하기',
+    submit_other: '{{count, number}}색 대체하기',
+    done_one: '{{count, number}}색을 대체했어요',
+    done_other: '{{count, number}}색을 대체했어요',
+    none: '재고에 수량이 충분한 비슷한 색이 없어요. 이미 놓기 시작한 색은 ‘비슷한 색 찾기’를 사용하세요.',
+  },
   swapScope: {
     title: '어떤 비즈를 {{to}} 색으로 바꿀까요?',
     unplaced: '아직 놓지 않은 {{remaining, number}}개만',

@@ -62,6 +62,14 @@ export const plan: Translation<typeof en.plan> = {
     unusedTitle: '这个作品已不再使用 {{code}}',
     unusedMessage: '请在备料检查中选择其他颜色。',
   },
+  swapAll: {
+    title: '用现有颜色替换',
+    submit_one: '替换 {{count, number}} 种颜色',
+    submit_other: '替换 {{count, number}} 种颜色',
+    done_one: '已替换 {{count, number}} 种颜色',
+    done_other: '已替换 {{count, number}} 种颜色',
+    none: '库存里没有数量足够的相近色。已经开始拼的颜色，请使用“找相近色”。',
+  },
   swapScope: {
     title: '哪些豆子换成 {{to}}？',
     unplaced: '只换还没拼的 {{remaining, number}} 颗',
