@@ -1,5 +1,6 @@
+import { drawFox } from '../../dev/sampleData/sprites';
 import { createTestAccount, openSignedIn } from '../e2e/fixtures';
-import { createTestProject, createTestUsage, getColourId } from '../factories';
+import { addTestStock, createTestProject, createTestUsage, getColourId } from '../factories';
 import { createDemoAccount, defineScreen, defineState } from './defineScene';
 
 defineScreen('plan-check', async (page) => {
@@ -14,6 +15,19 @@ defineScreen('plan-similar', async (page) => {
     account,
     `/project/${account.getProjectId()}/similar?colourId=${getColourId('A10')}`,
   );
+});
+
+defineScreen('plan-swap-all', async (page, t) => {
+  const account = await createTestAccount('free', (database) => {
+    addTestStock(database, { A4: 500, A7: 500, E2: 500, G7: 500, H2: 500, H7: 500 });
+  });
+  const projectId = createTestProject(account.database, {
+    title: 'Autumn fox',
+    pattern: drawFox(),
+  });
+  await account.syncDatabase();
+  await openSignedIn(page, account, `/project/${projectId}/plan`);
+  await page.getByRole('button', { name: t('plan.swapAll.title') }).click();
 });
 
 for (const [name, routeName] of [

@@ -9,6 +9,7 @@ const VARIANTS = {
   ja: { locale: 'ja-JP' },
   ko: { locale: 'ko-KR' },
   small: { viewport: { width: 360, height: 640 } },
+  landscape: { viewport: { width: 844, height: 390 } },
   tablet: { viewport: { width: 820, height: 1180 } },
   desktop: { viewport: { width: 1366, height: 850 } },
 };
