@@ -1,7 +1,7 @@
 // Recognises generated charts with codes and prints the figures of docs/recognition.md.
 
 import { parseArgs } from 'node:util';
-import { mapValues, meanBy, range, sumBy } from 'es-toolkit';
+import { mapValues, meanBy, omitBy, range, sumBy } from 'es-toolkit';
 
 import { DEFAULT_CATALOGUE } from '@/core/catalogue';
 import type { ChartOptions } from '@test/charts/chartOptions';
@@ -52,7 +52,7 @@ async function main(): Promise<void> {
   };
   console.log({
     gridExact: `${exactCount} of ${ruledScores.length}`,
-    ...mapValues(shares, (share) => `${(100 * share).toFixed(2)}%`),
+    ...mapValues(omitBy(shares, Number.isNaN), (share = 0) => `${(100 * share).toFixed(2)}%`),
   });
 }
 

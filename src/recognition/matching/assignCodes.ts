@@ -10,7 +10,7 @@ import {
   computeColourWeight,
   computeEmptyWeight,
   computeUnknownCodeWeight,
-  hasBeadFill,
+  hasBeadAppearance,
 } from './codeWeights';
 import { markDoubtful } from './confidence';
 import { rankColours } from './rankColours';
@@ -94,7 +94,7 @@ export function* assignCodes(
       },
     );
     // The limit keeps the group as beads, with a confidence of at most 0.5.
-    const maxEmptyWeight = hasBeadFill(group, evidence) ? totalWeight : Infinity;
+    const maxEmptyWeight = hasBeadAppearance(reading, evidence) ? totalWeight : Infinity;
     const emptyWeight = Math.min(
       maxEmptyWeight,
       computeEmptyWeight(reading, getSupport(null), evidence),

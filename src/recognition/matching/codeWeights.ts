@@ -5,7 +5,7 @@ import { computeDeltaE, type Lab } from '@/core/colourSpace';
 
 import type { CellGroup } from '../clustering/cellGroup';
 import { MIN_CODE_PROBABILITY } from '../reading/lexicon';
-import type { GroupReading } from '../reading/readGroups';
+import { hasText, type GroupReading } from '../reading/readGroups';
 import { computeInkDistance } from '../sampling/sampleInk';
 import type { ChartEvidence } from './chartEvidence';
 import { computeFillDensity, getTableFill } from './fillModel';
@@ -44,7 +44,7 @@ const STRAY_CODE_PROBABILITY = 0.01;
 /** Ink of half the usual contrast is 2 to this power times as likely to be no code. */
 const FAINTNESS_EXPONENT = 4;
 /** A watermark seldom makes this many empty cells alike, or shifts their fill this far. */
-const MIN_BEAD_FILL_CELL_COUNT = 8;
+const MIN_BEAD_CELL_COUNT = 8;
 const MIN_BEAD_FILL_DELTA_E = 25;
 
 const UNKNOWN_CODE_WEIGHT = 2e-10;
@@ -123,12 +123,14 @@ function measureBackgroundDistance(group: CellGroup, backgrounds: Lab[]): number
   return Math.min(...backgrounds.map((lab) => computeDeltaE(group.fill.lab, lab)));
 }
 
-/** Many inked cells of a fill that no empty cell has are beads, even if their ink is illegible. */
-export function hasBeadFill(group: CellGroup, { backgrounds }: ChartEvidence): boolean {
-  return (
-    group.cells.length >= MIN_BEAD_FILL_CELL_COUNT &&
-    measureBackgroundDistance(group, backgrounds) >= MIN_BEAD_FILL_DELTA_E
-  );
+/** Many cells that share an unusual fill or a strong text are beads, even if that is illegible. */
+export function hasBeadAppearance(reading: GroupReading, evidence: ChartEvidence): boolean {
+  const { group, text } = reading;
+  const hasBeadFill =
+    measureBackgroundDistance(group, evidence.backgrounds) >= MIN_BEAD_FILL_DELTA_E;
+  const hasStrongText =
+    hasText(reading) && text.length > 1 && group.ink.contrast >= evidence.codeContrast;
+  return group.cells.length >= MIN_BEAD_CELL_COUNT && (hasBeadFill || hasStrongText);
 }
 
 export function computeEmptyWeight(

@@ -31,6 +31,8 @@ const MAX_SCALE = 20;
 /** The ΔE between a fill and its catalogue colour in a typical chart. */
 const TYPICAL_FILL_ERROR = 5;
 const MIN_LIKELY_PROBABILITY = 0.5;
+/** The fill may choose between plausible readings, but not overrule a clear one. */
+const MIN_PLAUSIBLE_PROBABILITY = 0.01;
 /** Real charts draw a few colours far from every published table. */
 const OUTLIER_SHARE = 0.2;
 const OUTLIER_SCALE = 8;
@@ -82,7 +84,8 @@ export function findLikelyColour(codes: CodeProbabilities, fill: Lab): Colour | 
       (codes.get(candidate) ?? 0) *
       computeFillDensity(computeDeltaE(fill, candidate.lab), TYPICAL_FILL_ERROR),
   );
-  return weight > MIN_LIKELY_PROBABILITY * totalWeight ? colour : null;
+  const isRead = (codes.get(colour) ?? 0) >= MIN_PLAUSIBLE_PROBABILITY;
+  return isRead && weight > MIN_LIKELY_PROBABILITY * totalWeight ? colour : null;
 }
 
 /** Finds the table that a chart was drawn from, and how closely the chart follows it. */
