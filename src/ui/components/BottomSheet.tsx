@@ -59,7 +59,7 @@ export function BottomSheet({
               {children}
             </ScrollView>
           )}
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -80,4 +80,5 @@ const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   header: { paddingLeft: GUTTER, paddingRight: spacing.xs, paddingVertical: spacing.sm },
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER, gap: spacing.md },
+  footer: { paddingTop: spacing.sm },
 }));

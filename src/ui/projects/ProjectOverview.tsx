@@ -24,7 +24,7 @@ import { ProjectSizeText, ProjectStatusBadge } from './ProjectSummary';
 export function ProjectOverview({ project }: { project: Project }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const { completion, swappedGrid } = project;
   return (
     <Touchable onPress={() => openDesign(project)}>
@@ -33,7 +33,7 @@ export function ProjectOverview({ project }: { project: Project }) {
           grid={swappedGrid}
           usage={project.plannedUsage}
           variant="large"
-          style={[styles.picture, isWide && styles.widePicture]}
+          style={[styles.picture, isWide && !isShort && styles.widePicture]}
         />
         <HStack gap="sm" justify="space-between" wrap style={styles.caption}>
           {completion ? (

@@ -8,6 +8,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 import { Screen } from '../components/Screen';
 import { HStack, VStack } from '../components/Stack';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from '../components/Text';
 import { BUTTON_AREA_HEIGHT } from './canvas/PatternCanvas';
 
 const COLOUR_PANEL_WIDTH = 200;
@@ -48,13 +49,15 @@ export function ViewerLayout({
     </View>
   );
   const controlPanel = (
-    <View style={[styles.panel, { width: CONTROL_PANEL_WIDTH, paddingBottom: insets.bottom }]}>
-      {header}
-      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-        {controls}
-        {colourList}
-      </ScrollView>
-      {toolbar}
+    <View style={[styles.panel, styles.controlPanel]}>
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        {header}
+        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+          {controls}
+          {colourList}
+        </ScrollView>
+        {toolbar}
+      </MaxFontScaleContext>
     </View>
   );
 
@@ -65,7 +68,7 @@ export function ViewerLayout({
       footer={!isShort && footer}
       toastOffset={BUTTON_AREA_HEIGHT}
     >
-      <HStack fill align="stretch">
+      <HStack fill align="stretch" style={isShort && { paddingBottom: insets.bottom }}>
         <VStack fill>{children}</VStack>
         {hasColourPanel && <View style={[styles.panel, styles.colourPanel]}>{colourList}</View>}
         {isShort && controlPanel}
@@ -78,5 +81,6 @@ const useStyles = createThemedStyles((colors) => ({
   // Takes back the padding of the screen's footer, which is meant for buttons.
   footer: { marginHorizontal: -GUTTER, marginVertical: -spacing.md },
   panel: { borderLeftWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  controlPanel: { width: CONTROL_PANEL_WIDTH },
   colourPanel: { width: COLOUR_PANEL_WIDTH, borderTopWidth: 1 },
 }));
