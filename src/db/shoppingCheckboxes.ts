@@ -1,9 +1,10 @@
-import { difference } from 'es-toolkit';
-
 import { isPatternPending } from '@/core/project';
 
+import { selectColourLookup } from './selectors/colours';
+import { selectShortfalls } from './selectors/plan';
 import { selectProjects } from './selectors/projects';
-import { selectCheckedColourIds, selectLowItems, selectShortItems } from './selectors/shopping';
+import { selectCheckedColourIds } from './selectors/shopping';
+import { selectStockItemLookup } from './selectors/stock';
 import type { RecordChange, Tables } from './tables';
 
 export function buildCheckboxWrite(colourId: string, bought: boolean): RecordChange {
@@ -15,7 +16,12 @@ export function buildStaleCheckboxResets(tables: Tables): RecordChange[] {
   const checkedIds = selectCheckedColourIds(tables);
   // A pattern that has not been pulled may need any colour.
   if (checkedIds.length === 0 || selectProjects(tables).some(isPatternPending)) return [];
-  const items = [...selectShortItems(tables), ...selectLowItems(tables)];
-  const listedIds = items.map(({ colour }) => colour.id);
-  return difference(checkedIds, listedIds).map((colourId) => buildCheckboxWrite(colourId, false));
+  const shortfalls = selectShortfalls(tables);
+  const getStockItem = selectStockItemLookup(tables);
+  const getColour = selectColourLookup(tables);
+  const isListed = (colourId: string) =>
+    colourId in shortfalls || (getStockItem(colourId).isLow && !getColour(colourId).hidden);
+  return checkedIds
+    .filter((colourId) => !isListed(colourId))
+    .map((colourId) => buildCheckboxWrite(colourId, false));
 }
