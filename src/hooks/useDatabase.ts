@@ -27,7 +27,10 @@ export function useTables<Value>(selector: (tables: Tables) => Value): Value {
       const unsubscribeFromStore = store.subscribe((state, previousState) => {
         if (state.tables !== previousState.tables && navigation.isFocused()) onChange();
       });
-      const unsubscribeFromFocus = navigation.addListener('focus', onChange);
+      const unsubscribeFromFocus = navigation.addListener('focus', () =>
+        // After the frame that reveals the screen, so that going back starts at once.
+        requestAnimationFrame(() => setTimeout(onChange)),
+      );
       return () => {
         unsubscribeFromStore();
         unsubscribeFromFocus();
