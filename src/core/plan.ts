@@ -22,7 +22,7 @@ export function computeReservedCounts(projects: readonly PlannedProject[]): Usag
   return sumUsages(projects.filter(isReservingStock).map((project) => project.plannedUsage));
 }
 
-function computeShortfall(reservedCount: number, stockCount = 0): number {
+export function computeShortfall(reservedCount: number, stockCount = 0): number {
   return Math.max(0, reservedCount - stockCount);
 }
 

@@ -8,8 +8,9 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteCustomColour } from '@/actions/customColours';
 import { updateStockItem } from '@/actions/stock';
-import type { StockEntry } from '@/core/stockView';
-import { useDatabase } from '@/hooks/useDatabase';
+import type { Colour } from '@/core/colour';
+import { selectStockItemLookup } from '@/db/selectors/stock';
+import { useDatabase, useTables } from '@/hooks/useDatabase';
 import { requestConfirmation } from '@/providers/confirmations';
 import { showToast } from '@/providers/toasts';
 import { playHaptic } from '@/services/device/haptics';
@@ -19,9 +20,10 @@ import { MenuSheet } from '../components/MenuSheet';
 import { closeScreen } from '../navigation';
 
 /** The header buttons of Colour detail. Only a custom colour can be edited or deleted. */
-export function ColourActions({ entry: { colour, favourite } }: { entry: StockEntry }) {
+export function ColourActions({ colour }: { colour: Colour }) {
   const { t } = useTranslation();
   const database = useDatabase();
+  const favourite = useTables((tables) => selectStockItemLookup(tables)(colour.id).favourite);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { code } = colour;
 

@@ -2,9 +2,12 @@ import { router } from 'expo-router';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Colour } from '@/core/colour';
+import { computeShortfall } from '@/core/plan';
 import type { Project } from '@/core/project';
-import type { StockEntry } from '@/core/stockView';
-import { selectReservedCounts, selectShortfalls } from '@/db/selectors/plan';
+import type { LedgerEntry } from '@/core/stock';
+import { EMPTY_GROUP } from '@/db/selectors/memoize';
+import { selectReservedCounts } from '@/db/selectors/plan';
 import { selectReservingProjects } from '@/db/selectors/shopping';
 import { selectLedgers } from '@/db/selectors/stock';
 import { useTables } from '@/hooks/useDatabase';
@@ -38,14 +41,13 @@ function ReservationRow({ project, colourId }: { project: Project; colourId: str
   );
 }
 
-export function ColourDetail({ entry }: { entry: StockEntry }) {
+function ColourLists({ colour, ledger }: { colour: Colour; ledger: readonly LedgerEntry[] }) {
   const { t } = useTranslation();
-  const { colour, colourId, count } = entry;
-  // The count responds first, and the history follows in a later render.
-  const ledger = useDeferredValue(useTables(selectLedgers).get(colourId)) ?? [];
+  const colourId = colour.id;
+  const count = ledger.at(-1)?.countAfter ?? 0;
   const projects = useTables(selectReservingProjects).get(colourId) ?? [];
   const reservedCount = useTables(selectReservedCounts)[colourId] ?? 0;
-  const shortfall = useTables(selectShortfalls)[colourId];
+  const shortfall = computeShortfall(reservedCount, count);
 
   const sections = [
     createSectionRows({
@@ -75,19 +77,28 @@ export function ColourDetail({ entry }: { entry: StockEntry }) {
   );
 
   return (
+    <SectionedList
+      header={<ColourSummary colour={colour} />}
+      sections={sections}
+      footer={ledger.length === 0 ? emptyHistory : undefined}
+    />
+  );
+}
+
+export function ColourDetail({ colour }: { colour: Colour }) {
+  const ledger = useTables((tables) => selectLedgers(tables).get(colour.id) ?? EMPTY_GROUP);
+  // The count responds first, and the lists follow in a later render.
+  const listedLedger = useDeferredValue(ledger);
+  return (
     <Screen
       header={
         <Header
           title={`${colour.brand} ${colour.code}`}
-          actions={<ColourActions entry={entry} />}
+          actions={<ColourActions colour={colour} />}
         />
       }
     >
-      <SectionedList
-        header={<ColourSummary entry={entry} />}
-        sections={sections}
-        footer={ledger.length === 0 ? emptyHistory : undefined}
-      />
+      <ColourLists colour={colour} ledger={listedLedger} />
     </Screen>
   );
 }

@@ -3,10 +3,8 @@ import CircleOff from 'lucide-react-native/icons/circle-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StockEntry } from '@/core/stockView';
-import { selectStockItemLookup } from '@/db/selectors/stock';
+import type { Colour } from '@/core/colour';
 import { useColourLookup } from '@/hooks/useColours';
-import { useTables } from '@/hooks/useDatabase';
 
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
@@ -15,12 +13,11 @@ import { Screen } from '../components/Screen';
 import { ScrollBody } from '../components/ScreenBody';
 
 /** Renders `children` with the colour of the route's `id` parameter, or says that it was deleted. */
-export function ColourRoute({ children }: { children: (entry: StockEntry) => ReactNode }) {
+export function ColourRoute({ children }: { children: (colour: Colour) => ReactNode }) {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const colour = useColourLookup()(id);
-  const stockItem = useTables(selectStockItemLookup)(id);
-  if (!colour.hidden) return children({ ...stockItem, colour });
+  if (!colour.hidden) return children(colour);
   return (
     <Screen header={<Header />}>
       <ScrollBody>

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { changeStockCounts, updateStockItem } from '@/actions/stock';
 import type { Colour } from '@/core/colour';
 import { MAX_BEAD_COUNT } from '@/core/limits';
-import type { StockEntry } from '@/core/stockView';
 import { selectSettings } from '@/db/selectors/settings';
+import { selectStockItemLookup } from '@/db/selectors/stock';
 import { useCountEntry } from '@/hooks/stock/useCountEntry';
 import { useColourNamer } from '@/hooks/useColours';
 import { useDatabase, useTables } from '@/hooks/useDatabase';
@@ -49,9 +49,10 @@ function IdentityCard({ colour }: { colour: Colour }) {
   );
 }
 
-function CountCard({ entry: { colour, count, isLow } }: { entry: StockEntry }) {
+function CountCard({ colour }: { colour: Colour }) {
   const { t } = useTranslation();
   const database = useDatabase();
+  const { count, isLow } = useTables(selectStockItemLookup)(colour.id);
   const enterCount = useCountEntry(colour.id);
   const [isAdding, setIsAdding] = useState(false);
   return (
@@ -130,12 +131,12 @@ function ThresholdRow({ colourId }: { colourId: string }) {
 }
 
 /** The top of Colour detail: the colour, its count and its threshold. */
-export function ColourSummary({ entry }: { entry: StockEntry }) {
+export function ColourSummary({ colour }: { colour: Colour }) {
   return (
     <>
-      <IdentityCard colour={entry.colour} />
-      <CountCard entry={entry} />
-      <ThresholdRow colourId={entry.colourId} />
+      <IdentityCard colour={colour} />
+      <CountCard colour={colour} />
+      <ThresholdRow colourId={colour.id} />
     </>
   );
 }

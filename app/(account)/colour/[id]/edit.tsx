@@ -23,7 +23,7 @@ export default function EditColourScreen() {
 
   return (
     <ColourRoute>
-      {({ colour }) =>
+      {(colour) =>
         colour.builtIn ? (
           <Redirect href={`/colour/${colour.id}`} />
         ) : (

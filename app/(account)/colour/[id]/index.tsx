@@ -2,5 +2,5 @@ import { ColourDetail } from '@/ui/stock/ColourDetail';
 import { ColourRoute } from '@/ui/stock/ColourRoute';
 
 export default function ColourScreen() {
-  return <ColourRoute>{(entry) => <ColourDetail entry={entry} />}</ColourRoute>;
+  return <ColourRoute>{(colour) => <ColourDetail colour={colour} />}</ColourRoute>;
 }
