@@ -2,6 +2,8 @@ export const lightColors = {
   background: '#EEEDE9',
   surface: '#FFFFFF',
   surfaceMuted: '#F5F4F1',
+  /** The selected segment, on a track of `border`. */
+  surfaceRaised: '#FFFFFF',
   text: '#1D2024',
   textSecondary: '#5A6068',
   /** On a fill of `text`, such as the primary button. */
@@ -28,6 +30,7 @@ export const darkColors: ThemeColors = {
   background: '#141517',
   surface: '#1D1F22',
   surfaceMuted: '#26292D',
+  surfaceRaised: '#565B63',
   text: '#EBEBE8',
   textSecondary: '#A5AAB1',
   textInverse: '#141517',

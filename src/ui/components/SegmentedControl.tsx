@@ -67,5 +67,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radius.control - TRACK_PADDING,
   },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.surfaceRaised },
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Switch } from 'react-native';
 
 import { playHaptic } from '@/services/device/haptics';
+import { lightColors } from '@/theme/tokens';
 import { useThemeColors } from '@/theme/useTheme';
 
 import { ListRow } from './ListRow';
@@ -30,7 +31,7 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) 
           value={value}
           onValueChange={changeValue}
           trackColor={{ true: colors.success, false: colors.controlBorder }}
-          thumbColor={colors.surface}
+          thumbColor={lightColors.surface}
         />
       }
     />
