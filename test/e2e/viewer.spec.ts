@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 
 import type { Point } from '@/core/homography';
 import { createBlankCellGrid } from '@/core/pattern';
@@ -302,4 +303,19 @@ test('placing the last bead offers to complete the project', async ({ page }) =>
   await getButton(page, 'Complete').click();
 
   await expect(page.getByLabel('A1 used')).toHaveValue('1');
+});
+
+test('the row list scrolls to the next run to place', async ({ page }) => {
+  await openViewer(
+    page,
+    drawGrid(20, 1, (col) => `A${col + 1}`),
+  );
+  await selectTool(page, 'Mark');
+  await page.getByRole('radio', { name: 'Row' }).click();
+  const getRun = (number: number) => page.getByRole('checkbox', { name: `A${number} × 1` });
+  await expect(getRun(13)).not.toBeInViewport();
+
+  for (const number of range(1, 13)) await getRun(number).dispatchEvent('click');
+
+  await expect(getRun(13)).toBeInViewport({ ratio: 1 });
 });

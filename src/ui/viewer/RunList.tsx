@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, type ComponentRef } from 'react';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
@@ -62,7 +62,7 @@ export function RunList({ viewer, runEdit }: { viewer: Viewer; runEdit: RunEdit 
   const isTall = useWindowDimensions().height >= TALL_WINDOW_MIN_HEIGHT;
   const height = RUN_LINE_COUNTS[isTall ? 'tall' : 'short'] * MIN_TOUCH_SIZE;
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const runOffsets = useRef<number[]>([]);
+  const [runOffsets, setRunOffsets] = useState<Partial<Record<number, number>>>({});
 
   const rowRuns = listRowRuns(grid, area, currentRow, area.isMirrored);
   const leadingGap = rowRuns.at(0)?.colourId === null ? rowRuns[0] : undefined;
@@ -72,11 +72,10 @@ export function RunList({ viewer, runEdit }: { viewer: Viewer; runEdit: RunEdit 
     (run) => run.colourId !== null && !areCellsPlaced(placedMask, run.cellIndices),
   );
 
-  const scrollToNextRun = useCallback(() => {
-    const y = runOffsets.current[nextRunIndex];
-    if (y !== undefined) scrollRef.current?.scrollTo({ y });
-  }, [nextRunIndex]);
-  useEffect(scrollToNextRun, [scrollToNextRun]);
+  const nextRunOffset = runOffsets[nextRunIndex];
+  useEffect(() => {
+    if (nextRunOffset !== undefined) scrollRef.current?.scrollTo({ y: nextRunOffset });
+  }, [nextRunOffset]);
 
   function renderRun(run: Run, index: number) {
     const { cellIndices } = run;
@@ -84,8 +83,7 @@ export function RunList({ viewer, runEdit }: { viewer: Viewer; runEdit: RunEdit 
     const toggleRun = () =>
       runEdit((editor) => editor.markCells(cellIndices, !isPlaced, cellIndices.at(-1)));
     function saveOffset({ nativeEvent }: LayoutChangeEvent) {
-      runOffsets.current[index] = nativeEvent.layout.y;
-      if (index === nextRunIndex) scrollToNextRun();
+      setRunOffsets((offsets) => ({ ...offsets, [index]: nativeEvent.layout.y }));
     }
     return (
       <View key={cellIndices[0]} onLayout={saveOffset}>
