@@ -6,6 +6,8 @@ import type { Database, DatabaseState } from '@/db/database';
 import type { Tables } from '@/db/tables';
 import { useAccount } from '@/providers/accountContext';
 
+import { runAfterFrame } from './runAfterFrame';
+
 /** Returns the database to pass to actions. It causes no render. */
 export function useDatabase(): Database {
   return useAccount().database;
@@ -27,10 +29,8 @@ export function useTables<Value>(selector: (tables: Tables) => Value): Value {
       const unsubscribeFromStore = store.subscribe((state, previousState) => {
         if (state.tables !== previousState.tables && navigation.isFocused()) onChange();
       });
-      const unsubscribeFromFocus = navigation.addListener('focus', () =>
-        // After the frame that reveals the screen, so that going back starts at once.
-        requestAnimationFrame(() => setTimeout(onChange)),
-      );
+      // The screen is revealed first, so that going back starts at once.
+      const unsubscribeFromFocus = navigation.addListener('focus', () => runAfterFrame(onChange));
       return () => {
         unsubscribeFromStore();
         unsubscribeFromFocus();

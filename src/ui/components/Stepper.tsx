@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOptimisticValue } from '@/hooks/useOptimisticValue';
 import { playHaptic } from '@/services/device/haptics';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 
@@ -34,7 +35,7 @@ interface StepperProps {
 /** Minus and plus buttons that repeat while held, around a value that can be tapped and typed. */
 export function Stepper({
   label,
-  value,
+  value: appliedValue,
   min,
   max,
   step = 1,
@@ -43,6 +44,9 @@ export function Stepper({
 }: StepperProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const [value, stepToValue] = useOptimisticValue(appliedValue, (nextValue) =>
+    onChange(nextValue, 'stepped'),
+  );
   const [isTyping, setIsTyping] = useState(false);
   const [holdDirection, setHoldDirection] = useState(0);
   const [heldStepCount, setHeldStepCount] = useState(0);
@@ -63,7 +67,7 @@ export function Stepper({
   function commitSteps(stepCount: number) {
     if (getSteppedValue(stepCount) === value) return;
     playHaptic('selection');
-    onChange(getSteppedValue(stepCount), 'stepped');
+    stepToValue(getSteppedValue(stepCount));
   }
 
   function endHold() {

@@ -7,6 +7,7 @@ import type { ShoppingItem } from '@/db/selectors/shopping';
 import { selectStockCounts } from '@/db/selectors/stock';
 import { useDatabase, useTables } from '@/hooks/useDatabase';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useOptimisticValue } from '@/hooks/useOptimisticValue';
 import { playHaptic } from '@/services/device/haptics';
 
 import { Bead } from '../colours/Bead';
@@ -27,15 +28,18 @@ export const ShoppingRow = memo(function ShoppingRow({
   const { formatNumber } = useFormatters();
   const database = useDatabase();
   const stock = useTables((tables) => selectStockCounts(tables)[colour.id] ?? 0);
+  const [isChecked, setIsChecked] = useOptimisticValue(bought, (value) =>
+    setItemChecked(database, colour.id, value),
+  );
   const projectTitles = projects.map(({ title }) => title).join(', ');
   return (
     <ListRow
       testID="shopping-row"
       role="checkbox"
-      aria-checked={bought}
+      aria-checked={isChecked}
       leading={
         <>
-          <CheckMark isChecked={bought} />
+          <CheckMark isChecked={isChecked} />
           <Bead colour={colour} />
         </>
       }
@@ -53,7 +57,7 @@ export const ShoppingRow = memo(function ShoppingRow({
       }
       onPress={() => {
         playHaptic('selection');
-        setItemChecked(database, colour.id, !bought);
+        setIsChecked(!isChecked);
       }}
     />
   );

@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Replace from 'lucide-react-native/icons/replace';
 import { useTranslation } from 'react-i18next';
 
+import { useOptimisticValue } from '@/hooks/useOptimisticValue';
 import type { ToolState } from '@/hooks/viewer/useToolState';
 import { playHaptic } from '@/services/device/haptics';
 
@@ -23,6 +24,7 @@ const TOOLS = [
 
 export function Toolbar({ tools }: { tools: ToolState }) {
   const { t } = useTranslation();
+  const [selectedTool, selectTool] = useOptimisticValue(tools.tool, tools.selectTool);
   return (
     <HStack role="tablist">
       {TOOLS.map(([tool, icon]) => (
@@ -30,10 +32,10 @@ export function Toolbar({ tools }: { tools: ToolState }) {
           key={tool}
           label={t(`viewer.tools.${tool}`)}
           icon={icon}
-          isSelected={tool === tools.tool}
+          isSelected={tool === selectedTool}
           onPress={() => {
             playHaptic('selection');
-            tools.selectTool(tool);
+            selectTool(tool);
           }}
         />
       ))}

@@ -1,0 +1,4 @@
+/** Runs `callback` once the pending render has been painted. */
+export function runAfterFrame(callback: () => void): void {
+  requestAnimationFrame(() => setTimeout(callback));
+}
