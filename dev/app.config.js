@@ -17,7 +17,8 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
-  experiments,
+  // Route types are generated from the root, where the routes are.
+  experiments: { ...experiments, typedRoutes: false },
   extra,
   platforms: ['ios', 'android', 'web'],
   ios: { supportsTablet: true },
