@@ -46,6 +46,7 @@ export function PatternViewer({ project }: { project: PatternProject }) {
   );
   const controls = (
     <>
+      <AllPlacedBanner project={project} />
       {(viewer.boards.length > 1 || viewer.area.isBoard) && (
         <BoardBar viewer={viewer} usage={usage} />
       )}
@@ -73,7 +74,6 @@ export function PatternViewer({ project }: { project: PatternProject }) {
       toolbar={<Toolbar tools={tools} />}
     >
       <PatternCanvas viewer={viewer} tools={tools} actions={actions} buttons={buttons} />
-      <AllPlacedBanner project={project} />
       <ViewerSheet viewer={viewer} tools={tools} runEdit={runEdit} />
     </ViewerLayout>
   );
