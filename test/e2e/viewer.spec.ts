@@ -319,3 +319,17 @@ test('the row list scrolls to the next run to place', async ({ page }) => {
 
   await expect(getRun(13)).toBeInViewport({ ratio: 1 });
 });
+
+test('the iron guide follows the mirrored view', async ({ page }) => {
+  await openViewer(page, createTestGrid(['A1 . . .']), {}, 'svip');
+  await pressLastButton(page, 'More options');
+  await pressLastButton(page, /^Mirror the view/);
+  await selectTool(page, 'Mark');
+  await page.getByRole('radio', { name: 'Row' }).click();
+  await pressLastButton(page, 'Row 1 done');
+
+  await pressLastButton(page, 'Iron guide');
+  await pressLastButton(page, 'Start ironing');
+
+  await expect(page.getByText('Columns 4–4')).toBeVisible();
+});
