@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOptimisticValue } from '@/hooks/useOptimisticValue';
@@ -65,9 +65,12 @@ export function Stepper({
   }, [holdDirection]);
 
   function commitSteps(stepCount: number) {
-    if (getSteppedValue(stepCount) === value) return;
+    const nextValue = getSteppedValue(stepCount);
+    if (nextValue === value) return;
     playHaptic('selection');
-    stepToValue(getSteppedValue(stepCount));
+    // A screen reader's focus stays on the button.
+    AccessibilityInfo.announceForAccessibility(formatNumber(nextValue));
+    stepToValue(nextValue);
   }
 
   function endHold() {
