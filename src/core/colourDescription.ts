@@ -1,5 +1,5 @@
 import type { Colour } from './colour';
-import { convertHexToRgb } from './colourSpace';
+import { computeChroma, convertHexToRgb } from './colourSpace';
 
 /** Each name applies below its HSL hue angle. `lightness` is the L* of its plain shade. */
 const HUES = [
@@ -48,12 +48,8 @@ export function computeHueAngle(hex: string): number {
   return ((radians * 180) / Math.PI + 360) % 360;
 }
 
-function getChroma({ lab }: Pick<Colour, 'lab'>): number {
-  return Math.hypot(lab[1], lab[2]);
-}
-
 export function isNeutralColour(colour: Pick<Colour, 'lab'>): boolean {
-  return getChroma(colour) < MAX_NEUTRAL_CHROMA;
+  return computeChroma(colour.lab) < MAX_NEUTRAL_CHROMA;
 }
 
 function describeShade(hue: HueName, lightnessOffset = 0): ColourDescription {
@@ -107,7 +103,7 @@ export function describeColour(colour: Pick<Colour, 'hex' | 'lab'>): ColourDescr
   const angle = computeHueAngle(colour.hex);
   const hue = HUES.find(({ maxAngle }) => angle < maxAngle) ?? HUES[0];
   return (
-    findSpecificTerm(hue.name, angle, lightness, getChroma(colour)) ??
+    findSpecificTerm(hue.name, angle, lightness, computeChroma(colour.lab)) ??
     describeShade(hue.name, lightness - hue.lightness)
   );
 }

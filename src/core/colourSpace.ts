@@ -50,6 +50,10 @@ export function convertHexToLab(hex: string): Lab {
   return convertRgbToLab(convertHexToRgb(hex));
 }
 
+export function computeChroma(lab: Lab): number {
+  return Math.hypot(lab[1], lab[2]);
+}
+
 /** CIE76 colour difference. */
 export function computeDeltaE(first: Lab, second: Lab): number {
   return Math.sqrt(

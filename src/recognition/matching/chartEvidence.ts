@@ -1,9 +1,9 @@
-import type { Lab } from '@/core/colourSpace';
+import { computeChroma, type Lab } from '@/core/colourSpace';
 
 import type { ChartAnalysis } from '../analyseChart';
 import { countGroupCells, type CellGroup } from '../clustering/cellGroup';
 import { hasText, type GroupReading } from '../reading/readGroups';
-import { computeChroma, hasPageColour } from '../sampling/fill';
+import { hasPageColour } from '../sampling/fill';
 import { computeQuantile } from '../statistics';
 import {
   findLikelyColour,

@@ -1,10 +1,9 @@
 import { minBy, sumBy } from 'es-toolkit';
 
 import type { Colour } from '@/core/colour';
-import { computeDeltaE, type Lab } from '@/core/colourSpace';
+import { computeChroma, computeDeltaE, type Lab } from '@/core/colourSpace';
 
 import { averageAppearance, type CellGroup } from '../clustering/cellGroup';
-import { computeChroma } from '../sampling/fill';
 import type { CellSample } from '../sampling/sampleCells';
 import type { Task } from '../task';
 

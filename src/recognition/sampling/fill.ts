@@ -1,4 +1,4 @@
-import type { Lab } from '@/core/colourSpace';
+import { computeChroma, type Lab } from '@/core/colourSpace';
 
 export interface Fill {
   lab: Lab;
@@ -7,10 +7,6 @@ export interface Fill {
 
 const MIN_PAGE_LIGHTNESS = 86;
 const MAX_PAGE_CHROMA = 5;
-
-export function computeChroma(lab: Lab): number {
-  return Math.hypot(lab[1], lab[2]);
-}
 
 export function hasPageColour({ fill: { lab } }: { fill: Fill }): boolean {
   return lab[0] > MIN_PAGE_LIGHTNESS && computeChroma(lab) < MAX_PAGE_CHROMA;
