@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { confirmDiscard } from '@/providers/confirmations';
 import { FORM_MAX_WIDTH, GUTTER, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
@@ -17,6 +18,8 @@ import { Text } from './Text';
 interface BottomSheetProps {
   title: string;
   onClose: () => void;
+  /** Requires the user's confirmation before `onClose` is called. */
+  hasUnsavedInput?: boolean;
   /** Buttons that stay visible below the content. */
   footer?: ReactNode;
   /** Fills the height and leaves scrolling to `children`, for a virtualised list. */
@@ -27,6 +30,7 @@ interface BottomSheetProps {
 export function BottomSheet({
   title,
   onClose,
+  hasUnsavedInput = false,
   footer,
   isFullHeight = false,
   children,
@@ -35,8 +39,13 @@ export function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const safeArea = { marginTop: insets.top + spacing.xl, paddingBottom: insets.bottom };
+
+  async function closeSheet() {
+    if (!hasUnsavedInput || (await confirmDiscard())) onClose();
+  }
+
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={closeSheet}>
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <Animated.View
           entering={FadeInDown.duration(180)}
@@ -46,7 +55,7 @@ export function BottomSheet({
             <Text variant="heading" role="heading" style={styles.fill}>
               {title}
             </Text>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+            <IconButton icon={X} label={t('common.close')} onPress={closeSheet} />
           </HStack>
           {isFullHeight ? (
             <View style={styles.fill}>{children}</View>

@@ -4,7 +4,6 @@ import { Platform, type TextInput } from 'react-native';
 import type { ZodType } from 'zod';
 
 import { useSubmitGuard } from '@/hooks/useSubmitGuard';
-import { confirmDiscard } from '@/providers/confirmations';
 
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
@@ -54,14 +53,11 @@ export function InputSheet<Value>({
     });
   }
 
-  async function closeSheet() {
-    if (text === initialText || (await confirmDiscard())) onClose();
-  }
-
   return (
     <BottomSheet
       title={title}
-      onClose={closeSheet}
+      hasUnsavedInput={text !== initialText}
+      onClose={onClose}
       footer={<Button label={t('common.save')} onPress={submitValue} />}
     >
       <TextField

@@ -9,7 +9,6 @@ import { getTotalTimerSeconds, MAX_TIMER_HOURS } from '@/core/timer';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSubmitGuard } from '@/hooks/useSubmitGuard';
-import { confirmDiscard } from '@/providers/confirmations';
 import { showToast } from '@/providers/toasts';
 
 import { BottomSheet } from '../components/BottomSheet';
@@ -59,14 +58,11 @@ export function TimeCorrectionSheet({ project, onClose }: TimeCorrectionSheetPro
     submitOnce(() => saveTime((hours * 60 + minutes) * 60)),
   );
 
-  async function closeSheet() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <BottomSheet
       title={t('projects.timer.correct')}
-      onClose={closeSheet}
+      hasUnsavedInput={isDirty}
+      onClose={onClose}
       footer={<Button label={t('common.save')} onPress={() => submitForm()} />}
     >
       <Text variant="secondary">{t('projects.timer.correctHint')}</Text>

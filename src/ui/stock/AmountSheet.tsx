@@ -12,7 +12,6 @@ import { countBeads, type Usage } from '@/core/usage';
 import { selectSettings } from '@/db/selectors/settings';
 import { useTables } from '@/hooks/useDatabase';
 import { useSubmitGuard } from '@/hooks/useSubmitGuard';
-import { confirmDiscard } from '@/providers/confirmations';
 
 import { BottomSheet } from '../components/BottomSheet';
 import { Button } from '../components/Button';
@@ -71,10 +70,6 @@ export function AmountSheet({ title, colours, onSubmit, onClose }: AmountSheetPr
     });
   }
 
-  async function closeSheet() {
-    if (typedText === null || (await confirmDiscard())) onClose();
-  }
-
   const rateKey = unit === 'bags' ? 'stock.amount.bagRate' : 'stock.amount.gramRate';
   const rates =
     unit === 'beads'
@@ -83,7 +78,8 @@ export function AmountSheet({ title, colours, onSubmit, onClose }: AmountSheetPr
   return (
     <BottomSheet
       title={title}
-      onClose={closeSheet}
+      hasUnsavedInput={typedText !== null}
+      onClose={onClose}
       footer={<Button label={t(`stock.amount.submit.${mode}`)} onPress={submitAmount} />}
     >
       <SegmentedControl
